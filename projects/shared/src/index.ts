@@ -1,0 +1,4 @@
+export * from "./flights";
+export * from "./models";
+export * from "./text";
+export * from "./time";

@@ -1,0 +1,2 @@
+export * from "./airportTime";
+export * from "./formatting";

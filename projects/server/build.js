@@ -1,0 +1,18 @@
+import { build } from "esbuild";
+
+import packageJson from "./package.json" with { type: "json" };
+
+// @leylek/shared is TypeScript source, so it is bundled; other dependencies load from node_modules.
+const external = Object.keys(packageJson.dependencies).filter((name) => name !== "@leylek/shared");
+
+await build({
+  entryPoints: ["src/index.ts"],
+  outdir: "dist",
+  bundle: true,
+  platform: "node",
+  format: "esm",
+  target: "node22",
+  sourcemap: true,
+  external,
+  logLevel: "info",
+});

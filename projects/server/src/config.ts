@@ -1,0 +1,59 @@
+import { webUrlSchema } from "@leylek/shared";
+import * as z from "zod";
+
+/** Variables whose values never appear in an error message. */
+const SECRET_VARIABLES = new Set(["DATABASE_URL", "AUTH_SECRET"]);
+
+export class ConfigError extends Error {}
+
+function defineInteger(min: number, max: number): z.ZodCoercedNumber {
+  const error = `must be an integer from ${min} to ${max}`;
+  return z.coerce.number({ error }).int({ error }).min(min, { error }).max(max, { error });
+}
+
+const urlSchema = z
+  .string({ error: "is required" })
+  .refine((value) => webUrlSchema.safeParse(value).success, "must be an http or https URL");
+
+const baseUrlSchema = urlSchema.transform((url) => url.replace(/\/+$/, ""));
+
+const configSchema = z.object({
+  DATABASE_URL: z
+    .string({ error: "is required" })
+    .regex(/^postgres(ql)?:\/\//, "must be a postgres:// URL"),
+  HOST: z.string().default("0.0.0.0"),
+  PORT: defineInteger(0, 65_535).default(4000),
+  PUBLIC_URL: baseUrlSchema,
+  TRUST_PROXY: defineInteger(0, 10).default(0),
+  LOG_LEVEL: z
+    .enum(["debug", "info", "warn", "error", "silent"], {
+      error: "must be debug, info, warn, error or silent",
+    })
+    .default("info"),
+  FEED_URL: urlSchema,
+  FEED_POLL_INTERVAL_SECONDS: defineInteger(1, 300).default(30),
+});
+
+export type Config = z.infer<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+function describeIssue(issue: z.core.$ZodIssue, variables: Environment): string {
+  const name = String(issue.path[0]);
+  const value = variables[name];
+  const isPrintable = value !== undefined && !SECRET_VARIABLES.has(name);
+  return `${name} ${issue.message}${isPrintable ? `, received "${value}"` : ""}`;
+}
+
+/**
+ * Validates `environment`, in which an empty value counts as unset.
+ * @throws ConfigError with one line for each invalid variable.
+ */
+export function parseConfig(environment: Environment): Config {
+  const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = configSchema.safeParse(variables);
+  if (!result.success) {
+    const lines = result.error.issues.map((issue) => describeIssue(issue, variables));
+    throw new ConfigError(lines.join("\n"));
+  }
+  return result.data;
+}

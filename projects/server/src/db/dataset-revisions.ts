@@ -1,0 +1,39 @@
+import type { Database } from "./database";
+
+/** A group of tables that each server process caches as one value. */
+export type Dataset = "flights" | "airlines" | "feed_status" | "content" | "ads" | "weather";
+
+export interface DatasetRevision {
+  revision: number;
+  updatedAt: Date;
+}
+
+/**
+ * Marks `dataset` as changed and returns its new revision. Call it in the transaction of the
+ * change: the row lock makes the revisions of a dataset commit in increasing order.
+ */
+export async function incrementDatasetRevision(
+  transaction: Database,
+  dataset: Dataset,
+  now: Date,
+): Promise<number> {
+  const { revision } = await transaction
+    .insertInto("datasetRevisions")
+    .values({ dataset, revision: 1, updatedAt: now })
+    .onConflict((conflict) =>
+      conflict.column("dataset").doUpdateSet((expression) => ({
+        revision: expression("datasetRevisions.revision", "+", 1),
+        updatedAt: now,
+      })),
+    )
+    .returning("revision")
+    .executeTakeFirstOrThrow();
+  return revision;
+}
+
+export async function readDatasetRevisions(
+  database: Database,
+): Promise<Map<string, DatasetRevision>> {
+  const rows = await database.selectFrom("datasetRevisions").selectAll().execute();
+  return new Map(rows.map((row) => [row.dataset, row]));
+}

@@ -1,0 +1,19 @@
+import { type Migration, Migrator } from "kysely/migration";
+
+import type { Database } from "./database";
+import * as core from "./migrations/001-core";
+
+/** Append only: a released migration is never edited or renamed. */
+const MIGRATIONS: Record<string, Migration> = {
+  "001-core": core,
+};
+
+/** Applies the pending migrations. Several processes may call this at the same time. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw new Error("Migration of the database at DATABASE_URL failed", { cause: error });
+}

@@ -1,0 +1,19 @@
+import { type Kysely, sql } from "kysely";
+
+export async function up(database: Kysely<unknown>): Promise<void> {
+  await sql`
+    create table dataset_revisions (
+      dataset text primary key,
+      revision integer not null,
+      updated_at timestamptz not null
+    );
+
+    create table media (
+      file_name text not null,
+      width integer not null,
+      content_type text not null,
+      content bytea not null,
+      primary key (file_name, width)
+    );
+  `.execute(database);
+}

@@ -1,0 +1,3 @@
+import type { CoreTables } from "./core";
+
+export type Tables = CoreTables;

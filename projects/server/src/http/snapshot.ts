@@ -1,0 +1,49 @@
+import { hash } from "node:crypto";
+import { promisify } from "node:util";
+import zlib from "node:zlib";
+
+import type { Request, Response } from "express";
+
+const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 5 } };
+const ETAG_LENGTH = 16;
+
+const compressGzip = promisify(zlib.gzip);
+const compressBrotli = promisify(zlib.brotliCompress);
+
+type ContentEncoding = "br" | "gzip" | "identity";
+
+/** A JSON response, serialized and compressed once for all the requests that it answers. */
+export interface Snapshot {
+  /** Derived from the content alone, so every server process gives the same one. */
+  etag: string;
+  bodies: Record<ContentEncoding, Buffer>;
+}
+
+export async function createSnapshot(content: object): Promise<Snapshot> {
+  const identity = Buffer.from(JSON.stringify(content));
+  const [br, gzip] = await Promise.all([
+    compressBrotli(identity, BROTLI_OPTIONS),
+    compressGzip(identity),
+  ]);
+  const digest = hash("sha256", identity, "base64url").slice(0, ETAG_LENGTH);
+  return { etag: `W/"${digest}"`, bodies: { br, gzip, identity } };
+}
+
+export function sendSnapshot(request: Request, response: Response, snapshot: Snapshot): void {
+  response.setHeader("ETag", snapshot.etag);
+  response.setHeader("Cache-Control", "no-cache");
+  response.setHeader("Vary", "Accept-Encoding");
+
+  // request.fresh is unsuitable: fetch() adds "Cache-Control: no-cache" to a conditional request.
+  if (request.headers["if-none-match"]?.includes(snapshot.etag)) {
+    response.status(304).end();
+    return;
+  }
+
+  const encoding = (request.acceptsEncodings("br", "gzip") || "identity") as ContentEncoding;
+  const body = snapshot.bodies[encoding];
+  if (encoding !== "identity") response.setHeader("Content-Encoding", encoding);
+  response.setHeader("Content-Type", "application/json; charset=utf-8");
+  response.setHeader("Content-Length", body.length);
+  response.end(body);
+}

@@ -1,0 +1,48 @@
+import type { Logger } from "pino";
+
+import { createApp } from "./app";
+import type { Config } from "./config";
+import type { Clock, ServerContext } from "./context";
+import { createDatabase } from "./db/database";
+import { createDatasetWatcher } from "./db/dataset-watcher";
+import { migrateDatabase } from "./db/migrate";
+import { startListener } from "./http/listener";
+import { type BackgroundTask, startPeriodicTask } from "./lib/periodic-task";
+
+const CACHE_REFRESH_INTERVAL_MS = 250;
+const CACHE_RETRY_INTERVAL_MS = 2000;
+
+/** Migrates the database, starts the background tasks and listens on `config.PORT`. */
+export async function startServer(
+  config: Config,
+  logger: Logger,
+  clock: Clock,
+): Promise<BackgroundTask> {
+  const database = createDatabase(config.DATABASE_URL, logger);
+  const datasetWatcher = createDatasetWatcher(database);
+  const context: ServerContext = { config, logger, clock, database, datasetWatcher };
+
+  await migrateDatabase(database);
+
+  const app = createApp({ ...context });
+  const listener = await startListener(app, config.HOST, config.PORT);
+  logger.info({ port: listener.port }, "server listening");
+
+  const backgroundTasks: BackgroundTask[] = [
+    startPeriodicTask({
+      name: "cache refresh",
+      logger,
+      run: datasetWatcher.refreshCaches,
+      getDelayMs: (failureCount) =>
+        failureCount === 0 ? CACHE_REFRESH_INTERVAL_MS : CACHE_RETRY_INTERVAL_MS,
+    }),
+  ];
+
+  return {
+    async stop() {
+      await listener.stop();
+      await Promise.all(backgroundTasks.map((task) => task.stop()));
+      await database.destroy();
+    },
+  };
+}

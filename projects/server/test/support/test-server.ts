@@ -1,0 +1,43 @@
+import { createTestClock } from "@leylek/fixtures/factories";
+import { findFreePort } from "@leylek/launcher/ports";
+
+import { parseConfig } from "../../src/config";
+import { createLogger } from "../../src/lib/logger";
+import { startServer } from "../../src/server";
+import { createTestDatabase } from "./test-database";
+
+/** Starts the whole server in this process, on a temporary database that `stop` drops. */
+export async function startTestServer({ environment = {}, clock = createTestClock() } = {}) {
+  const database = await createTestDatabase();
+  const port = await findFreePort();
+  const url = `http://127.0.0.1:${port}`;
+  const config = parseConfig({
+    DATABASE_URL: database.url,
+    HOST: "127.0.0.1",
+    PORT: String(port),
+    PUBLIC_URL: url,
+    // The server's own 404 stands for an unavailable feed.
+    FEED_URL: `${url}/unavailable-feed`,
+    ...environment,
+  });
+  const logLines = [];
+  const logger = createLogger("debug", { write: (line) => logLines.push(line) });
+  let server = await startServer(config, logger, clock);
+
+  return {
+    url,
+    databaseUrl: database.url,
+    clock,
+    logLines,
+    request: (path, init) => fetch(url + path, init),
+    getJson: async (path) => (await fetch(url + path)).json(),
+    async restart() {
+      await server.stop();
+      server = await startServer(config, logger, clock);
+    },
+    async stop() {
+      await server.stop();
+      await database.drop();
+    },
+  };
+}

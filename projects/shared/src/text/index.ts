@@ -1,1 +1,2 @@
 export * from "./localizedText";
+export * from "./searchText";

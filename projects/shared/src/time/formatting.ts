@@ -1,10 +1,11 @@
 import { TZDate } from "@date-fns/tz";
+import { minutesInHour } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { enUS } from "date-fns/locale/en-US";
 import { tr } from "date-fns/locale/tr";
 
 import type { Language } from "../models";
-import { AIRPORT_UTC_OFFSET, type Instant, toAirportIsoTime } from "./airportTime";
+import { AIRPORT_UTC_OFFSET, getAirportDate, type Instant, toAirportIsoTime } from "./airportTime";
 
 const LOCALES = { en: enUS, tr };
 
@@ -33,4 +34,26 @@ export function formatAirportDate(
 ): string {
   const airportTime = new TZDate(new Date(instant), AIRPORT_UTC_OFFSET);
   return format(airportTime, DATE_PATTERNS[style][language], { locale: LOCALES[language] });
+}
+
+/** Returns `HH:mm`, preceded by the date unless `instant` falls on the Istanbul date of `now`. */
+export function formatTimeWithDate(instant: Instant, now: Date, language: Language): string {
+  const time = formatAirportTime(instant);
+  if (getAirportDate(instant) === getAirportDate(now)) return time;
+  return `${formatAirportDate(instant, language, "dayMonth")} ${time}`;
+}
+
+export const DURATION_UNITS = {
+  en: { hour: "h", minute: "min" },
+  tr: { hour: "sa", minute: "dk" },
+};
+
+/** Returns "45 min", "2 h" or "1 h 30 min". `totalMinutes` must not be negative. */
+export function formatDuration(totalMinutes: number, language: Language): string {
+  const units = DURATION_UNITS[language];
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
+  if (hours === 0) return `${minutes} ${units.minute}`;
+  if (minutes === 0) return `${hours} ${units.hour}`;
+  return `${hours} ${units.hour} ${minutes} ${units.minute}`;
 }

@@ -15,12 +15,14 @@ const urlSchema = z
   .string({ error: "is required" })
   .refine((value) => webUrlSchema.safeParse(value).success, "must be an http or https URL");
 
+const databaseUrlSchema = z
+  .string({ error: "is required" })
+  .regex(/^postgres(ql)?:\/\//, "must be a postgres:// URL");
+
 const baseUrlSchema = urlSchema.transform((url) => url.replace(/\/+$/, ""));
 
 const configSchema = z.object({
-  DATABASE_URL: z
-    .string({ error: "is required" })
-    .regex(/^postgres(ql)?:\/\//, "must be a postgres:// URL"),
+  DATABASE_URL: databaseUrlSchema,
   HOST: z.string().default("0.0.0.0"),
   PORT: defineInteger(0, 65_535).default(4000),
   PUBLIC_URL: baseUrlSchema,
@@ -32,6 +34,7 @@ const configSchema = z.object({
     .default("info"),
   FEED_URL: urlSchema,
   FEED_POLL_INTERVAL_SECONDS: defineInteger(1, 300).default(30),
+  METAR_URL: urlSchema.optional(),
 });
 
 export type Config = z.infer<typeof configSchema>;
@@ -48,12 +51,21 @@ function describeIssue(issue: z.core.$ZodIssue, variables: Environment): string 
  * Validates `environment`, in which an empty value counts as unset.
  * @throws ConfigError with one line for each invalid variable.
  */
-export function parseConfig(environment: Environment): Config {
+function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
   const variables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = configSchema.safeParse(variables);
+  const result = schema.safeParse(variables);
   if (!result.success) {
     const lines = result.error.issues.map((issue) => describeIssue(issue, variables));
     throw new ConfigError(lines.join("\n"));
   }
   return result.data;
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(configSchema, environment);
+}
+
+/** For the commands, which need no other variable. */
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }), environment).DATABASE_URL;
 }

@@ -2,10 +2,12 @@ import { type Migration, Migrator } from "kysely/migration";
 
 import type { Database } from "./database";
 import * as core from "./migrations/001-core";
+import * as content from "./migrations/004-content";
 
 /** Append only: a released migration is never edited or renamed. */
 const MIGRATIONS: Record<string, Migration> = {
   "001-core": core,
+  "004-content": content,
 };
 
 /** Applies the pending migrations. Several processes may call this at the same time. */

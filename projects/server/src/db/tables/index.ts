@@ -1,3 +1,4 @@
+import type { ContentTables } from "./content";
 import type { CoreTables } from "./core";
 
-export type Tables = CoreTables;
+export type Tables = CoreTables & ContentTables;

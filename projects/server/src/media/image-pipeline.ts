@@ -1,0 +1,110 @@
+import { AD_CREATIVE_SIZE, PHOTO_WIDTHS } from "@leylek/shared";
+import sharp, { type ResizeOptions } from "sharp";
+
+import { HttpError } from "../http/http-error";
+import { runImageTask } from "./image-task";
+import type { Rendition } from "./media-store";
+
+export const MAX_IMAGE_BYTES = 15_000_000;
+const MAX_IMAGE_PIXELS = 50_000_000;
+const INPUT_FORMATS = ["jpeg", "png", "webp"];
+
+const PHOTO_QUALITY = 72;
+const MAX_PHOTO_HEIGHT_RATIO = 2;
+const MAX_THUMBNAIL_BYTES = 20_000;
+const THUMBNAIL_QUALITY_STEP = 10;
+const AD_CREATIVE_QUALITY = 88;
+const AD_ASPECT_RATIO_TOLERANCE = 0.03;
+
+type InvalidImageCode =
+  | "image_too_large"
+  | "image_too_many_pixels"
+  | "image_format_unsupported"
+  | "image_corrupt"
+  | "image_aspect_ratio_invalid";
+
+export class InvalidImageError extends HttpError {
+  constructor(code: InvalidImageCode, message: string) {
+    super(400, code, message);
+  }
+}
+
+/** Checks the header of `input` without decoding it, and returns its size after EXIF rotation. */
+async function validateImage(input: Buffer): Promise<{ width: number; height: number }> {
+  if (input.length > MAX_IMAGE_BYTES) {
+    const message = `Image must be at most ${MAX_IMAGE_BYTES} bytes, received ${input.length}`;
+    throw new InvalidImageError("image_too_large", message);
+  }
+  const metadata = await runImageTask(() =>
+    sharp(input, { limitInputPixels: false }).metadata(),
+  ).catch(() => null);
+  if (!metadata || !INPUT_FORMATS.includes(metadata.format)) {
+    throw new InvalidImageError("image_format_unsupported", "Image must be JPEG, PNG or WebP");
+  }
+  const { width, height } = metadata.autoOrient;
+  if (width * height > MAX_IMAGE_PIXELS) {
+    const message = `Image must have at most ${MAX_IMAGE_PIXELS} pixels, received ${width}×${height}`;
+    throw new InvalidImageError("image_too_many_pixels", message);
+  }
+  return { width, height };
+}
+
+/** sharp writes no metadata by default, so the output has no EXIF and no GPS position. */
+async function encodeWebp(input: Buffer, size: ResizeOptions, quality: number): Promise<Buffer> {
+  try {
+    return await runImageTask(() =>
+      sharp(input, { autoOrient: true })
+        .resize({ ...size, withoutEnlargement: true })
+        .flatten({ background: "white" })
+        .webp({ quality })
+        .toBuffer(),
+    );
+  } catch (error) {
+    const message = `Image cannot be decoded: ${(error as Error).message}`;
+    throw new InvalidImageError("image_corrupt", message);
+  }
+}
+
+/** Crops a square of `sideLength` pixels and lowers the quality until it fits MAX_THUMBNAIL_BYTES. */
+async function encodeThumbnail(
+  input: Buffer,
+  sideLength: number,
+  quality = PHOTO_QUALITY,
+): Promise<Buffer> {
+  const content = await encodeWebp(input, { width: sideLength, height: sideLength }, quality);
+  if (content.length <= MAX_THUMBNAIL_BYTES || quality <= THUMBNAIL_QUALITY_STEP) return content;
+  return encodeThumbnail(input, sideLength, quality - THUMBNAIL_QUALITY_STEP);
+}
+
+/**
+ * Encodes `input` as WebP for each of PHOTO_WIDTHS. A narrower photo keeps its own pixel width,
+ * and its renditions still carry the nominal widths that clients request.
+ * @throws InvalidImageError
+ */
+export async function encodePhoto(input: Buffer): Promise<Rendition[]> {
+  const inputSize = await validateImage(input);
+  const sideLength = Math.min(PHOTO_WIDTHS.thumbnail, inputSize.width, inputSize.height);
+  const renditions: Rendition[] = [
+    { width: PHOTO_WIDTHS.thumbnail, content: await encodeThumbnail(input, sideLength) },
+  ];
+  for (const width of [PHOTO_WIDTHS.card, PHOTO_WIDTHS.hero]) {
+    const size: ResizeOptions = { width, height: width * MAX_PHOTO_HEIGHT_RATIO, fit: "inside" };
+    renditions.push({ width, content: await encodeWebp(input, size, PHOTO_QUALITY) });
+  }
+  return renditions;
+}
+
+/**
+ * Encodes `input` as WebP of at most AD_CREATIVE_SIZE.
+ * @throws InvalidImageError, also for another aspect ratio, since a crop would cut off text.
+ */
+export async function encodeAdCreative(input: Buffer): Promise<Rendition[]> {
+  const { width, height } = await validateImage(input);
+  const expectedRatio = AD_CREATIVE_SIZE.width / AD_CREATIVE_SIZE.height;
+  if (Math.abs(width / height / expectedRatio - 1) > AD_ASPECT_RATIO_TOLERANCE) {
+    const message = `Creative must have the aspect ratio ${expectedRatio}:1, received ${width}×${height}`;
+    throw new InvalidImageError("image_aspect_ratio_invalid", message);
+  }
+  const content = await encodeWebp(input, AD_CREATIVE_SIZE, AD_CREATIVE_QUALITY);
+  return [{ width: AD_CREATIVE_SIZE.width, content }];
+}

@@ -5,15 +5,22 @@ import type { Logger } from "pino";
 import type { Tables } from "./tables";
 
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** The connection pool or a transaction. Names are camelCase here and snake_case in SQL. */
 export type Database = Kysely<Tables>;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  // Revisions and counts are bigint in SQL, and stay below Number.MAX_SAFE_INTEGER.
+  const types = new pg.TypeOverrides();
+  types.setTypeParser(pg.types.builtins.INT8, Number);
+
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    types,
   });
 
   // An "error" event without a listener ends the process. The pool listens only to idle clients.

@@ -1,7 +1,12 @@
+import { sql } from "kysely";
+
 import type { Database } from "./database";
 
+// A counter would repeat its values in a database that was recreated or restored from a backup.
+const MIN_NEXT_REVISION = sql<number>`(extract(epoch from clock_timestamp()) * 1000)::bigint`;
+
 /** A group of tables that each server process caches as one value. */
-export type Dataset = "flights" | "airlines" | "feed_status" | "content" | "ads" | "weather";
+export type Dataset = "flights" | "airlines" | "content" | "ads" | "weather";
 
 export interface DatasetRevision {
   revision: number;
@@ -19,12 +24,12 @@ export async function incrementDatasetRevision(
 ): Promise<number> {
   const { revision } = await transaction
     .insertInto("datasetRevisions")
-    .values({ dataset, revision: 1, updatedAt: now })
+    .values({ dataset, revision: MIN_NEXT_REVISION, updatedAt: now })
     .onConflict((conflict) =>
-      conflict.column("dataset").doUpdateSet((expression) => ({
-        revision: expression("datasetRevisions.revision", "+", 1),
+      conflict.column("dataset").doUpdateSet({
+        revision: sql`greatest(dataset_revisions.revision + 1, ${MIN_NEXT_REVISION})`,
         updatedAt: now,
-      })),
+      }),
     )
     .returning("revision")
     .executeTakeFirstOrThrow();

@@ -4,7 +4,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create table dataset_revisions (
       dataset text primary key,
-      revision integer not null,
+      revision bigint not null,
       updated_at timestamptz not null
     );
 

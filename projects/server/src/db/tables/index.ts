@@ -1,4 +1,5 @@
 import type { ContentTables } from "./content";
 import type { CoreTables } from "./core";
+import type { FlightTables } from "./flights";
 
-export type Tables = CoreTables & ContentTables;
+export type Tables = CoreTables & FlightTables & ContentTables;

@@ -1,0 +1,1 @@
+export { startMetarSimulator } from "./metar-simulator";

@@ -1,0 +1,3 @@
+export * from "./alertChanges";
+export * from "./alertMessage";
+export * from "./alertPlan";

@@ -34,6 +34,13 @@ const configSchema = z.object({
     .default("info"),
   FEED_URL: urlSchema,
   FEED_POLL_INTERVAL_SECONDS: defineInteger(1, 300).default(30),
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_TOPIC: z.string().optional(),
+  APNS_ORIGIN: baseUrlSchema.default("https://api.push.apple.com"),
+  FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
+  FCM_ORIGIN: baseUrlSchema.default("https://fcm.googleapis.com"),
   METAR_URL: urlSchema.optional(),
 });
 

@@ -4,4 +4,5 @@ export * from "./flightNumber";
 export * from "./flightSearch";
 export * from "./flightSearchIndex";
 export * from "./flightStatus";
+export * from "./flightText";
 export * from "./flightTiming";

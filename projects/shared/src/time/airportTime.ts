@@ -1,8 +1,9 @@
-import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
 /** Türkiye keeps UTC+3 all year. */
 export const AIRPORT_UTC_OFFSET = "+03:00";
-const AIRPORT_UTC_OFFSET_MS = 3 * millisecondsInHour;
+export const AIRPORT_UTC_OFFSET_MINUTES = 180;
+const AIRPORT_UTC_OFFSET_MS = AIRPORT_UTC_OFFSET_MINUTES * millisecondsInMinute;
 
 /** A Date, or an ISO 8601 time with an offset. */
 export type Instant = Date | string;

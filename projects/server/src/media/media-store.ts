@@ -10,7 +10,7 @@ export interface Rendition {
   content: Buffer;
 }
 
-interface MediaFile {
+export interface MediaFile {
   contentType: string;
   content: Buffer;
 }

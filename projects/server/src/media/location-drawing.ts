@@ -1,0 +1,115 @@
+import {
+  fitViewBox,
+  formatViewBox,
+  getPlaceMarker,
+  listMarkerPoints,
+  type PierId,
+  type Place,
+  type PlaceMarker,
+  TERMINAL_LAYOUT,
+  type TerminalPoint,
+  type TerminalShape,
+  ZONES,
+} from "@leylek/shared";
+
+const IMAGE_SIZE = { width: 1080, height: 720 };
+const PADDING_METERS = 110;
+const DOT_RADIUS_METERS = 38;
+const HALO_RADIUS_METERS = 84;
+const OUTLINE_WIDTH_METERS = 7;
+
+const PALETTES = {
+  light: {
+    ground: "#F5F5F5",
+    hall: "#E4E4E9",
+    building: "#D7D7DE",
+    label: "#666666",
+    accent: "#D0261B",
+    accentTint: "#F2B5AF",
+  },
+  dark: {
+    ground: "#1F1F26",
+    hall: "#2C2C36",
+    building: "#3A3A47",
+    label: "#A1A1AA",
+    accent: "#FF655B",
+    accentTint: "#7D4144",
+  },
+};
+
+/** Strokes centred on the origin. SVG text would depend on the fonts of the host. */
+const LETTER_PATHS: Record<PierId | "P", string> = {
+  A: "M-17 20L0-20L17 20M-11 8H11",
+  B: "M-13-1H3a9.5 9.5 0 0 0 0-19H-13V20H4a10.5 10.5 0 0 0 0-21",
+  C: "M16-12A18 20.5 0 1 0 16 12",
+  D: "M-15-20V20H-3a19 20 0 0 0 0-40Z",
+  E: "M13-20H-12V20H13M-12 0H10",
+  F: "M13-20H-11V20M-11 1H10",
+  G: "M14-13A18 20.5 0 1 0 18 2H4",
+  P: "M-12 20V-20H2a12 12 0 0 1 0 24H-12",
+};
+
+export type ColorScheme = keyof typeof PALETTES;
+export type PlaceLocation = Pick<Place, "position" | "nearestGate" | "zone">;
+type Palette = (typeof PALETTES)[ColorScheme];
+
+function drawShapes(shapes: TerminalShape[], color: string, insetMeters = 0): string {
+  const paths = shapes.map(
+    ({ path, strokeWidth }) =>
+      `<path d="${path}" stroke-width="${strokeWidth - 2 * insetMeters}"/>`,
+  );
+  return `<g fill="${color}" stroke="${color}">${paths.join("")}</g>`;
+}
+
+function drawLetter(letter: PierId | "P", { x, y }: TerminalPoint, color: string): string {
+  return `<path d="${LETTER_PATHS[letter]}" transform="translate(${x} ${y}) scale(1.15)" fill="none"
+    stroke="${color}" stroke-width="10.5"/>`;
+}
+
+function drawCarParks(palette: Palette): string {
+  const { carParks } = TERMINAL_LAYOUT;
+  const yValues = carParks.flatMap(({ points }) => points.map(({ y }) => y));
+  const center = { x: 0, y: (Math.min(...yValues) + Math.max(...yValues)) / 2 };
+  return drawShapes(carParks, palette.hall) + drawLetter("P", center, palette.label);
+}
+
+/** Only a known position gets a dot. A nearest gate gets a dashed circle, and a zone an outline. */
+function drawMarker(marker: PlaceMarker, { accent, accentTint }: Palette): string {
+  if (marker.kind === "zone") {
+    const { shapes } = marker;
+    return drawShapes(shapes, accent) + drawShapes(shapes, accentTint, OUTLINE_WIDTH_METERS);
+  }
+  const circle = `cx="${marker.point.x}" cy="${marker.point.y}" fill="${accent}"`;
+  if (marker.kind === "gate") {
+    return `<circle ${circle} r="${HALO_RADIUS_METERS}" fill-opacity=".3" stroke="${accent}"
+      stroke-width="${OUTLINE_WIDTH_METERS}" stroke-dasharray="16 17"/>`;
+  }
+  return `<circle ${circle} r="${HALO_RADIUS_METERS}" fill-opacity=".22"/>
+    <circle ${circle} r="${DOT_RADIUS_METERS}" stroke="#FFFFFF" stroke-width="13"/>`;
+}
+
+/** Returns an SVG of the terminal that marks `location` as precisely as it is known. */
+export function drawLocation(location: PlaceLocation, colorScheme: ColorScheme): string {
+  const { carParks, landsideHall, mainBuilding, piers, pierLabels } = TERMINAL_LAYOUT;
+  const { width, height } = IMAGE_SIZE;
+  const palette = PALETTES[colorScheme];
+  const marker = getPlaceMarker(location);
+  const isLandside = ZONES[location.zone].side === "landside";
+  const framedShapes = isLandside ? [...piers, ...carParks] : piers;
+  const framedPoints = [
+    ...framedShapes.flatMap(({ points }) => points),
+    ...listMarkerPoints(marker),
+  ];
+  const viewBox = formatViewBox(fitViewBox(framedPoints, width / height, PADDING_METERS));
+
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+    <rect width="100%" height="100%" fill="${palette.ground}"/>
+    <svg viewBox="${viewBox}" stroke-linecap="round" stroke-linejoin="round">
+      ${isLandside ? drawCarParks(palette) : ""}
+      ${drawShapes([landsideHall], palette.hall)}
+      ${drawShapes([mainBuilding, ...piers], palette.building)}
+      ${drawMarker(marker, palette)}
+      ${pierLabels.map(({ pier, position }) => drawLetter(pier, position, palette.label)).join("")}
+    </svg>
+  </svg>`;
+}

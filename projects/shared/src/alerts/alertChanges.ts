@@ -8,17 +8,21 @@ const MIN_TIME_CHANGE_MS = 10 * millisecondsInMinute;
 /** The statuses that say only how punctual a flight is. */
 const PUNCTUALITY_STATUSES = new Set<FlightStatus>(["scheduled", "on_time", "delayed"]);
 
+/** The fields of a flight that alerts read. */
+export type AlertFlight = NotifiedState &
+  Pick<Flight, "direction" | "cityName" | "scheduledTime" | "actualTime">;
+
 export type AlertChange =
   | { type: "status"; previousValue: DisplayStatus; value: DisplayStatus }
   | { type: "time"; previousValue: string; value: string }
   | { type: "gate" | "carousel"; previousValue: string | null; value: string };
 
 /** A null estimate compares as the scheduled time. */
-function getExpectedTime(state: NotifiedState, flight: Flight): string {
+function getExpectedTime(state: NotifiedState, flight: AlertFlight): string {
   return state.estimatedTime ?? flight.scheduledTime;
 }
 
-function getTimeShiftMs(lastState: NotifiedState, flight: Flight): number {
+function getTimeShiftMs(lastState: NotifiedState, flight: AlertFlight): number {
   const previousMs = Date.parse(getExpectedTime(lastState, flight));
   return Math.abs(Date.parse(getExpectedTime(flight, flight)) - previousMs);
 }
@@ -27,7 +31,7 @@ function getAlertInstruction({ passengerInstruction }: NotifiedState): Passenger
   return passengerInstruction === "check_in_open" ? null : passengerInstruction;
 }
 
-function hasStatusChanged(lastState: NotifiedState, flight: Flight): boolean {
+function hasStatusChanged(lastState: NotifiedState, flight: AlertFlight): boolean {
   if (lastState.status === flight.status) return false;
   // The feed clears its baggage remark when the last bag is delivered.
   if (lastState.status === "baggage" && flight.status === "landed") return false;
@@ -38,7 +42,7 @@ function hasStatusChanged(lastState: NotifiedState, flight: Flight): boolean {
   return statuses.includes("delayed") && getTimeShiftMs(lastState, flight) === 0;
 }
 
-function detectStatusChange(lastState: NotifiedState, flight: Flight): AlertChange | null {
+function detectStatusChange(lastState: NotifiedState, flight: AlertFlight): AlertChange | null {
   const previousValue = getAlertInstruction(lastState) ?? lastState.status;
   const instruction = getAlertInstruction(flight);
   if (instruction !== null && instruction !== previousValue) {
@@ -50,7 +54,7 @@ function detectStatusChange(lastState: NotifiedState, flight: Flight): AlertChan
   return { type: "status", previousValue: replacedValue, value: flight.status };
 }
 
-function detectTimeChange(lastState: NotifiedState, flight: Flight): AlertChange | null {
+function detectTimeChange(lastState: NotifiedState, flight: AlertFlight): AlertChange | null {
   if (getTimeShiftMs(lastState, flight) < MIN_TIME_CHANGE_MS) return null;
   const previousValue = getExpectedTime(lastState, flight);
   return { type: "time", previousValue, value: getExpectedTime(flight, flight) };
@@ -59,7 +63,7 @@ function detectTimeChange(lastState: NotifiedState, flight: Flight): AlertChange
 function detectAssignmentChange(
   type: "gate" | "carousel",
   lastState: NotifiedState,
-  flight: Flight,
+  flight: AlertFlight,
 ): AlertChange | null {
   const value = flight[type];
   const previousValue = lastState[type];
@@ -67,7 +71,7 @@ function detectAssignmentChange(
 }
 
 /** False for a value that no longer concerns a traveller, such as a cancelled flight's gate. */
-export function isAlertTypeRelevant(type: AlertChange["type"], flight: Flight): boolean {
+export function isAlertTypeRelevant(type: AlertChange["type"], flight: AlertFlight): boolean {
   if (type === "status") return true;
   return type === "carousel" ? !isCancelledOrDiverted(flight) : !isFlightFinished(flight);
 }
@@ -75,7 +79,7 @@ export function isAlertTypeRelevant(type: AlertChange["type"], flight: Flight): 
 /** Returns what a traveller who knows `lastNotifiedState` must be told, in message order. */
 export function detectAlertChanges(
   lastNotifiedState: NotifiedState,
-  flight: Flight,
+  flight: AlertFlight,
 ): AlertChange[] {
   return [
     detectAssignmentChange("gate", lastNotifiedState, flight),

@@ -1,8 +1,8 @@
 import { formatFlightStatus, getDisplayStatus, STATUS_LABELS } from "../flights";
-import type { AlertType, Flight, Language } from "../models";
+import type { AlertType, Language } from "../models";
 import { getLocalizedText } from "../text";
 import { formatTimeWithDate } from "../time";
-import { type AlertChange, isAlertTypeRelevant } from "./alertChanges";
+import { type AlertChange, type AlertFlight, isAlertTypeRelevant } from "./alertChanges";
 
 const SEPARATOR = " · ";
 
@@ -39,7 +39,7 @@ export interface AlertMessage {
 }
 
 interface AlertMessageInput {
-  flight: Flight;
+  flight: AlertFlight;
   changes: readonly AlertChange[];
   savedNumber: string;
   language: Language;

@@ -1,5 +1,5 @@
 import { buildFlight } from "@leylek/fixtures/factories";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { getNotifiedState, planAlert } from "./alertPlan";

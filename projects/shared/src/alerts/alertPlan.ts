@@ -1,5 +1,5 @@
-import type { AlertType, Flight, NotifiedState } from "../models";
-import { type AlertChange, detectAlertChanges } from "./alertChanges";
+import type { AlertType, NotifiedState } from "../models";
+import { type AlertChange, type AlertFlight, detectAlertChanges } from "./alertChanges";
 
 export interface AlertPlan {
   /** Empty when the device has switched off the type of every change. */
@@ -9,14 +9,14 @@ export interface AlertPlan {
 }
 
 /** Replaces a null estimate with the scheduled time, so that a later retiming is a change. */
-export function getNotifiedState(flight: Flight): NotifiedState {
+export function getNotifiedState(flight: AlertFlight): NotifiedState {
   const { status, passengerInstruction, gate, carousel } = flight;
   const estimatedTime = flight.estimatedTime ?? flight.scheduledTime;
   return { status, passengerInstruction, gate, estimatedTime, carousel };
 }
 
 /** A message states the whole flight. An emptied gate or carousel keeps its last value. */
-function getStateAfterMessage(lastState: NotifiedState, flight: Flight): NotifiedState {
+function getStateAfterMessage(lastState: NotifiedState, flight: AlertFlight): NotifiedState {
   return {
     ...getNotifiedState(flight),
     gate: flight.gate ?? lastState.gate,
@@ -28,7 +28,11 @@ function getStateAfterMessage(lastState: NotifiedState, flight: Flight): Notifie
  * Records a change that is switched off, so that switching it on later does not send old news.
  * The other fields keep their baseline, since the traveller was told nothing.
  */
-function applyMutedChange(state: NotifiedState, type: AlertType, flight: Flight): NotifiedState {
+function applyMutedChange(
+  state: NotifiedState,
+  type: AlertType,
+  flight: AlertFlight,
+): NotifiedState {
   const { status, passengerInstruction, estimatedTime } = getNotifiedState(flight);
   if (type === "status") return { ...state, status, passengerInstruction };
   // A move into or out of `delayed` belongs to the time change that caused it.
@@ -39,7 +43,7 @@ function applyMutedChange(state: NotifiedState, type: AlertType, flight: Flight)
 /** Applies a device's `alertTypes` to the changes of `flight`. Returns null when there are none. */
 export function planAlert(
   lastNotifiedState: NotifiedState,
-  flight: Flight,
+  flight: AlertFlight,
   alertTypes: readonly AlertType[],
 ): AlertPlan | null {
   const allChanges = detectAlertChanges(lastNotifiedState, flight);

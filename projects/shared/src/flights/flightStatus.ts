@@ -11,6 +11,11 @@ import { getDelayMinutes, isFlightFinished, isFlightLate, isFlightPending } from
 /** What a status chip says. */
 export type DisplayStatus = FlightStatus | PassengerInstruction | "no_recent_update";
 
+type FlightStatusFields = Pick<
+  Flight,
+  "status" | "passengerInstruction" | "scheduledTime" | "estimatedTime" | "actualTime"
+>;
+
 export type Tone = "neutral" | "success" | "warning" | "danger" | "info";
 
 /** The app, the push messages and the public flight page use the same words. */
@@ -48,7 +53,7 @@ export const STATUS_TONES: Record<DisplayStatus, Tone> = {
   no_recent_update: "neutral",
 };
 
-export function getDisplayStatus(flight: Flight, now: Date): DisplayStatus {
+export function getDisplayStatus(flight: FlightStatusFields, now: Date): DisplayStatus {
   if (isFlightFinished(flight)) return flight.status;
   if (!isFlightPending(flight, now)) return "no_recent_update";
   return flight.passengerInstruction ?? flight.status;
@@ -60,7 +65,11 @@ export function formatDelay(delayMinutes: number, language: Language): string {
 }
 
 /** Returns the text of the status chip, with the length of the delay when it is known. */
-export function formatFlightStatus(flight: Flight, now: Date, language: Language): string {
+export function formatFlightStatus(
+  flight: FlightStatusFields,
+  now: Date,
+  language: Language,
+): string {
   const displayStatus = getDisplayStatus(flight, now);
   if (displayStatus === "delayed" && isFlightLate(flight)) {
     return formatDelay(getDelayMinutes(flight), language);

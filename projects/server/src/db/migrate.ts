@@ -3,12 +3,14 @@ import { type Migration, Migrator } from "kysely/migration";
 import type { Database } from "./database";
 import * as core from "./migrations/001-core";
 import * as flights from "./migrations/002-flights";
+import * as alerts from "./migrations/003-alerts";
 import * as content from "./migrations/004-content";
 
 /** Append only: a released migration is never edited or renamed. */
 const MIGRATIONS: Record<string, Migration> = {
   "001-core": core,
   "002-flights": flights,
+  "003-alerts": alerts,
   "004-content": content,
 };
 

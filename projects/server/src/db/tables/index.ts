@@ -1,5 +1,6 @@
+import type { AlertTables } from "./alerts";
 import type { ContentTables } from "./content";
 import type { CoreTables } from "./core";
 import type { FlightTables } from "./flights";
 
-export type Tables = CoreTables & FlightTables & ContentTables;
+export type Tables = CoreTables & FlightTables & AlertTables & ContentTables;

@@ -7,14 +7,20 @@ import { type BoardRequest, parseBoardRequest } from "./board-request";
 import { createControlRouter } from "./control-routes";
 import { type FeedFailure, isRequestAffected, sendFailure } from "./feed-failure";
 import type { FeedRow } from "./feed-row";
+import type { GeneratorOptions } from "./generator/day-plan";
+import { createGeneratedRowSource } from "./generator/generated-rows";
 import { createRowStore, FlightNotFoundError, type RowStore } from "./row-store";
 
 const BOARD_PATH = "/umbraco/api/FlightInfo/GetFlightStatusBoard";
 const MAX_LOGGED_REQUEST_COUNT = 10_000;
 
-interface FeedSimulatorOptions extends ListenOptions {
-  clock: { getNow: () => Date };
+export interface FeedContent extends GeneratorOptions {
+  /** The rows to serve. Without them, the simulator generates the rows of any date. */
   rows?: FeedRow[];
+}
+
+interface FeedSimulatorOptions extends FeedContent, ListenOptions {
+  clock: { getNow: () => Date };
 }
 
 export interface FeedSimulator extends Omit<RowStore, "listRows"> {
@@ -37,8 +43,9 @@ const rejectInvalidRequest: ErrorRequestHandler = (error, _request, response, ne
 
 /** Starts a server that speaks the wire format of Istanbul Airport's flight board. */
 export async function startFeedSimulator(options: FeedSimulatorOptions): Promise<FeedSimulator> {
-  const { clock, rows = [] } = options;
-  const rowStore = createRowStore(() => rows, clock.getNow);
+  const { clock, rows } = options;
+  const rowStore = createRowStore(createGeneratedRowSource(clock.getNow, options), clock.getNow);
+  if (rows) rowStore.setRows(rows);
   const requests: BoardRequest[] = [];
   let failure: FeedFailure | null = null;
 

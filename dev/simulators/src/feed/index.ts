@@ -1,2 +1,3 @@
 export { buildArrivalFeedRow, buildFeedRow, type FeedRow } from "./feed-row";
-export { type FeedSimulator, startFeedSimulator } from "./feed-simulator";
+export { type FeedContent, type FeedSimulator, startFeedSimulator } from "./feed-simulator";
+export { generateFeedRows } from "./generator/generated-rows";

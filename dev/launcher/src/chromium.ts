@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
+import { readSettings } from "./settings";
 import { SetupError } from "./setup-error";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "google-chrome-stable"];
@@ -17,8 +18,8 @@ const INSTALL_PATHS = [
  * Returns CHROMIUM_PATH, or else the Chromium or Chrome on PATH or in a usual install location.
  * @throws SetupError when that executable does not exist.
  */
-export function findChromium(environment = process.env): string {
-  const { CHROMIUM_PATH, PATH = "" } = environment;
+export function findChromium(settings = readSettings()): string {
+  const { CHROMIUM_PATH, PATH = "" } = settings;
   if (CHROMIUM_PATH) {
     if (existsSync(CHROMIUM_PATH)) return CHROMIUM_PATH;
     throw new SetupError(`CHROMIUM_PATH must name an existing file, received "${CHROMIUM_PATH}"`);

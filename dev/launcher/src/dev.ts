@@ -1,0 +1,39 @@
+import { getDevAddresses, getPublicUrl, printAddresses } from "./addresses";
+import { startBackend } from "./backend";
+import { createMetroCommand, runCommands } from "./commands";
+import { createDevDatabase, getDatabaseUrl } from "./database";
+import { checkPorts } from "./ports";
+import { checkPostgres } from "./postgres-check";
+import { runScript } from "./run-script";
+import { SEED_STEPS } from "./seed-steps";
+import { readSettings } from "./settings";
+
+await runScript(async (stopSignal) => {
+  const addresses = getDevAddresses();
+  await checkPostgres();
+  await checkPorts(Object.values(addresses.ports), addresses.listenHost);
+  await createDevDatabase();
+
+  console.log("Starting the simulators and the server");
+  const { LOG_LEVEL = "warn", FEED_POLL_INTERVAL_SECONDS = "5" } = readSettings();
+  const backend = await startBackend({
+    addresses,
+    databaseUrl: getDatabaseUrl(),
+    environment: { LOG_LEVEL, FEED_POLL_INTERVAL_SECONDS },
+    isWatchEnabled: true,
+    onPushMessage: ({ platform, title, body }) =>
+      console.log(`[${platform} push] ${title}: ${body}`),
+  });
+
+  try {
+    for (const runSeedStep of SEED_STEPS) {
+      stopSignal.throwIfAborted();
+      await runSeedStep(backend);
+    }
+    stopSignal.throwIfAborted();
+    printAddresses(addresses, { "Feed simulator": `${getPublicUrl(addresses, "feed")}/control` });
+    await runCommands([createMetroCommand(addresses)]);
+  } finally {
+    await backend.stop();
+  }
+});

@@ -1,11 +1,15 @@
 import type { Logger } from "pino";
 
+import { watchAirlines } from "./airlines/airline-cache";
+import { seedAirlines } from "./airlines/airline-insert";
 import { createApp } from "./app";
 import type { Config } from "./config";
 import type { Clock, ServerContext } from "./context";
 import { createDatabase } from "./db/database";
 import { createDatasetWatcher } from "./db/dataset-watcher";
 import { migrateDatabase } from "./db/migrate";
+import { startFeedPoller } from "./feed/feed-poller";
+import { watchFlights } from "./flights/flight-cache";
 import { startListener } from "./http/listener";
 import { type BackgroundTask, startPeriodicTask } from "./lib/periodic-task";
 
@@ -23,8 +27,12 @@ export async function startServer(
   const context: ServerContext = { config, logger, clock, database, datasetWatcher };
 
   await migrateDatabase(database);
+  await seedAirlines(database, clock.getNow());
 
-  const app = createApp({ ...context });
+  const flightCache = await watchFlights(context);
+  const airlineCache = await watchAirlines(context);
+
+  const app = createApp({ ...context, flightCache, airlineCache });
   const listener = await startListener(app, config.HOST, config.PORT);
   logger.info({ port: listener.port }, "server listening");
 
@@ -36,6 +44,7 @@ export async function startServer(
       getDelayMs: (failureCount) =>
         failureCount === 0 ? CACHE_REFRESH_INTERVAL_MS : CACHE_RETRY_INTERVAL_MS,
     }),
+    startFeedPoller(context, () => Promise.resolve()),
   ];
 
   return {

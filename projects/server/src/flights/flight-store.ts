@@ -1,21 +1,33 @@
 import type { Flight } from "@leylek/shared";
-import { type ExpressionOrFactory, sql, type SqlBool } from "kysely";
+import { mapValues } from "es-toolkit";
+import { type Expression, type Insertable, sql, type SqlBool } from "kysely";
 
 import { readAirlinesByCode } from "../airlines/airline-store";
 import type { Database } from "../db/database";
-import type { Tables } from "../db/tables";
+import type { FlightTable } from "../db/tables/flights";
 import { type StoredFlight, toFlight, toStoredFlight } from "./stored-flight";
 
-type FlightFilter = ExpressionOrFactory<Tables, "flights", SqlBool>;
+/** The number of flights to process between two queries, so that the event loop stays free. */
+export const FLIGHT_BATCH_SIZE = 250;
 
 /** Passes `values` as one array parameter, since a statement takes at most 65,535 parameters. */
-export function matchAny(column: "id" | "operatingFlightNumber", values: string[]): FlightFilter {
-  return sql<SqlBool>`${sql.ref(column)} = any(${values})`;
+export function matchAny(
+  column: "id" | "operatingCarrierCode" | "operatingFlightNumber",
+  values: string[],
+): Expression<SqlBool> {
+  return sql`${sql.ref(column)} = any(${values})`;
+}
+
+/** Matches the flights that one of `carrierCodes` operates or has a codeshare on. */
+export function matchCarrier(carrierCodes: string[]): Expression<SqlBool> {
+  const codesharePatterns = carrierCodes.map((carrierCode) => JSON.stringify([{ carrierCode }]));
+  const isOperatingCarrier = matchAny("operatingCarrierCode", carrierCodes);
+  return sql`(${isOperatingCarrier} or codeshares @> any(${codesharePatterns}::jsonb[]))`;
 }
 
 export async function readStoredFlights(
   database: Database,
-  filter: FlightFilter,
+  filter: Expression<SqlBool>,
 ): Promise<StoredFlight[]> {
   const rows = await database.selectFrom("flights").selectAll().where(filter).execute();
   return rows.map(toStoredFlight);
@@ -30,4 +42,25 @@ export async function findFlights(
   const storedFlights = await readStoredFlights(database, matchAny("id", flightIds));
   const airlines = await readAirlinesByCode(database);
   return storedFlights.map((stored) => toFlight(stored, airlines, publicUrl));
+}
+
+function toFlightRow({ actualTime, ...flight }: StoredFlight): Insertable<FlightTable> {
+  return {
+    ...flight,
+    codeshares: JSON.stringify(flight.codeshares),
+    changeEvents: JSON.stringify(flight.changeEvents),
+  };
+}
+
+/** Inserts or replaces `flights` in one statement. */
+export async function upsertFlights(transaction: Database, flights: StoredFlight[]): Promise<void> {
+  const rows = flights.map(toFlightRow);
+  const [firstRow] = rows;
+  if (!firstRow) return;
+  const newValues = mapValues(firstRow, (_value, column) => sql.ref<never>(`excluded.${column}`));
+  await transaction
+    .insertInto("flights")
+    .values(rows)
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(newValues))
+    .execute();
 }

@@ -1,0 +1,93 @@
+import { hash } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { readFile } from "node:fs/promises";
+import { createRequire } from "node:module";
+
+import { once } from "es-toolkit";
+import { create as parseFont, type Font } from "fontkit";
+import sharp from "sharp";
+
+import type { Database } from "../db/database";
+import { storeMedia } from "../media/media-store";
+
+/** Three times the largest tile in the app. */
+const LOGO_SIZE = 144;
+const ICON_PADDING = 24;
+const ICON_SIZE = LOGO_SIZE - 2 * ICON_PADDING;
+const MONOGRAM_FONT_SIZE = 58;
+const MONOGRAM_MAX_WIDTH = 104;
+
+/** Each has a contrast ratio of at least 4.5 with white. */
+const MONOGRAM_COLORS = [
+  "#0B4EA2",
+  "#16325C",
+  "#0B6A8C",
+  "#0F6B5C",
+  "#4A3B9B",
+  "#7A2668",
+  "#9F1D35",
+  "#3D4A5C",
+];
+
+const require = createRequire(import.meta.url);
+
+const loadMonogramFont = once(() => {
+  const fontPath = require.resolve("@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf");
+  return parseFont(readFileSync(fontPath)) as Font;
+});
+
+/** Centers `image` on a white square. The app shows the result edge to edge on a rounded tile. */
+export function renderLogo(image: Buffer): Promise<Buffer> {
+  const background = "white";
+  return sharp(image, { autoOrient: true })
+    .resize(ICON_SIZE, ICON_SIZE, { fit: "contain", background })
+    .flatten({ background })
+    .extend({
+      top: ICON_PADDING,
+      right: ICON_PADDING,
+      bottom: ICON_PADDING,
+      left: ICON_PADDING,
+      background,
+    })
+    .png()
+    .toBuffer();
+}
+
+/** `iconName` is the name of an airline's directory in soaring-symbols. */
+export async function renderIcon(iconName: string): Promise<Buffer> {
+  const iconPath = require.resolve(`soaring-symbols/assets/${iconName}/icon.svg`);
+  return renderLogo(await readFile(iconPath));
+}
+
+// The letters are outlines, because SVG text would be drawn in the fonts of the host.
+function drawMonogramText(text: string): string {
+  const font = loadMonogramFont();
+  let textWidth = 0;
+  const paths = font.glyphsForString(text).map((glyph) => {
+    const path = `<path transform="translate(${textWidth})" d="${glyph.path.toSVG()}"/>`;
+    textWidth += glyph.advanceWidth;
+    return path;
+  });
+  const scale = Math.min(MONOGRAM_FONT_SIZE / font.unitsPerEm, MONOGRAM_MAX_WIDTH / textWidth);
+  const left = (LOGO_SIZE - textWidth * scale) / 2;
+  const baseline = (LOGO_SIZE + font.capHeight * scale) / 2;
+  const transform = `translate(${left} ${baseline}) scale(${scale} ${-scale})`;
+  return `<g fill="white" transform="${transform}">${paths.join("")}</g>`;
+}
+
+/** Draws `carrierCode` in white on a color that the code determines. */
+export function renderMonogram(carrierCode: string): Promise<Buffer> {
+  const colorIndex = hash("sha256", carrierCode, "buffer").readUInt8() % MONOGRAM_COLORS.length;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${LOGO_SIZE}" height="${LOGO_SIZE}">
+    ${drawMonogramText(carrierCode)}
+  </svg>`;
+  return sharp(Buffer.from(svg))
+    .flatten({ background: MONOGRAM_COLORS[colorIndex] })
+    .png()
+    .toBuffer();
+}
+
+/** Stores the result of a render function of this module and returns its file name. */
+export function storeLogo(database: Database, logo: Buffer): Promise<string> {
+  return storeMedia(database, "png", [{ width: LOGO_SIZE, content: logo }]);
+}

@@ -1,0 +1,110 @@
+import {
+  type FlightListDelta,
+  type FlightListQuery,
+  sortFlights,
+  toAirportIsoTime,
+} from "@leylek/shared";
+import { LRUCache } from "lru-cache";
+
+import { createSnapshot, type Snapshot } from "../http/snapshot";
+import type { CachedList, FlightCache } from "./flight-cache";
+import { getListKey } from "./flight-lists";
+
+// Limits for the snapshots of deltas and details. A flight takes about 1 KB in a snapshot.
+const MAX_SNAPSHOT_COUNT = 3000;
+const MAX_SNAPSHOT_FLIGHT_COUNT = 15_000;
+
+const EMPTY_LIST: CachedList = {
+  content: { flights: [], revision: 0, updatedAt: toAirportIsoTime(new Date(0)) },
+  members: [],
+  knownRevisions: new Set(),
+  removals: {},
+};
+
+export interface FlightResponse {
+  snapshot: Snapshot;
+  feedCheckedAt: string | null;
+}
+
+interface FlightResponses {
+  /** `query.day` must be a date. Gives a delta when the list once had `query.sinceRevision`. */
+  getList: (query: FlightListQuery) => Promise<FlightResponse>;
+  findDetail: (flightId: string) => Promise<FlightResponse | undefined>;
+}
+
+function createDelta(list: CachedList, sinceRevision: number): FlightListDelta {
+  const flights = list.members
+    .filter(({ revision }) => revision > sinceRevision)
+    .map(({ detail }) => detail.flight);
+  const changedIds = new Set(flights.map(({ id }) => id));
+  const removedIds = Object.entries(list.removals)
+    .filter(([id, revision]) => revision > sinceRevision && !changedIds.has(id))
+    .map(([id]) => id);
+  return { ...list.content, flights: sortFlights(flights), removedIds, isDelta: true };
+}
+
+/** Builds each snapshot at its first request. Concurrent requests share one promise. */
+export function createFlightResponses(flightCache: FlightCache): FlightResponses {
+  const listSnapshots = new WeakMap<CachedList, Promise<Snapshot>>();
+  const recentSnapshots = new LRUCache<string, Promise<Snapshot>>({
+    max: MAX_SNAPSHOT_COUNT,
+    maxSize: MAX_SNAPSHOT_FLIGHT_COUNT,
+  });
+
+  function getListSnapshot(list: CachedList): Promise<Snapshot> {
+    let snapshot = listSnapshots.get(list);
+    if (!snapshot) {
+      snapshot = createSnapshot(list.content);
+      listSnapshots.set(list, snapshot);
+    }
+    return snapshot;
+  }
+
+  function getDeltaSnapshot(
+    listKey: string,
+    list: CachedList,
+    sinceRevision: number,
+  ): Promise<Snapshot> {
+    const key = `${listKey}/${sinceRevision}/${list.content.revision}`;
+    let snapshot = recentSnapshots.get(key);
+    if (!snapshot) {
+      const delta = createDelta(list, sinceRevision);
+      snapshot = createSnapshot(delta);
+      recentSnapshots.set(key, snapshot, { size: Math.max(delta.flights.length, 1) });
+    }
+    return snapshot;
+  }
+
+  async function getList(query: FlightListQuery): Promise<FlightResponse> {
+    const { listsByKey, feedCheckTimes } = flightCache.getValue();
+    const { direction, scope, sinceRevision } = query;
+    const feedCheckedAt = feedCheckTimes[direction][scope];
+    const listKey = getListKey(query);
+    const list = listsByKey.get(listKey) ?? EMPTY_LIST;
+
+    const snapshot = await getListSnapshot(list);
+    if (sinceRevision === undefined || !list.knownRevisions.has(sinceRevision)) {
+      return { snapshot, feedCheckedAt };
+    }
+    // A delta has the ETag of the list that results from it, so the next request gets a 304.
+    const { bodies } = await getDeltaSnapshot(listKey, list, sinceRevision);
+    return { snapshot: { etag: snapshot.etag, bodies }, feedCheckedAt };
+  }
+
+  async function findDetail(flightId: string): Promise<FlightResponse | undefined> {
+    const { flightsById, feedCheckTimes } = flightCache.getValue();
+    const cachedFlight = flightsById.get(flightId);
+    if (!cachedFlight) return undefined;
+
+    const key = `${flightId}/${cachedFlight.revision}`;
+    let snapshot = recentSnapshots.get(key);
+    if (!snapshot) {
+      snapshot = createSnapshot(cachedFlight.detail);
+      recentSnapshots.set(key, snapshot, { size: 1 });
+    }
+    const { direction, scope } = cachedFlight.detail.flight;
+    return { snapshot: await snapshot, feedCheckedAt: feedCheckTimes[direction][scope] };
+  }
+
+  return { getList, findDetail };
+}

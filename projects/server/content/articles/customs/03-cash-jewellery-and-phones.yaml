@@ -12,9 +12,9 @@ body:
     <p>You need not declare it, but you must answer truthfully if asked: the fine is 10% of any sum
     you do not disclose. Loans, gifts and inheritances have to come through a bank.</p>
     <h2>Jewellery</h2>
-    <p>Personal jewellery worth up to <strong>US$15,000</strong> can be taken in or out (limit as
-    listed in January 2027). To take out more, show that you declared it on entry or bought it in
-    Türkiye.</p>
+    <p>Personal jewellery worth up to <strong>US$15,000</strong> can be taken in or out, according
+    to undated official guidance. To take out more, show that you declared it on entry or bought it
+    in Türkiye.</p>
     <h2>Phones from abroad</h2>
     <ul>
       <li>You may bring in one phone every three calendar years free of customs duty, for use on
@@ -35,8 +35,8 @@ body:
     tutarın %10'u kadar ceza kesilir. Borç, hediye ve miras paraları banka yoluyla
     getirilmelidir.</p>
     <h2>Ziynet eşyası</h2>
-    <p>Değeri <strong>15.000 ABD dolarını</strong> aşmayan kişisel ziynet eşyasını ülkeye
-    getirebilir ve ülkeden çıkarabilirsiniz (Ocak 2027'de belirtilen sınır). Fazlasını çıkarmak için
+    <p>Tarihi belirtilmeyen resmî bilgiye göre, değeri <strong>15.000 ABD dolarını</strong> aşmayan
+    kişisel ziynet eşyasını ülkeye getirebilir ve ülkeden çıkarabilirsiniz. Fazlasını çıkarmak için
     girişte beyan ettiğinizi ya da Türkiye'den satın aldığınızı belgelemeniz gerekir.</p>
     <h2>Yurt dışından getirilen telefonlar</h2>
     <ul>

@@ -29,7 +29,7 @@ body:
     writing.</p>
   tr: |
     <p>Daha fazla zamana ya da desteğe ihtiyaç duyabileceğinizi görevlilere göstermek için
-    danışmadan ücretsiz bir <strong>ayçiçeği yaka ipi</strong> alın. Belge istenmez. Yaka ipi
+    danışmadan ücretsiz bir <strong>ayçiçeği yaka kartı</strong> alın. Belge istenmez. Bu kart
     sıralarda öncelik sağlamaz.</p>
     <h2>Çok Özel Misafir Kartı</h2>
     <p>Kalabalık ve gürültü sizi ya da çocuğunuzu zorluyorsa kimlerin yararlanabildiğini

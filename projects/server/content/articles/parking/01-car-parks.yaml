@@ -30,8 +30,8 @@ body:
     <a href="https://www.istairport.com/en/airport/airport-transportation/airport-carpark">airport's parking page</a>.</p>
   tr: |
     <p>Katlı otopark terminalin tam karşısındadır. Uçacaksanız <strong>P6 katına</strong>, yolcu
-    karşılayacaksanız <strong>P3 katına</strong> yönelin; bu katlar sırasıyla giden ve gelen yolcu
-    kapılarına bakar.</p>
+    karşılayacaksanız <strong>P3 katına</strong> yönelin; bu katlar sırasıyla giden yolcu
+    girişlerine ve gelen yolcu çıkışlarına bakar.</p>
     <h2>Blok seçimi</h2>
     <p>Bloklar renklerle adlandırılır. Batıdan doğuya:</p>
     <table>

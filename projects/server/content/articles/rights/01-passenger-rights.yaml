@@ -10,7 +10,7 @@ body:
     within 7 days, the earliest alternative flight, or a flight on a later date</strong>. You can
     also take the refund once a delay reaches 5 hours.</p>
     <p>Türkiye's rules, called SHY-YOLCU, cover every airline leaving the country and Turkish
-    airlines flying to it. You need a confirmed booking and must have checked in on time.</p>
+    carriers flying to it. You need a confirmed booking and must have checked in on time.</p>
     <h2>What to do now</h2>
     <ol>
       <li>Go to the airline's desk and ask for the reason in writing.</li>
@@ -65,9 +65,9 @@ body:
     <p>Uçuşunuz iptal edilirse ya da uçağa kabul edilmezseniz <strong>7 gün içinde ücret iadesi, en
     erken alternatif uçuş veya ileri tarihli bir uçuş</strong> arasında seçim yapabilirsiniz.
     Gecikme 5 saati bulduğunda da iade isteyebilirsiniz.</p>
-    <p>SHY-YOLCU yönetmeliği, Türkiye'den kalkan bütün havayollarını ve Türk havayollarının
-    Türkiye'ye gelen uçuşlarını kapsar. Onaylı bir rezervasyonunuzun olması ve zamanında check-in
-    yaptırmanız gerekir.</p>
+    <p>SHY-YOLCU yönetmeliği, Türkiye'den kalkan bütün uçuşları ve Türk taşıyıcıların Türkiye'ye
+    gelen uçuşlarını kapsar. Onaylı bir rezervasyonunuzun olması ve zamanında check-in yaptırmanız
+    gerekir.</p>
     <h2>Şimdi ne yapmalı?</h2>
     <ol>
       <li>Havayolunun bankosuna gidin ve aksaklığın nedenini yazılı olarak isteyin.</li>
@@ -77,7 +77,7 @@ body:
       Müdürlüğüne (SHGM) ulaşın.</li>
     </ol>
     <h2>Tazminat</h2>
-    <p>Teknik veya operasyonel nedenlerle <strong>varış yerinize 3 saat ya da daha geç
+    <p>Teknik veya operasyonel nedenlerle <strong>varış yerinize en az 3 saat geç
     ulaşırsanız</strong>, isteğiniz dışında uçağa alınmazsanız veya uçuşunuz iki haftadan az süre
     kala, uygun bir alternatif sunulmadan iptal edilirse tazminat hakkınız doğabilir.</p>
     <table>

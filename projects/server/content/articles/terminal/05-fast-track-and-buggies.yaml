@@ -32,8 +32,8 @@ body:
       aktarma pasaport kontrolünde öncelikli geçiş.</li>
       <li><strong>Buggy:</strong> terminalde belirli duraklar arasında araçla ulaşım.</li>
       <li><strong>Karşılama ve uğurlama (Meet &amp; Greet):</strong> gidişte, gelişte veya aktarmada
-      size eşlik eden bir görevli. Önceden rezervasyon yaptırın. Ücreti 2026 sonunda yaklaşık 207,50
-      € + KDV idi.</li>
+      size eşlik eden bir görevli. Önceden rezervasyon yaptırın. Ücreti 2026 sonlarında yaklaşık
+      207,50 € + KDV idi.</li>
     </ul>
     <h2>65 yaş ve üzeri yolcular</h2>
     <p>2024 dolaylarında yayımlanan koşullara göre hızlı geçiş ve sabit güzergâhlı buggy

@@ -13,14 +13,14 @@ body:
     <table>
       <thead><tr><th>By</th><th>Minutes</th><th>Fare</th></tr></thead>
       <tbody>
-        <tr><td>Metro</td><td>65–80</td><td>Up to about 90 TL</td></tr>
+        <tr><td>Metro</td><td>65–80</td><td>About 90 TL</td></tr>
         <tr><td>Havaist</td><td>60–90</td><td>470 TL</td></tr>
-        <tr><td>Taxi</td><td>45–75</td><td>From about 2,000 TL</td></tr>
+        <tr><td>Taxi</td><td>45–75</td><td>About 2,000 TL</td></tr>
       </tbody>
     </table>
-    <p>Journey times are estimates. The metro fare covers two trains with an İstanbulkart at July
-    2026 prices. Coach and taxi fares are from November 2026; the taxi fare is an estimate without
-    tolls. All may have risen since.</p>
+    <p>Journey times are estimates. The metro fare adds up two full fares with an İstanbulkart at
+    July 2026 prices. Coach and taxi fares are from November 2026; the taxi fare is an estimate
+    without tolls. All may have risen since.</p>
     <h2>Where to board</h2>
     <ul>
       <li><strong>M11 metro:</strong> beyond the car park, roughly 10–15 minutes on foot.</li>
@@ -44,19 +44,19 @@ body:
     <table>
       <thead><tr><th>Araç</th><th>Dakika</th><th>Ücret</th></tr></thead>
       <tbody>
-        <tr><td>Metro</td><td>65–80</td><td>En çok 90 TL civarı</td></tr>
+        <tr><td>Metro</td><td>65–80</td><td>Yaklaşık 90 TL</td></tr>
         <tr><td>Havaist</td><td>60–90</td><td>470 TL</td></tr>
-        <tr><td>Taksi</td><td>45–75</td><td>En az 2.000 TL civarı</td></tr>
+        <tr><td>Taksi</td><td>45–75</td><td>Yaklaşık 2.000 TL</td></tr>
       </tbody>
     </table>
-    <p>Süreler tahminidir. Metro ücreti, Temmuz 2026 fiyatlarıyla İstanbulkart'la iki binişi kapsar.
-    Havaist ve taksi ücretleri Kasım 2026'ya aittir; taksi ücreti tahminidir ve geçiş ücretlerini
-    içermez. Fiyatlar o tarihten sonra artmış olabilir.</p>
+    <p>Süreler tahminidir. Metro ücreti, Temmuz 2026 fiyatlarıyla İstanbulkart'la iki tam binişin
+    toplamıdır. Havaist ve taksi ücretleri Kasım 2026'ya aittir; taksi ücreti tahminidir ve geçiş
+    ücretlerini içermez. Fiyatlar o tarihten sonra artmış olabilir.</p>
     <h2>Nereden binilir?</h2>
     <ul>
       <li><strong>M11 metrosu:</strong> otoparkın arkasında, yürüyerek yaklaşık 10–15 dakika.</li>
-      <li><strong>Havaist ve İETT otobüsleri:</strong> -2. katta. Terminal kapılarının önündeki
-      asansörleri kullanın.</li>
+      <li><strong>Havaist ve İETT otobüsleri:</strong> -2. katta. Terminalin önündeki asansörleri
+      kullanın.</li>
       <li><strong>Taksiler:</strong> gelen yolcu çıkışlarının önünde.</li>
     </ul>
     <h2>Gece mi iniyorsunuz?</h2>

@@ -48,7 +48,7 @@ body:
     <p>For timetables, see <a href="https://www.hava.ist">hava.ist</a> or call
     <a href="tel:+908508883334">+90 850 888 33 34</a>.</p>
   tr: |
-    <p>Otobüsler <strong>-2. kattaki</strong> Ulaşım Katı'ndan kalkar. Terminal kapılarının önündeki
+    <p>Otobüsler <strong>-2. kattaki</strong> Ulaşım Katı'ndan kalkar. Terminalin önündeki
     asansörlerle inebilirsiniz. Hat numaraları zaman içinde değiştiği için otobüsünüzü gideceği yere
     bakarak seçin.</p>
     <h2>Ana hatlar</h2>

@@ -27,9 +27,9 @@ body:
     2026 the İstanbulkart itself cost 165 TL, and a standard city ride was 46.20 TL with it or 65 TL
     by bank card. Airport lines may charge more.</p>
   tr: |
-    <p>İETT otobüsleri <strong>-2. kattaki</strong> Ulaşım Katı'ndan kalkar. Terminal kapılarının
-    önündeki asansörlerle inebilirsiniz. Vakti bol, bagajı az olan yolcular için uygundur; yolculuk
-    yaklaşık 60–100 dakika sürer.</p>
+    <p>İETT otobüsleri <strong>-2. kattaki</strong> Ulaşım Katı'ndan kalkar. Terminalin önündeki
+    asansörlerle inebilirsiniz. Vakti bol, bagajı az olan yolcular için uygundur; yolculuk yaklaşık
+    60–100 dakika sürer.</p>
     <h2>Hatlar</h2>
     <table>
       <thead><tr><th>Hat</th><th>Yön</th></tr></thead>
@@ -44,9 +44,9 @@ body:
     <p>Liste 2024'e aittir; güncel hatları durakta kontrol edin. H-9 Cevizlibağ hattı da çalışıyor
     olabilir. Şehir merkezi için en kullanışlı hat H-2'dir.</p>
     <h2>Ödeme</h2>
-    <p>İstanbulkart'ınızı ya da temassız banka kartınızı hazır bulundurun; nakit ödemeye güvenmeyin.
-    Temmuz 2026'da İstanbulkart'ın bedeli 165 TL, şehir içi tam bilet bu kartla 46,20 TL, banka
-    kartıyla 65 TL idi. Havalimanı hatlarında ücret daha yüksek olabilir.</p>
+    <p>İstanbulkart'ınızı ya da temassız banka kartınızı hazır bulundurun; nakit kabul
+    edilmeyebilir. Temmuz 2026'da İstanbulkart'ın bedeli 165 TL, şehir içi tam bilet bu kartla 46,20
+    TL, banka kartıyla 65 TL idi. Havalimanı hatlarında ücret daha yüksek olabilir.</p>
 mapPoints:
   - lat: 41.2588
     lng: 28.7426

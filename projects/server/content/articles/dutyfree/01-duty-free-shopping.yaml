@@ -1,6 +1,6 @@
 title:
-  en: Duty-free before you fly
-  tr: Uçuş öncesi duty free
+  en: Duty-free shopping
+  tr: Duty free alışverişi
 summary:
   en: Open 24 hours, just past passport control
   tr: Pasaport kontrolünden sonra, 24 saat açık
@@ -28,6 +28,12 @@ body:
       <li><strong>Changing planes again?</strong> Ask at the till whether liquids over 100 ml will
       pass security there, and keep the bag sealed with the receipt inside.</li>
     </ul>
+    <h2>On arrival</h2>
+    <p>Coming from abroad, you can shop at Unifree in the international arrivals area before you go
+    through customs. There is an electronics shop too, which passengers who stay in transit cannot
+    reach.</p>
+    <p>What you buy counts towards your Turkish limits: see <strong>Customs allowances</strong>,
+    under Info.</p>
   tr: |
     <p>Ana duty free mağazaları, pasaport kontrolünün hemen ardındaki <strong>Boğaz
     bölgesindedir</strong> ve 24 saat açık olarak duyurulmuştur. Alışveriş için dış hat biniş kartı
@@ -48,6 +54,12 @@ body:
       <li><strong>Bir aktarmanız daha mı var?</strong> 100 ml'yi aşan sıvıların oradaki güvenlikten
       geçip geçmeyeceğini kasada sorun; poşeti, fişi içinde olacak şekilde kapalı tutun.</li>
     </ul>
+    <h2>Varışta</h2>
+    <p>Yurt dışından geliyorsanız gümrükten geçmeden önce dış hatlar geliş alanındaki Unifree
+    mağazalarından alışveriş yapabilirsiniz. Burada bir elektronik mağazası da vardır; transit
+    alanda kalan yolcular bu mağazaya ulaşamaz.</p>
+    <p>Aldıklarınız Türkiye'ye girişteki limitinize sayılır; Bilgi bölümündeki <strong>Gümrük
+    muafiyetleri</strong> sayfasına bakın.</p>
 photoKeys:
   - shop-perfume-amber
   - shop-cosmetics

@@ -1,23 +1,34 @@
 import express, { type Express } from "express";
 
+import type { AdCache } from "./ads/ad-cache";
 import type { AirlineCache } from "./airlines/airline-cache";
+import type { ContentCache } from "./content/content-cache";
 import type { ServerContext } from "./context";
 import type { FlightCache } from "./flights/flight-cache";
 import { createErrorHandler, rejectUnknownRoute } from "./middleware/error-handler";
 import { allowAnyOrigin } from "./middleware/public-cors";
 import { setSecurityHeaders } from "./middleware/security-headers";
+import { createAdsRouter } from "./routes/ads";
 import { createAirlinesRouter } from "./routes/airlines";
+import { createArticlesRouter } from "./routes/articles";
+import { createCityGuideRouter } from "./routes/city-guide";
 import { createFlightsRouter } from "./routes/flights";
 import { createHealthRouter } from "./routes/health";
 import { createMediaRouter } from "./routes/media";
+import { createPlacesRouter } from "./routes/places";
+import { createWeatherRouter } from "./routes/weather";
+import type { WeatherCache } from "./weather/weather-cache";
 
 interface AppDependencies extends ServerContext {
   flightCache: FlightCache;
   airlineCache: AirlineCache;
+  contentCache: ContentCache;
+  adCache: AdCache;
+  weatherCache: WeatherCache;
 }
 
 export function createApp(dependencies: AppDependencies): Express {
-  const { config, logger, clock, database } = dependencies;
+  const { config, logger, clock, database, contentCache } = dependencies;
   const app = express();
   app.set("trust proxy", config.TRUST_PROXY);
   app.use(setSecurityHeaders);
@@ -25,7 +36,12 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(allowAnyOrigin);
   app.use("/flights", createFlightsRouter(dependencies.flightCache, clock));
   app.use("/airlines", createAirlinesRouter(dependencies.airlineCache));
-  app.use("/media", createMediaRouter(database));
+  app.use("/media", createMediaRouter(database, contentCache));
+  app.use("/places", createPlacesRouter(contentCache));
+  app.use("/articles", createArticlesRouter(contentCache));
+  app.use("/cityguide", createCityGuideRouter(contentCache));
+  app.use("/weather", createWeatherRouter(dependencies.weatherCache, clock));
+  app.use("/ads", createAdsRouter(dependencies.adCache, clock));
   app.use("/health", createHealthRouter(clock));
 
   app.use(rejectUnknownRoute);

@@ -1,9 +1,13 @@
 import type { Logger } from "pino";
 
+import { watchAds } from "./ads/ad-cache";
 import { watchAirlines } from "./airlines/airline-cache";
 import { seedAirlines } from "./airlines/airline-insert";
 import { createApp } from "./app";
 import type { Config } from "./config";
+import { watchContent } from "./content/content-cache";
+import { loadInitialContent } from "./content/initial-content";
+import { seedContent } from "./content/seed-content";
 import type { Clock, ServerContext } from "./context";
 import { createDatabase } from "./db/database";
 import { createDatasetWatcher } from "./db/dataset-watcher";
@@ -12,6 +16,8 @@ import { startFeedPoller } from "./feed/feed-poller";
 import { watchFlights } from "./flights/flight-cache";
 import { startListener } from "./http/listener";
 import { type BackgroundTask, startPeriodicTask } from "./lib/periodic-task";
+import { watchWeather } from "./weather/weather-cache";
+import { startWeatherPoller } from "./weather/weather-poller";
 
 const CACHE_REFRESH_INTERVAL_MS = 250;
 const CACHE_RETRY_INTERVAL_MS = 2000;
@@ -28,11 +34,22 @@ export async function startServer(
 
   await migrateDatabase(database);
   await seedAirlines(database, clock.getNow());
+  await seedContent(database, await loadInitialContent(), clock.getNow());
 
   const flightCache = await watchFlights(context);
   const airlineCache = await watchAirlines(context);
+  const contentCache = await watchContent(context);
+  const adCache = await watchAds(context);
+  const weatherCache = await watchWeather(context);
 
-  const app = createApp({ ...context, flightCache, airlineCache });
+  const app = createApp({
+    ...context,
+    flightCache,
+    airlineCache,
+    contentCache,
+    adCache,
+    weatherCache,
+  });
   const listener = await startListener(app, config.HOST, config.PORT);
   logger.info({ port: listener.port }, "server listening");
 
@@ -45,6 +62,7 @@ export async function startServer(
         failureCount === 0 ? CACHE_REFRESH_INTERVAL_MS : CACHE_RETRY_INTERVAL_MS,
     }),
     startFeedPoller(context, () => Promise.resolve()),
+    startWeatherPoller(context),
   ];
 
   return {

@@ -98,6 +98,13 @@ export function createRecordStore<Content extends { id: string }>(
 
     async deleteRecord(transaction, id, expectedVersion, now) {
       await incrementDatasetRevision(transaction, dataset, now);
+      // A later record with this id starts at version 1 again, and seeding must not update it.
+      await transaction
+        .updateTable("seededRecords")
+        .set({ version: null })
+        .where("tableName", "=", tableName)
+        .where("recordId", "=", id)
+        .execute();
       return transaction
         .deleteFrom(tableName)
         .where("id", "=", id)

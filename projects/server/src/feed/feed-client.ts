@@ -1,11 +1,11 @@
 import * as z from "zod";
 
+import { USER_AGENT } from "../lib/user-agent";
 import type { Board } from "./boards";
 
 /** The feed returns no more rows than this, whatever `pageSize` asks for. */
 export const PAGE_SIZE = 50;
 
-const USER_AGENT = "Leylek/1.0 (independent flight status app)";
 const REQUEST_TIMEOUT_MS = 10_000;
 const MAX_RESPONSE_BYTES = 5_000_000;
 

@@ -4,6 +4,8 @@ import zlib from "node:zlib";
 
 import type { Request, Response } from "express";
 
+import { hasMatchingEtag } from "./conditional-request";
+
 const BROTLI_OPTIONS = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: 5 } };
 const ETAG_LENGTH = 16;
 
@@ -34,8 +36,7 @@ export function sendSnapshot(request: Request, response: Response, snapshot: Sna
   response.setHeader("Cache-Control", "no-cache");
   response.setHeader("Vary", "Accept-Encoding");
 
-  // request.fresh is unsuitable: fetch() adds "Cache-Control: no-cache" to a conditional request.
-  if (request.headers["if-none-match"]?.includes(snapshot.etag)) {
+  if (hasMatchingEtag(request, snapshot.etag)) {
     response.status(304).end();
     return;
   }

@@ -12,7 +12,8 @@ const INPUT_FORMATS = ["jpeg", "png", "webp"];
 const PHOTO_QUALITY = 72;
 const MAX_PHOTO_HEIGHT_RATIO = 2;
 const MAX_THUMBNAIL_BYTES = 20_000;
-const THUMBNAIL_QUALITY_STEP = 10;
+const THUMBNAIL_QUALITY = 65;
+const THUMBNAIL_SHRINK_FACTOR = 0.9;
 const AD_CREATIVE_QUALITY = 88;
 const AD_ASPECT_RATIO_TOLERANCE = 0.03;
 
@@ -65,15 +66,12 @@ async function encodeWebp(input: Buffer, size: ResizeOptions, quality: number): 
   }
 }
 
-/** Crops a square of `sideLength` pixels and lowers the quality until it fits MAX_THUMBNAIL_BYTES. */
-async function encodeThumbnail(
-  input: Buffer,
-  sideLength: number,
-  quality = PHOTO_QUALITY,
-): Promise<Buffer> {
-  const content = await encodeWebp(input, { width: sideLength, height: sideLength }, quality);
-  if (content.length <= MAX_THUMBNAIL_BYTES || quality <= THUMBNAIL_QUALITY_STEP) return content;
-  return encodeThumbnail(input, sideLength, quality - THUMBNAIL_QUALITY_STEP);
+/** Crops a square of `sideLength` pixels, or of fewer when that exceeds MAX_THUMBNAIL_BYTES. */
+async function encodeThumbnail(input: Buffer, sideLength: number): Promise<Buffer> {
+  const size = { width: sideLength, height: sideLength };
+  const content = await encodeWebp(input, size, THUMBNAIL_QUALITY);
+  if (content.length <= MAX_THUMBNAIL_BYTES) return content;
+  return encodeThumbnail(input, Math.floor(sideLength * THUMBNAIL_SHRINK_FACTOR));
 }
 
 /**

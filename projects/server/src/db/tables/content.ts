@@ -16,7 +16,7 @@ export interface ContentTables extends Record<RecordTableName, RecordTable> {
     tableName: RecordTableName;
     recordId: string;
     checksum: string;
-    /** The record version that seeding wrote. Null once seeding has met a change by staff. */
+    /** The record version that seeding wrote. Null when seeding may no longer update the record. */
     version: number | null;
   };
   /** The last answer of METAR_URL. `metar` is empty when that answer held no report. */

@@ -1,0 +1,10 @@
+import { Router } from "express";
+
+import type { ContentCache } from "../content/content-cache";
+import { sendSnapshot } from "../http/snapshot";
+
+export function createPlacesRouter(contentCache: ContentCache): Router {
+  return Router().get("/", (request, response) => {
+    sendSnapshot(request, response, contentCache.getValue().places);
+  });
+}

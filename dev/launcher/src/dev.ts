@@ -5,7 +5,7 @@ import { createDevDatabase, getDatabaseUrl } from "./database";
 import { checkPorts } from "./ports";
 import { checkPostgres } from "./postgres-check";
 import { runScript } from "./run-script";
-import { SEED_STEPS } from "./seed-steps";
+import { startSeedSteps } from "./seed-steps";
 import { readSettings } from "./settings";
 
 await runScript(async (stopSignal) => {
@@ -25,15 +25,13 @@ await runScript(async (stopSignal) => {
       console.log(`[${platform} push] ${title}: ${body}`),
   });
 
+  const seedSteps = startSeedSteps(backend);
   try {
-    for (const runSeedStep of SEED_STEPS) {
-      stopSignal.throwIfAborted();
-      await runSeedStep(backend);
-    }
     stopSignal.throwIfAborted();
     printAddresses(addresses, { "Feed simulator": `${getPublicUrl(addresses, "feed")}/control` });
     await runCommands([createMetroCommand(addresses)]);
   } finally {
+    await seedSteps.stop();
     await backend.stop();
   }
 });

@@ -1,3 +1,5 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { existsSync } from "node:fs";
 import path from "node:path";
 
@@ -9,20 +11,28 @@ import { encodeAdCreative } from "@leylek/server/media/image-pipeline";
 import { storeMedia } from "@leylek/server/media/media-store";
 
 import type { Backend } from "./backend";
-import { runCommands } from "./commands";
 import { readSettings, REPOSITORY_DIRECTORY } from "./settings";
+import { SetupError } from "./setup-error";
 
 const DEFAULT_PHOTO_LIBRARY_DIRECTORY = "../shared/data/photos";
+const COMMAND_RUNNER_PATH = path.join(REPOSITORY_DIRECTORY, "projects/server/run-command.js");
 
-async function importPhotoLibrary({ environment }: Backend): Promise<void> {
+type SeedStep = (backend: Backend, signal?: AbortSignal) => Promise<void>;
+
+async function importPhotoLibrary({ environment }: Backend, signal?: AbortSignal): Promise<void> {
   const { PHOTO_LIBRARY_DIR = DEFAULT_PHOTO_LIBRARY_DIRECTORY } = readSettings();
   const directory = path.resolve(REPOSITORY_DIRECTORY, PHOTO_LIBRARY_DIR);
   if (!existsSync(directory)) {
     console.log(`No photos are imported: PHOTO_LIBRARY_DIR (${directory}) does not exist.`);
     return;
   }
-  const command = `npm run --silent photos:import -- "${directory}"`;
-  await runCommands([{ name: "photos", command, env: environment }]);
+  const child = spawn(process.execPath, [COMMAND_RUNNER_PATH, "import-photos", directory], {
+    env: { ...process.env, ...environment },
+    stdio: ["ignore", "inherit", "inherit"],
+    signal,
+  });
+  await once(child, "exit");
+  if (child.exitCode) throw new SetupError("The photo import failed: see its output above.");
 }
 
 async function insertSampleAds({ databaseUrl, clock }: Backend): Promise<void> {
@@ -44,4 +54,21 @@ async function insertSampleAds({ databaseUrl, clock }: Backend): Promise<void> {
 }
 
 /** The steps that fill a development database. Running one again changes nothing. */
-export const SEED_STEPS = [importPhotoLibrary, insertSampleAds];
+export const SEED_STEPS: SeedStep[] = [importPhotoLibrary, insertSampleAds];
+
+/** Runs the steps in the background, since the first photo import takes about a minute. */
+export function startSeedSteps(backend: Backend): { stop: () => Promise<void> } {
+  const controller = new AbortController();
+  const runs = SEED_STEPS.map((runSeedStep) =>
+    runSeedStep(backend, controller.signal).catch((error: unknown) => {
+      if (controller.signal.aborted) return;
+      console.error(error instanceof SetupError ? error.message : error);
+    }),
+  );
+  return {
+    async stop() {
+      controller.abort();
+      await Promise.all(runs);
+    },
+  };
+}

@@ -2,6 +2,7 @@ import express, { type Express } from "express";
 
 import type { AdCache } from "./ads/ad-cache";
 import type { AirlineCache } from "./airlines/airline-cache";
+import type { AlertService } from "./alerts/alert-service";
 import type { ContentCache } from "./content/content-cache";
 import type { ServerContext } from "./context";
 import type { FlightCache } from "./flights/flight-cache";
@@ -12,6 +13,7 @@ import { createAdsRouter } from "./routes/ads";
 import { createAirlinesRouter } from "./routes/airlines";
 import { createArticlesRouter } from "./routes/articles";
 import { createCityGuideRouter } from "./routes/city-guide";
+import { createDeviceRouter } from "./routes/device";
 import { createFlightsRouter } from "./routes/flights";
 import { createHealthRouter } from "./routes/health";
 import { createMediaRouter } from "./routes/media";
@@ -20,6 +22,7 @@ import { createWeatherRouter } from "./routes/weather";
 import type { WeatherCache } from "./weather/weather-cache";
 
 interface AppDependencies extends ServerContext {
+  alertService: AlertService;
   flightCache: FlightCache;
   airlineCache: AirlineCache;
   contentCache: ContentCache;
@@ -42,6 +45,7 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use("/cityguide", createCityGuideRouter(contentCache));
   app.use("/weather", createWeatherRouter(dependencies.weatherCache, clock));
   app.use("/ads", createAdsRouter(dependencies.adCache, clock));
+  app.use("/device", createDeviceRouter(dependencies, dependencies.alertService));
   app.use("/health", createHealthRouter(clock));
 
   app.use(rejectUnknownRoute);

@@ -3,6 +3,7 @@ import type { Logger } from "pino";
 import { watchAds } from "./ads/ad-cache";
 import { watchAirlines } from "./airlines/airline-cache";
 import { seedAirlines } from "./airlines/airline-insert";
+import { startAlertService } from "./alerts/alert-service";
 import { createApp } from "./app";
 import type { Config } from "./config";
 import { watchContent } from "./content/content-cache";
@@ -41,9 +42,11 @@ export async function startServer(
   const contentCache = await watchContent(context);
   const adCache = await watchAds(context);
   const weatherCache = await watchWeather(context);
+  const alertService = await startAlertService(context);
 
   const app = createApp({
     ...context,
+    alertService,
     flightCache,
     airlineCache,
     contentCache,
@@ -61,7 +64,7 @@ export async function startServer(
       getDelayMs: (failureCount) =>
         failureCount === 0 ? CACHE_REFRESH_INTERVAL_MS : CACHE_RETRY_INTERVAL_MS,
     }),
-    startFeedPoller(context, () => Promise.resolve()),
+    startFeedPoller(context, alertService.onFlightsChanged),
     startWeatherPoller(context),
   ];
 
@@ -69,6 +72,7 @@ export async function startServer(
     async stop() {
       await listener.stop();
       await Promise.all(backgroundTasks.map((task) => task.stop()));
+      await alertService.stop();
       await database.destroy();
     },
   };

@@ -1,6 +1,11 @@
 import type { Environment } from "@leylek/server/config";
 import type { Clock } from "@leylek/server/context";
-import { FEED_CHECKED_AT_HEADER } from "@leylek/shared";
+import {
+  directionSchema,
+  FEED_CHECKED_AT_HEADER,
+  type Flight,
+  flightListSchema,
+} from "@leylek/shared";
 import { type FeedContent, type FeedSimulator, startFeedSimulator } from "@leylek/simulators/feed";
 import { startMetarSimulator } from "@leylek/simulators/metar";
 import { startPushSimulator } from "@leylek/simulators/push";
@@ -42,14 +47,24 @@ export interface Backend {
   feed: FeedSimulator;
   metar: Awaited<ReturnType<typeof startMetarSimulator>>;
   push: PushSimulator;
-  /** Resolves when the API serves the result of the first feed read. */
+  /** Resolves when the API serves the first feed read that has a row. */
   waitForFlights: () => Promise<void>;
+  /** The API's departures and arrivals for `day`: a date, "today" or "tomorrow". */
+  listFlights: (day: string) => Promise<Flight[]>;
   stop: () => Promise<void>;
 }
 
 async function findFreeAddresses(): Promise<DevAddresses> {
   const addresses = getDevAddresses({ DEV_HOST: "127.0.0.1" });
   return { ...addresses, ports: { ...addresses.ports, api: await findFreePort(), feed: 0 } };
+}
+
+async function fetchFlights(url: string, day: string): Promise<Flight[]> {
+  const lists = directionSchema.options.map(async (direction) => {
+    const response = await fetch(`${url}/flights?direction=${direction}&day=${day}`);
+    return flightListSchema.parse(await response.json()).flights;
+  });
+  return (await Promise.all(lists)).flat();
 }
 
 /** Adds the stop function of each service to `stopFunctions` as soon as that service runs. */
@@ -100,11 +115,22 @@ async function startServices(
   stopFunctions.push(server.stop);
   await server.waitForResponse("/health", (response) => response.ok);
 
-  const waitForFlights = (): Promise<void> =>
-    server.waitForResponse("/flights?direction=departure&day=today", (response) =>
-      response.headers.has(FEED_CHECKED_AT_HEADER),
-    );
-  return { url: server.url, databaseUrl, environment, clock, feed, metar, push, waitForFlights };
+  return {
+    url: server.url,
+    databaseUrl,
+    environment,
+    clock,
+    feed,
+    metar,
+    push,
+    async waitForFlights() {
+      for (const direction of directionSchema.options) {
+        const path = `/flights?direction=${direction}&day=today`;
+        await server.waitForResponse(path, ({ headers }) => headers.has(FEED_CHECKED_AT_HEADER));
+      }
+    },
+    listFlights: (day) => fetchFlights(server.url, day),
+  };
 }
 
 /** Starts the simulators in this process and the real server in a child process. */

@@ -28,7 +28,9 @@ await runScript(async (stopSignal) => {
   const seedSteps = startSeedSteps(backend);
   try {
     stopSignal.throwIfAborted();
-    printAddresses(addresses, { "Feed simulator": `${getPublicUrl(addresses, "feed")}/control` });
+    printAddresses(addresses, {
+      "Change a flight": `curl -X PATCH ${getPublicUrl(addresses, "feed")}/control/flights/TK0001 --json '{"gate":"F7"}'`,
+    });
     await runCommands([createMetroCommand(addresses)]);
   } finally {
     await seedSteps.stop();

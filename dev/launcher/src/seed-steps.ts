@@ -35,7 +35,7 @@ async function importPhotoLibrary({ environment }: Backend, signal?: AbortSignal
   if (child.exitCode) throw new SetupError("The photo import failed: see its output above.");
 }
 
-async function insertSampleAds({ databaseUrl, clock }: Backend): Promise<void> {
+export async function insertSampleAds({ databaseUrl, clock }: Backend): Promise<void> {
   const database = createDatabase(databaseUrl, createLogger("warn"));
   try {
     if ((await adStore.listRecords(database)).length > 0) return;

@@ -1,0 +1,42 @@
+import { renderSampleAds } from "@leylek/fixtures/ads";
+import type { FixtureData } from "@leylek/fixtures/server";
+import { loadInitialContent } from "@leylek/server/content/initial-content";
+import { buildPublicContent } from "@leylek/server/content/public-content";
+import { renderLocationImage } from "@leylek/server/media/location-image";
+import { getMediaUrl } from "@leylek/server/media/media-store";
+
+import { listSampleAirlines, LOGO_MEDIA } from "./sample-flights";
+
+/** Returns the server's airlines and initial content, without photos, and the sample ads. */
+export async function loadSampleContent(
+  publicUrl: string,
+  now: Date,
+): Promise<Partial<FixtureData>> {
+  const content = buildPublicContent(
+    { ...(await loadInitialContent()), photos: [] },
+    publicUrl,
+    now,
+  );
+  const sampleAds = await renderSampleAds();
+
+  const media = { ...LOGO_MEDIA };
+  for (const [fileName, image] of content.locationImages) {
+    media[fileName] = () => renderLocationImage(image);
+  }
+  for (const { id, creative } of sampleAds) {
+    media[`${id}.png`] = { contentType: "image/png", content: creative };
+  }
+
+  return {
+    airlines: listSampleAirlines(publicUrl),
+    places: content.placeList.places,
+    articles: content.articleList.articles,
+    cityGuideSections: content.cityGuide.sections,
+    cityGuideAttribution: content.cityGuide.attribution,
+    ads: sampleAds.map(({ creative, ...ad }) => ({
+      ...ad,
+      imageUrl: getMediaUrl(publicUrl, `${ad.id}.png`),
+    })),
+    media,
+  };
+}

@@ -1,0 +1,74 @@
+import type { FixtureData } from "@leylek/fixtures/server";
+import { renderIcon, renderMonogram } from "@leylek/server/airlines/airline-logo";
+import airlineTable from "@leylek/server/content/airlines.json" with { type: "json" };
+import { parseFeedRow } from "@leylek/server/feed/feed-row";
+import { mergeFeedRow } from "@leylek/server/flights/flight-merge";
+import { type StoredFlight, toFlight } from "@leylek/server/flights/stored-flight";
+import { getMediaUrl } from "@leylek/server/media/media-store";
+import { type Airline, getAirportDate } from "@leylek/shared";
+import { type FeedRow, getRowDirection, getRowScope } from "@leylek/simulators/feed";
+
+const FICTIONAL_AIRLINE = { iata: "XX", icao: null, en: "Example Air", tr: null, icon: null };
+
+const AIRLINES = [...airlineTable, FICTIONAL_AIRLINE].map(({ iata, icao, en, tr, icon }) => ({
+  code: iata,
+  iataCode: iata,
+  icaoCode: icao,
+  name: { en, tr: tr ?? en },
+  logoFileName: `logo-${iata}.png`,
+  isMonogram: !icon,
+  icon,
+}));
+
+const AIRLINES_BY_CODE = new Map(AIRLINES.map((airline) => [airline.code, airline]));
+
+export const LOGO_MEDIA: FixtureData["media"] = Object.fromEntries(
+  AIRLINES.map(({ logoFileName, code, icon }) => [
+    logoFileName,
+    async () => ({
+      contentType: "image/png",
+      content: await (icon ? renderIcon(icon) : renderMonogram(code)),
+    }),
+  ]),
+);
+
+type FlightData = Pick<FixtureData, "flights" | "changeEventsByFlightId">;
+
+export function listSampleAirlines(publicUrl: string): Airline[] {
+  return AIRLINES.map(({ iataCode, icaoCode, name, logoFileName }) => ({
+    iataCode,
+    icaoCode,
+    name,
+    logoUrl: getMediaUrl(publicUrl, logoFileName),
+  }));
+}
+
+/**
+ * Returns a function that maps feed rows by the server's rules. It compares each flight with its
+ * state at the previous call, which gives the previous gate and the change events.
+ */
+export function createFlightMapper(publicUrl: string): (rows: FeedRow[], now: Date) => FlightData {
+  let flightsById = new Map<string, StoredFlight>();
+
+  function mergeRow(wireRow: FeedRow, now: Date): StoredFlight | undefined {
+    const board = { direction: getRowDirection(wireRow), scope: getRowScope(wireRow) };
+    const row = parseFeedRow(wireRow, board);
+    if ("reason" in row) throw new Error(`Invalid row ${row.flightNumber}: ${row.reason}`);
+    // The id is the same in every run, so a saved flight survives a restart of the fixture server.
+    const id = `${row.flightNumber}-${getAirportDate(row.scheduledTime)}`;
+    const storedFlight = flightsById.get(id);
+    const changedFlight = mergeFeedRow(row, storedFlight, 0, now);
+    return changedFlight ? { ...changedFlight, id } : storedFlight;
+  }
+
+  return (rows, now) => {
+    const flights = rows.flatMap((row) => mergeRow(row, now) ?? []);
+    flightsById = new Map(flights.map((flight) => [flight.id, flight]));
+    return {
+      flights: flights.map((flight) => toFlight(flight, AIRLINES_BY_CODE, publicUrl)),
+      changeEventsByFlightId: Object.fromEntries(
+        flights.map(({ id, changeEvents }) => [id, changeEvents]),
+      ),
+    };
+  };
+}

@@ -13,46 +13,66 @@ interface Match {
   rank: number;
 }
 
-/** `numberText` is the query without its carrier code. Empty, it matches every entry. */
-function matchNumber(entries: SearchEntry[], numberText: string): Match[] {
-  if (numberText !== "" && !NUMBER_PATTERN.test(numberText)) return [];
-  const numberKey = numberText.replace(/^0+/, "");
-  return entries
-    .filter((entry) => entry.numberKey.startsWith(numberKey))
-    .map((entry) => ({
-      entry,
-      rank: entry.numberKey === numberKey ? MATCH_RANKS.exactNumber : MATCH_RANKS.numberPrefix,
-    }));
+/** A broad query matches thousands of entries, so they share one rank and are not copied. */
+interface MatchGroup {
+  entries: SearchEntry[];
+  rank: number;
 }
 
-function findMatches(index: FlightSearchIndex, text: string): Match[][] {
-  const carrierMatches = CARRIER_CODE_LENGTHS.filter((length) => length <= text.length).map(
+/** `numberText` is the query without its carrier code. Empty or all zeros, it matches every entry. */
+function matchNumber(entries: SearchEntry[], numberText: string): MatchGroup[] {
+  if (numberText !== "" && !NUMBER_PATTERN.test(numberText)) return [];
+  const numberKey = numberText.replace(/^0+/, "");
+  if (numberKey === "") return [{ entries, rank: MATCH_RANKS.numberPrefix }];
+
+  const prefixEntries = entries.filter((entry) => entry.numberKey.startsWith(numberKey));
+  const exactEntries = prefixEntries.filter((entry) => entry.numberKey === numberKey);
+  return [
+    { entries: exactEntries, rank: MATCH_RANKS.exactNumber },
+    { entries: prefixEntries, rank: MATCH_RANKS.numberPrefix },
+  ];
+}
+
+function findMatches(index: FlightSearchIndex, text: string): MatchGroup[] {
+  const carrierMatches = CARRIER_CODE_LENGTHS.filter((length) => length <= text.length).flatMap(
     (length) =>
       matchNumber(index.entriesByCarrier.get(text.slice(0, length)) ?? [], text.slice(length)),
   );
   const nameMatches = index.namedGroups
     .filter((group) => group.terms.some((term) => term.startsWith(text)))
-    .map((group) => group.entries.map((entry) => ({ entry, rank: MATCH_RANKS.name })));
-  return [matchNumber(index.entries, text), ...carrierMatches, ...nameMatches];
+    .map(({ entries }) => ({ entries, rank: MATCH_RANKS.name }));
+  return [...matchNumber(index.entries, text), ...carrierMatches, ...nameMatches];
 }
 
 /** A match on the flight itself wins over one on a codeshare; otherwise the lower rank wins. */
-function isBetterMatch(match: Match, other: Match): boolean {
-  const isOperating = match.entry.result.codeshare === null;
+function isBetterMatch(entry: SearchEntry, rank: number, other: Match): boolean {
+  const isOperating = entry.result.codeshare === null;
   const isOtherOperating = other.entry.result.codeshare === null;
-  return isOperating === isOtherOperating ? match.rank < other.rank : isOperating;
+  return isOperating === isOtherOperating ? rank < other.rank : isOperating;
 }
 
 /** Returns the best match of each flight, in scheduled order. */
-function selectBestMatches(matchGroups: Match[][], flightCount: number): Match[] {
+function selectBestMatches(matchGroups: MatchGroup[], flightCount: number): Match[] {
   const bestMatches = new Array<Match | null>(flightCount).fill(null);
-  for (const matches of matchGroups) {
-    for (const match of matches) {
-      const other = bestMatches[match.entry.flightIndex];
-      if (!other || isBetterMatch(match, other)) bestMatches[match.entry.flightIndex] = match;
+  for (const { entries, rank } of matchGroups) {
+    for (const entry of entries) {
+      const other = bestMatches[entry.flightIndex];
+      if (!other || isBetterMatch(entry, rank, other)) {
+        bestMatches[entry.flightIndex] = { entry, rank };
+      }
     }
   }
   return bestMatches.filter((match) => match !== null);
+}
+
+/** A bucket sort. Each rank has two buckets: relevant flights, then past flights. */
+function orderResults(matches: Match[], nowMs: number): FlightSearchResult[] {
+  const buckets = Object.values(MATCH_RANKS).flatMap((): FlightSearchResult[][] => [[], []]);
+  for (const { entry, rank } of matches) {
+    const bucketIndex = 2 * rank + (nowMs < entry.relevanceEndMs ? 0 : 1);
+    buckets[bucketIndex]?.push(entry.result);
+  }
+  return buckets.reduce((results, bucket) => results.concat(bucket));
 }
 
 export function isSearchQuery(query: string): boolean {
@@ -71,12 +91,6 @@ export function searchFlights(
   const text = normalizeSearchText(query);
   if (!isSearchQuery(text)) return [];
 
-  const nowMs = now.getTime();
   const matches = selectBestMatches(findMatches(index, text), index.flightCount);
-  return Object.values(MATCH_RANKS).flatMap((rank) => {
-    const rankMatches = matches.filter((match) => match.rank === rank);
-    const relevantMatches = rankMatches.filter(({ entry }) => nowMs < entry.relevanceEndMs);
-    const pastMatches = rankMatches.filter(({ entry }) => nowMs >= entry.relevanceEndMs);
-    return relevantMatches.concat(pastMatches).map(({ entry }) => entry.result);
-  });
+  return orderResults(matches, now.getTime());
 }

@@ -11,6 +11,8 @@ export default defineConfig({
           name: `shared:${timeZone}`,
           include: ["projects/shared/**/*.test.ts"],
           env: { TZ: timeZone },
+          // The modules hold no state, so test files can share one import of them.
+          isolate: false,
         },
       })),
       {

@@ -1,0 +1,126 @@
+import { buildArrival, buildFlight } from "@leylek/fixtures/factories";
+import { describe, expect, it } from "vitest";
+
+import type { Flight } from "../models";
+import { assessConnection } from "./connectionAssessment";
+
+const FEED_CHECKED_AT = "2027-01-09T12:00:00+03:00";
+const NOW = new Date(FEED_CHECKED_AT);
+
+/** Scheduled for 12:40. */
+function buildArrivalLeg(overrides: Partial<Flight> = {}) {
+  const flight = buildArrival({ scheduledTime: "2027-01-09T12:40:00+03:00", ...overrides });
+  return { flight, feedCheckedAt: FEED_CHECKED_AT };
+}
+
+/** To New York from gate F7 at 14:50. */
+function buildDepartureLeg(overrides: Partial<Flight> = {}) {
+  return { flight: buildFlight({ gate: "F7", ...overrides }), feedCheckedAt: FEED_CHECKED_AT };
+}
+
+describe("assessConnection", () => {
+  it("subtracts each step and the gate lead from the layover", () => {
+    const arrival = buildArrivalLeg({ estimatedTime: "2027-01-09T13:05:00+03:00" });
+
+    expect(assessConnection(arrival, buildDepartureLeg(), NOW)).toEqual({
+      verdict: "marginal",
+      warning: null,
+      layoverMinutes: 105,
+      steps: [
+        { kind: "landing_to_transfer", minMinutes: 20, maxMinutes: 40 },
+        { kind: "transfer_security", minMinutes: 5, maxMinutes: 15 },
+        { kind: "walk", minMinutes: 12, maxMinutes: 18 },
+      ],
+      gateDeadline: "2027-01-09T14:20:00+03:00",
+      gateLeadMinutes: 30,
+      bufferMinutes: { minMinutes: 2, maxMinutes: 38 },
+      cityMinutes: null,
+    });
+  });
+
+  it.each([
+    ["12:52", "sufficient", 15, 51],
+    ["12:53", "marginal", 14, 50],
+    ["13:43", "marginal", -36, 0],
+    ["13:44", "insufficient", -37, -1],
+  ])("rates a landing at %s as %s", (clockTime, verdict, minMinutes, maxMinutes) => {
+    const arrival = buildArrivalLeg({ estimatedTime: `2027-01-09T${clockTime}:00+03:00` });
+
+    expect(assessConnection(arrival, buildDepartureLeg(), NOW)).toMatchObject({
+      verdict,
+      bufferMinutes: { minMinutes, maxMinutes },
+    });
+  });
+
+  it.each([
+    ["international", "domestic", [{ minMinutes: 15, maxMinutes: 40 }]],
+    ["domestic", "international", [{ minMinutes: 15, maxMinutes: 40 }]],
+    ["domestic", "domestic", []],
+  ] as const)("from %s to %s has passport control %j", (arrivalScope, scope, expectedSteps) => {
+    const arrival = buildArrivalLeg({ scope: arrivalScope });
+
+    const { steps } = assessConnection(arrival, buildDepartureLeg({ scope }), NOW);
+
+    expect(steps.filter((step) => step.kind === "passport_control")).toMatchObject(expectedSteps);
+  });
+
+  it.each([null, "Z1"])("uses the walk range of the whole terminal for gate %j", (gate) => {
+    const { steps } = assessConnection(buildArrivalLeg(), buildDepartureLeg({ gate }), NOW);
+
+    expect(steps).toContainEqual({ kind: "walk", minMinutes: 4, maxMinutes: 23 });
+  });
+
+  it.each([
+    ["delayed", 170],
+    ["landed", 200],
+  ] as const)("at 12:00 gives an 11:30 arrival that is %s %i minutes", (status, minutes) => {
+    const arrival = buildArrivalLeg({ status, scheduledTime: "2027-01-09T11:30:00+03:00" });
+
+    expect(assessConnection(arrival, buildDepartureLeg(), NOW).layoverMinutes).toBe(minutes);
+  });
+});
+
+describe("a connection with a sufficient buffer", () => {
+  const STALE_DATA = { feedCheckedAt: "2027-01-09T11:54:00+03:00" };
+
+  it.each([
+    ["cancelled", "on_time", "cancelled"],
+    ["on_time", "cancelled", "cancelled"],
+    ["diverted", "on_time", "diverted"],
+  ] as const)("is insufficient with legs that are %s and %s", (arrivalStatus, status, warning) => {
+    const arrival = buildArrivalLeg({ status: arrivalStatus });
+
+    expect(assessConnection(arrival, buildDepartureLeg({ status }), NOW)).toMatchObject({
+      verdict: "insufficient",
+      warning,
+    });
+  });
+
+  it.each([
+    ["stale arrival data", { ...buildArrivalLeg(), ...STALE_DATA }, buildDepartureLeg()],
+    ["stale departure data", buildArrivalLeg(), { ...buildDepartureLeg(), ...STALE_DATA }],
+    [
+      "an arrival without a recent update",
+      buildArrivalLeg({ scheduledTime: "2027-01-09T09:00:00+03:00" }),
+      buildDepartureLeg(),
+    ],
+  ])("is marginal with %s", (_description, arrival, departure) => {
+    expect(assessConnection(arrival, departure, NOW)).toMatchObject({
+      verdict: "marginal",
+      warning: "stale",
+    });
+  });
+});
+
+describe("the city time after a 12:40 arrival", () => {
+  it.each<[Partial<Flight>, number | null]>([
+    [{ scheduledTime: "2027-01-09T20:39:00+03:00" }, null],
+    [{ scheduledTime: "2027-01-09T20:40:00+03:00" }, 120],
+    [{ scheduledTime: "2027-01-10T01:10:00+03:00" }, 390],
+    [{ scheduledTime: "2027-01-10T01:10:00+03:00", status: "cancelled" }, null],
+  ])("for a departure with %j is %j", (overrides, expectedMinutes) => {
+    const { cityMinutes } = assessConnection(buildArrivalLeg(), buildDepartureLeg(overrides), NOW);
+
+    expect(cityMinutes).toBe(expectedMinutes);
+  });
+});

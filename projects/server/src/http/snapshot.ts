@@ -28,7 +28,15 @@ export async function createSnapshot(content: object): Promise<Snapshot> {
     compressGzip(identity),
   ]);
   const digest = hash("sha256", identity, "base64url").slice(0, ETAG_LENGTH);
-  return { etag: `W/"${digest}"`, bodies: { br, gzip, identity } };
+  // A small result of zlib is a view of its 16 KB work buffer; a copy does not retain that buffer.
+  const bodies = { br: Buffer.from(br), gzip: Buffer.from(gzip), identity };
+  return { etag: `W/"${digest}"`, bodies };
+}
+
+// Asked for both at once, Express picks the one that the client lists first, which is gzip.
+function selectEncoding(request: Request): ContentEncoding {
+  if (request.acceptsEncodings("br")) return "br";
+  return request.acceptsEncodings("gzip") ? "gzip" : "identity";
 }
 
 export function sendSnapshot(request: Request, response: Response, snapshot: Snapshot): void {
@@ -41,7 +49,7 @@ export function sendSnapshot(request: Request, response: Response, snapshot: Sna
     return;
   }
 
-  const encoding = (request.acceptsEncodings("br", "gzip") || "identity") as ContentEncoding;
+  const encoding = selectEncoding(request);
   const body = snapshot.bodies[encoding];
   if (encoding !== "identity") response.setHeader("Content-Encoding", encoding);
   response.setHeader("Content-Type", "application/json; charset=utf-8");

@@ -7,7 +7,7 @@ getSamplePath(".");
 
 export default defineConfig({
   test: {
-    root: import.meta.dirname,
+    include: ["e2e/samples/*.test.ts"],
     env: { TZ: "America/Los_Angeles" },
     testTimeout: 120_000,
     hookTimeout: 120_000,

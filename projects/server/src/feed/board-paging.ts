@@ -11,6 +11,9 @@ const MAX_PAGE_COUNT = 250;
 /** The feed answered every request, but withheld rows. This is no reason to back off. */
 export class IncompleteBoardError extends Error {}
 
+/** The feed offered more pages than a real board has, so its rows are not credible. */
+export class PageLimitError extends Error {}
+
 function formatCursor(time: Date): string {
   const localTime = toAirportIsoTime(time).slice(0, "YYYY-MM-DDTHH:mm:ss".length);
   return localTime.replace("T00:00:00", "");
@@ -49,5 +52,5 @@ export async function* fetchBoardRows(
     }
     cursor = page.nextCursor;
   }
-  throw new Error(`Feed paging exceeds ${MAX_PAGE_COUNT} pages for one date`);
+  throw new PageLimitError(`Feed paging exceeds ${MAX_PAGE_COUNT} pages for one date`);
 }

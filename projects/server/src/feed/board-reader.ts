@@ -6,7 +6,7 @@ import type { Database } from "../db/database";
 import { isPossibleRetiming } from "../flights/flight-matching";
 import { readStoredFlights } from "../flights/flight-store";
 import type { StoredFlight } from "../flights/stored-flight";
-import { fetchBoardRows, IncompleteBoardError } from "./board-paging";
+import { fetchBoardRows, IncompleteBoardError, PageLimitError } from "./board-paging";
 import { type Board, isOnBoard } from "./boards";
 import type { FeedRow, SkippedRow } from "./feed-row";
 import {
@@ -108,6 +108,7 @@ export async function readBoard(
     await collectRows(context, read, AbortSignal.any([signal, timeoutSignal]));
   } catch (error) {
     if (signal.aborted || !(error instanceof Error)) throw error;
+    if (error instanceof PageLimitError) read.rows = [];
     read.error = timeoutSignal.aborted
       ? new Error(`Feed read timed out after ${READ_TIMEOUT_MS} ms`)
       : error;

@@ -15,7 +15,7 @@ interface BoardSchedule {
   /** Call once for each poll. */
   planRead: (now: Date) => "full" | "near" | "none";
   isBackingOff: () => boolean;
-  recordRead: (read: Pick<BoardRead, "isFull" | "startedAt" | "error">) => void;
+  recordRead: (read: BoardRead) => void;
 }
 
 function getBackoffMs(error: Error, failureCount: number, intervalMs: number, now: Date): number {
@@ -50,10 +50,11 @@ export function createBoardSchedule(pollIntervalMs: number): BoardSchedule {
 
     isBackingOff: () => remainingSkipCount > 0,
 
-    recordRead({ isFull, startedAt, error }) {
+    recordRead({ isFull, startedAt, rows, error }) {
       if (error === null) {
         failureCount = 0;
-        if (isFull) lastFullReadAt = startedAt;
+        // A board that is empty at start-up must not wait 10 min for the rest of its flights.
+        if (isFull && rows.length > 0) lastFullReadAt = startedAt;
       } else if (error instanceof IncompleteBoardError) {
         // The missing flights may have moved beyond the range of a near read.
         lastFullReadAt = null;

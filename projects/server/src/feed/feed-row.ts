@@ -74,7 +74,9 @@ const wireRowSchema = numberFieldSchema.extend({
   fromCityName: textSchema,
   toCityCode: textSchema,
   toCityName: textSchema,
-  scheduledDatetime: feedTimeSchema,
+  scheduledDatetime: feedTimeSchema.pipe(
+    z.string().startsWith("20", "expected a year from 2000 to 2099"),
+  ),
   estimatedDatetime: textSchema.pipe(feedTimeSchema.nullable()),
   counter: textSchema,
   gate: textSchema,

@@ -1,0 +1,43 @@
+import { once } from "node:events";
+import { connect, createServer } from "node:net";
+import { pipeline } from "node:stream";
+
+const DEFAULT_POSTGRES_PORT = 5432;
+
+/** A TCP proxy for the database at `databaseUrl`. Connect to `url` to be subject to its faults. */
+export async function startDatabaseProxy(databaseUrl) {
+  const url = new URL(databaseUrl);
+  const target = { host: url.hostname, port: Number(url.port) || DEFAULT_POSTGRES_PORT };
+  const sockets = new Set();
+  let isConnected = true;
+
+  const server = createServer((clientSocket) => {
+    if (!isConnected) return clientSocket.destroy();
+    const databaseSocket = connect(target);
+    sockets.add(clientSocket).add(databaseSocket);
+    pipeline(clientSocket, databaseSocket, clientSocket, () => {
+      sockets.delete(clientSocket);
+      sockets.delete(databaseSocket);
+    });
+  });
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  url.host = `127.0.0.1:${server.address().port}`;
+
+  /** Closes the open connections and refuses new ones. */
+  function disconnect() {
+    isConnected = false;
+    for (const socket of sockets) socket.destroy();
+  }
+
+  return {
+    url: url.href,
+    disconnect,
+    reconnect() {
+      isConnected = true;
+    },
+    async stop() {
+      disconnect();
+      await once(server.close(), "close");
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { createTestClock } from "@leylek/fixtures/factories";
+import { startFeedSimulator } from "@leylek/simulators/feed";
+import { expect, vi } from "vitest";
+
+import { startTestServer } from "./test-server";
+
+const WAIT_TIMEOUT_MS = 30_000;
+
+/** Starts the whole server, polling a feed simulator that serves `rows` every second. */
+export async function startFeedTestServer({
+  rows = [],
+  environment = {},
+  clock = createTestClock(),
+} = {}) {
+  const feed = await startFeedSimulator({ clock, rows });
+  const server = await startTestServer({
+    clock,
+    environment: { FEED_URL: feed.url, FEED_POLL_INTERVAL_SECONDS: "1", ...environment },
+  });
+
+  /** Returns the listed flight with `flightNumber` once it has `expectedFields`. */
+  function waitForFlight(
+    flightNumber,
+    expectedFields = {},
+    { direction = "departure", day = "today" } = {},
+  ) {
+    async function getMatchingFlight() {
+      const { flights } = await server.getJson(`/flights?direction=${direction}&day=${day}`);
+      const flight = flights.find((candidate) => candidate.operatingFlightNumber === flightNumber);
+      expect(flight).toMatchObject({ operatingFlightNumber: flightNumber, ...expectedFields });
+      return flight;
+    }
+    return vi.waitFor(getMatchingFlight, WAIT_TIMEOUT_MS);
+  }
+
+  return {
+    ...server,
+    feed,
+    waitForFlight,
+    async stop() {
+      await server.stop();
+      await feed.stop();
+    },
+  };
+}

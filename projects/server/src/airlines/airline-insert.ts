@@ -1,4 +1,4 @@
-import airlineTable from "../../content/airlines.json";
+import airlineTable from "../../content/airlines.json" with { type: "json" };
 import type { Database } from "../db/database";
 import { incrementDatasetRevision } from "../db/dataset-revisions";
 import type { AirlineTable } from "../db/tables/flights";

@@ -1,6 +1,6 @@
 import type { Flight } from "@leylek/shared";
 
-import airportTable from "../../content/airports.json";
+import airportTable from "../../content/airports.json" with { type: "json" };
 
 const AIRPORTS_BY_CODE = new Map(airportTable.map((airport) => [airport.code, airport]));
 

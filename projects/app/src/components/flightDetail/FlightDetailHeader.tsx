@@ -1,0 +1,39 @@
+import {
+  type CodeshareRef,
+  type Flight,
+  formatAirportDate,
+  formatFlightTitle,
+} from "@leylek/shared";
+import type { ReactElement } from "react";
+
+import { useAirlineNames } from "../../hooks/useAirlines";
+import { useLocalization } from "../../i18n/useLocalization";
+import { joinDetails } from "../../lib/joinText";
+import AirlineLogo from "../flights/AirlineLogo";
+import DetailHeader from "../ui/DetailHeader";
+
+const LOGO_SIZE = 40;
+
+interface FlightDetailHeaderProps {
+  flight: Flight;
+  carrier: CodeshareRef;
+}
+
+export default function FlightDetailHeader({
+  flight,
+  carrier,
+}: FlightDetailHeaderProps): ReactElement {
+  const { language } = useLocalization();
+  const getAirlineName = useAirlineNames();
+  return (
+    <DetailHeader
+      title={formatFlightTitle(flight, carrier.flightNumber, language)}
+      subtitle={joinDetails(
+        formatAirportDate(flight.scheduledTime, language),
+        getAirlineName(carrier),
+      )}
+    >
+      <AirlineLogo carrier={carrier} size={LOGO_SIZE} />
+    </DetailHeader>
+  );
+}

@@ -1,0 +1,42 @@
+import { type Direction, formatAirportDate } from "@leylek/shared";
+import type { ReactElement } from "react";
+
+import { useNow } from "../../context/NowContext";
+import { useLocalization } from "../../i18n/useLocalization";
+import { getRelativeDayName } from "../../lib/dayLabels";
+import { joinDetails, joinLabelParts } from "../../lib/joinText";
+import { createThemedStyles } from "../../theme/createThemedStyles";
+import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
+import AppText from "../ui/AppText";
+
+interface FlightGroupHeaderProps {
+  /** Any time on the group's date. */
+  time: string;
+  /** Set in search results, which mix both directions. */
+  direction?: Direction;
+}
+
+export default function FlightGroupHeader({
+  time,
+  direction,
+}: FlightGroupHeaderProps): ReactElement {
+  const styles = useStyles();
+  const { t, language } = useLocalization();
+  const dayName = getRelativeDayName(time, useNow(), t);
+  return (
+    <AppText role="heading" variant="detailStrong" style={styles.header}>
+      {joinDetails(
+        direction && t(`flightList.${direction}`),
+        joinLabelParts(dayName, formatAirportDate(time, language)),
+      )}
+    </AppText>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.sm,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

@@ -1,0 +1,68 @@
+import { getOperatingCarrier } from "@leylek/shared";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+
+import { useAirlineNames } from "../../hooks/useAirlines";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useLocalization } from "../../i18n/useLocalization";
+import type { FlightListItem } from "../../lib/flightListItems";
+import Divider from "../ui/Divider";
+import StaggeredEntry from "../ui/StaggeredEntry";
+import FlightGroupHeader from "./FlightGroupHeader";
+import FlightRow from "./FlightRow";
+import NowMarker from "./NowMarker";
+
+interface FlightItemListProps {
+  items: FlightListItem[];
+  initialIndex?: number;
+  /** Fades the first rows in one after another. */
+  isStaggered?: boolean;
+  onRefresh: () => Promise<unknown>;
+  onOpenFlight: (flightId: string, flightNumber: string) => void;
+}
+
+export default function FlightItemList({
+  items,
+  initialIndex = 0,
+  isStaggered = false,
+  onRefresh,
+  onOpenFlight,
+}: FlightItemListProps): ReactElement {
+  const { t } = useLocalization();
+  const getAirlineName = useAirlineNames();
+  const refreshControl = usePullToRefresh(onRefresh);
+
+  function renderItem({ item, index }: { item: FlightListItem; index: number }): ReactElement {
+    if (item.type === "header")
+      return <FlightGroupHeader time={item.time} direction={item.direction} />;
+
+    const { flight, codeshare } = item;
+    const codeshareProps = codeshare && {
+      flightNumber: codeshare.flightNumber,
+      detail: getAirlineName(codeshare),
+      note: t("flight.operatedBy", { airline: getAirlineName(getOperatingCarrier(flight)) }),
+    };
+    return (
+      <StaggeredEntry order={isStaggered ? index - initialIndex : null}>
+        {index > 0 && <Divider />}
+        <FlightRow flight={flight} {...codeshareProps} onPress={onOpenFlight} />
+        {item.hasNowMarker && <NowMarker />}
+      </StaggeredEntry>
+    );
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      initialScrollIndex={initialIndex}
+      ListFooterComponent={Divider}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+    />
+  );
+}

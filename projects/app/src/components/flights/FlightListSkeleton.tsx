@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
+import Skeleton from "../ui/Skeleton";
+import SkeletonBlock from "../ui/SkeletonBlock";
+import { AIRLINE_LOGO_SIZE } from "./AirlineLogo";
+import { FLIGHT_ROW_HEIGHT } from "./FlightRow";
+
+const ROW_COUNT = 9;
+
+export default function FlightListSkeleton(): ReactElement {
+  return (
+    <Skeleton style={styles.list}>
+      {Array.from({ length: ROW_COUNT }, (_item, index) => (
+        <View key={index} style={styles.row}>
+          <SkeletonBlock width={48} height={16} />
+          <SkeletonBlock width={AIRLINE_LOGO_SIZE} height={AIRLINE_LOGO_SIZE} radius="control" />
+          <View style={styles.names}>
+            <SkeletonBlock width="70%" height={16} />
+            <SkeletonBlock width="50%" height={12} />
+          </View>
+          <SkeletonBlock width={80} height={24} radius="pill" />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1, overflow: "hidden" },
+  row: {
+    height: FLIGHT_ROW_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_GUTTER,
+  },
+  names: { flex: 1, gap: SPACING.sm },
+});

@@ -1,0 +1,121 @@
+import { type Flight, formatFlightTitle, getCarrierByNumber } from "@leylek/shared";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useNow } from "../../context/NowContext";
+import { useLayoutMode } from "../../hooks/useLayoutMode";
+import { useLocalization } from "../../i18n/useLocalization";
+import { listFlightFacts } from "../../lib/flightFacts";
+import { joinDetails, joinLabelParts } from "../../lib/joinText";
+import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
+import AppText from "../ui/AppText";
+import Touchable, { type TouchableProps } from "../ui/Touchable";
+import AirlineLogo from "./AirlineLogo";
+import FlightAssignmentBadge from "./FlightAssignmentBadge";
+import FlightStatusChip from "./FlightStatusChip";
+import FlightTime from "./FlightTime";
+
+export const FLIGHT_ROW_HEIGHT = 72;
+
+interface FlightRowProps extends Pick<
+  TouchableProps,
+  "accessibilityActions" | "onAccessibilityAction"
+> {
+  flight: Flight;
+  /** The number that leads: a codeshare, or by default the operating number. */
+  flightNumber?: string;
+  /** Defaults to the city. */
+  title?: string;
+  /** Follows the flight number. Defaults to the airport code. */
+  detail?: string;
+  /** A last line, such as "Operated by Turkish Airlines". */
+  note?: string;
+  onPress: (flightId: string, flightNumber: string) => void;
+}
+
+function FlightRow({
+  flight,
+  flightNumber,
+  title,
+  detail,
+  note,
+  onPress,
+  ...accessibilityProps
+}: FlightRowProps): ReactElement {
+  const localization = useLocalization();
+  const now = useNow();
+  const layoutMode = useLayoutMode();
+  const carrier = getCarrierByNumber(flight, flightNumber);
+  const flightTitle = formatFlightTitle(flight, carrier.flightNumber, localization.language);
+
+  const names = (
+    <>
+      <AppText variant="rowTitle" numberOfLines={1}>
+        {title ?? localization.localize(flight.cityName)}
+      </AppText>
+      <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+        {joinDetails(carrier.flightNumber, detail ?? flight.airportCode)}
+      </AppText>
+      {note !== undefined && (
+        <AppText variant="detail" color="textSecondary" numberOfLines={2}>
+          {note}
+        </AppText>
+      )}
+    </>
+  );
+
+  return (
+    <Touchable
+      accessibilityLabel={joinLabelParts(
+        flightTitle,
+        detail,
+        note,
+        ...listFlightFacts(flight, now, localization),
+      )}
+      style={styles.row}
+      onPress={() => onPress(flight.id, carrier.flightNumber)}
+      {...accessibilityProps}
+    >
+      <View style={styles.line}>
+        <FlightTime flight={flight} />
+        {layoutMode !== "stacked" && <AirlineLogo carrier={carrier} />}
+        <View style={styles.names}>{names}</View>
+        {layoutMode === "regular" && (
+          <View style={styles.trailingStatus}>
+            <FlightStatusChip flight={flight} />
+            <FlightAssignmentBadge flight={flight} />
+          </View>
+        )}
+      </View>
+      {layoutMode !== "regular" && (
+        <View style={styles.statusLine}>
+          <FlightStatusChip flight={flight} />
+          <FlightAssignmentBadge flight={flight} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export default memo(FlightRow);
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: FLIGHT_ROW_HEIGHT,
+    justifyContent: "center",
+    gap: SPACING.xs,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingVertical: SPACING.sm,
+  },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  names: { flex: 1 },
+  trailingStatus: { alignItems: "flex-end", gap: SPACING.xs, marginLeft: -SPACING.sm },
+  statusLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
+});

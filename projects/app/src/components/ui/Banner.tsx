@@ -1,0 +1,57 @@
+import type { Tone } from "@leylek/shared";
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, Text, View } from "react-native";
+
+import { getTint, getToneColorName } from "../../theme/colors";
+import { RADIUS, SPACING } from "../../theme/layout";
+import { FONTS } from "../../theme/typography";
+import { useTheme } from "../../theme/useTheme";
+import AppText from "./AppText";
+import Icon from "./Icon";
+
+interface BannerProps {
+  tone: Tone;
+  icon: LucideIcon;
+  /** The bold opening of the text. */
+  title: string;
+  message?: string;
+  /** An action, shown under the text. */
+  children?: ReactNode;
+}
+
+export default function Banner({
+  tone,
+  icon,
+  title,
+  message,
+  children,
+}: BannerProps): ReactElement {
+  const colorName = getToneColorName(tone);
+  const color = useTheme().colors[colorName];
+  return (
+    <View aria-live="polite" style={[styles.banner, { backgroundColor: getTint(color) }]}>
+      <Icon icon={icon} size="sm" color={colorName} />
+      <View style={styles.content}>
+        <AppText variant="detail" color={colorName}>
+          <Text style={styles.title}>{title}</Text> {message}
+        </AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 40,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.control,
+  },
+  content: { flex: 1 },
+  title: { fontFamily: FONTS.bold },
+});

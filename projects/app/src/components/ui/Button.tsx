@@ -1,0 +1,61 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+
+import { createThemedStyles } from "../../theme/createThemedStyles";
+import { RADIUS, SPACING } from "../../theme/layout";
+import AppText from "./AppText";
+import BrandGradient from "./BrandGradient";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+const MIN_HEIGHT = 50;
+
+interface ButtonProps {
+  label: string;
+  icon?: LucideIcon;
+  variant?: "primary" | "secondary";
+  style?: StyleProp<ViewStyle>;
+  onPress: () => void;
+}
+
+export default function Button({
+  label,
+  icon,
+  variant = "primary",
+  style,
+  onPress,
+}: ButtonProps): ReactElement {
+  const styles = useStyles();
+  const isPrimary = variant === "primary";
+  const color = isPrimary ? "textOnBrand" : "textPrimary";
+  return (
+    <Touchable
+      accessibilityLabel={label}
+      style={[styles.button, !isPrimary && styles.secondary, style]}
+      onPress={onPress}
+    >
+      {isPrimary && <BrandGradient />}
+      {icon && <Icon icon={icon} color={color} />}
+      <AppText variant="rowTitle" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    minHeight: MIN_HEIGHT,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.button,
+    overflow: "hidden",
+  },
+  secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  label: { flexShrink: 1, textAlign: "center" },
+}));

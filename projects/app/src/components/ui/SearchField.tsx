@@ -1,0 +1,83 @@
+import Search from "lucide-react-native/icons/search";
+import X from "lucide-react-native/icons/x";
+import type { ComponentRef, ReactElement, Ref } from "react";
+import { TextInput, View } from "react-native";
+
+import { useLocalization } from "../../i18n/useLocalization";
+import { createThemedStyles } from "../../theme/createThemedStyles";
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "../../theme/layout";
+import { getMaxFontScale, TEXT_STYLES } from "../../theme/typography";
+import { useTheme } from "../../theme/useTheme";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+const MAX_QUERY_LENGTH = 60;
+
+interface SearchFieldProps {
+  value: string;
+  placeholder: string;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+  onChangeText: (text: string) => void;
+}
+
+export default function SearchField({
+  value,
+  placeholder,
+  ref,
+  onChangeText,
+}: SearchFieldProps): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { t } = useLocalization();
+  return (
+    <View style={styles.field}>
+      <Icon icon={Search} color="textSecondary" />
+      <TextInput
+        ref={ref}
+        role="searchbox"
+        accessibilityLabel={placeholder}
+        value={value}
+        placeholder={placeholder}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.accent}
+        maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={getMaxFontScale(TEXT_STYLES.body.fontSize)}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        style={styles.input}
+        onChangeText={onChangeText}
+      />
+      {value !== "" && (
+        <Touchable
+          accessibilityLabel={t("common.clearSearch")}
+          style={styles.clearButton}
+          onPress={() => onChangeText("")}
+        >
+          <Icon icon={X} color="textSecondary" />
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.controlFill,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    color: colors.textPrimary,
+    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontSize: TEXT_STYLES.body.fontSize,
+  },
+  clearButton: { alignItems: "center", justifyContent: "center" },
+}));

@@ -1,0 +1,48 @@
+import type { AxiosInstance } from "axios";
+
+export type Unsubscribe = () => void;
+
+type SqlValue = string | number | null;
+
+/** The part of expo-sqlite's database that the app uses. */
+export interface LocalDatabase {
+  execAsync: (sql: string) => Promise<void>;
+  runAsync: (sql: string, parameters: SqlValue[]) => Promise<{ changes: number }>;
+  getAllAsync: <Row>(sql: string, parameters: SqlValue[]) => Promise<Row[]>;
+}
+
+export interface SettingsStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+}
+
+export interface Clock {
+  getNow: () => Date;
+}
+
+export interface SystemEvents {
+  onForegroundChange: (handler: (isForeground: boolean) => void) => Unsubscribe;
+  onReconnect: (handler: () => void) => Unsubscribe;
+}
+
+interface DeviceProfile {
+  /** The ISO 639-1 code of the system language. */
+  languageCode: string | null;
+  /** Minutes east of UTC. */
+  getUtcOffsetMinutes: () => number;
+  /** The multiplier of the system's text size setting. */
+  getFontScale: () => number;
+}
+
+/** Everything outside the app's own code. Each entry point supplies its implementations. */
+export interface AppDependencies {
+  httpClient: AxiosInstance;
+  /** The origin of the public flight page and the privacy policy. */
+  webUrl: string;
+  openDatabase: () => Promise<LocalDatabase>;
+  settingsStorage: SettingsStorage;
+  clock: Clock;
+  device: DeviceProfile;
+  systemEvents: SystemEvents;
+  shareText: (text: string) => Promise<unknown>;
+}

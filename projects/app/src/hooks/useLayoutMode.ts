@@ -1,0 +1,18 @@
+import { useWindowDimensions } from "react-native";
+
+import { useServices } from "../context/ServicesContext";
+
+// Screen widths in points, divided by the text size multiplier.
+const MIN_REGULAR_WIDTH = 360;
+const MIN_NARROW_WIDTH = 290;
+
+/** `narrow` is a small phone. `stacked` is large text, which needs one item on each line. */
+type LayoutMode = "regular" | "narrow" | "stacked";
+
+export function useLayoutMode(): LayoutMode {
+  const { device } = useServices();
+  // The window dimensions also change with the text size setting.
+  const scaledWidth = useWindowDimensions().width / device.getFontScale();
+  if (scaledWidth >= MIN_REGULAR_WIDTH) return "regular";
+  return scaledWidth >= MIN_NARROW_WIDTH ? "narrow" : "stacked";
+}

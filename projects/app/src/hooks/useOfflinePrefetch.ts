@@ -1,0 +1,32 @@
+import { directionSchema } from "@leylek/shared";
+import { useQueryClient } from "@tanstack/react-query";
+import { millisecondsInMinute } from "date-fns/constants";
+
+import { useServices } from "../context/ServicesContext";
+import { createResourceQuery } from "../services/api/fetchPolicy";
+import { AIRLINES_RESOURCE, getListedFlightResources } from "../services/api/flightResources";
+import type { Resource } from "../services/api/resource";
+import { useResumeEffect } from "./useResumeEffect";
+
+const PREFETCH_MAX_AGE_MS = 15 * millisecondsInMinute;
+
+/** Fills the cache, so that screens which were never visited open offline. */
+export function useOfflinePrefetch(): void {
+  const services = useServices();
+  const queryClient = useQueryClient();
+
+  function prefetchResource<Data>(resource: Resource<Data>): Promise<void> {
+    const query = createResourceQuery(resource, services);
+    return queryClient.prefetchQuery({ ...query, staleTime: PREFETCH_MAX_AGE_MS });
+  }
+
+  // One request at a time leaves a slow connection to the visible screen.
+  async function prefetchAll(): Promise<void> {
+    for (const list of getListedFlightResources(directionSchema.options, services.clock.getNow())) {
+      await prefetchResource(list);
+    }
+    await prefetchResource(AIRLINES_RESOURCE);
+  }
+
+  useResumeEffect(() => void prefetchAll());
+}

@@ -1,0 +1,28 @@
+import { defineMessages } from "../defineMessages";
+
+export const flightList = defineMessages({
+  title: { en: "Flights", tr: "Uçuşlar" },
+  departure: { en: "Departures", tr: "Giden" },
+  arrival: { en: "Arrivals", tr: "Gelen" },
+  international: { en: "International", tr: "Dış hatlar" },
+  domestic: { en: "Domestic", tr: "İç hatlar" },
+  searchPlaceholder: { en: "Flight number, airline or city", tr: "Uçuş no, havayolu veya şehir" },
+  now: { en: "Now {{time}}", tr: "Şimdi {{time}}" },
+  showEarlierDelayed: {
+    en: "Earlier flights running late ({{flightCount}})",
+    tr: "Geciken önceki uçuşlar ({{flightCount}})",
+  },
+  showAllEarlier: { en: "Show all earlier flights", tr: "Önceki tüm uçuşları göster" },
+  emptyTitle: { en: "No flights listed", tr: "Listelenen uçuş yok" },
+  emptyMessage: {
+    en: "The airport hasn’t published these flights yet. Try again in a few minutes.",
+    tr: "Havalimanı bu uçuşları henüz yayımlamadı. Birkaç dakika sonra tekrar deneyin.",
+  },
+  refresh: { en: "Refresh", tr: "Yenile" },
+  noResultsTitle: { en: "No flights found", tr: "Uçuş bulunamadı" },
+  noResultsMessage: {
+    en: "Search covers today and tomorrow ({{today}} and {{tomorrow}}). Your flight may use Istanbul’s other airport, Sabiha Gökçen (SAW).",
+    tr: "Arama bugünü ve yarını kapsar ({{today}} ve {{tomorrow}}). Uçuşunuz İstanbul’un diğer havalimanı Sabiha Gökçen’i (SAW) kullanıyor olabilir.",
+  },
+  searchAllScopes: { en: "Search all flights", tr: "Tüm uçuşlarda ara" },
+});

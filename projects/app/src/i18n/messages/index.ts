@@ -1,0 +1,3 @@
+export { common } from "./common";
+export { flight } from "./flight";
+export { flightList } from "./flightList";

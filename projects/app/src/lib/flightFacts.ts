@@ -1,0 +1,51 @@
+import {
+  type Flight,
+  formatAirportDate,
+  formatAirportTime,
+  formatFlightStatus,
+  formatFlightTitle,
+  formatTimeWithDate,
+  getFlightAssignment,
+  getFlightPath,
+  getTimeDisplay,
+} from "@leylek/shared";
+
+import type { Localization } from "../i18n/useLocalization";
+import type { FlightCopy } from "./feedCheckTimes";
+import { joinDetails } from "./joinText";
+
+function listStatusFacts(flight: Flight, now: Date, { t, language }: Localization): string[] {
+  const { kind, value } = getFlightAssignment(flight);
+  const scheduledTime = formatTimeWithDate(flight.scheduledTime, now, language);
+  return [
+    getTimeDisplay(flight).isRetimed && t("flight.scheduledAt", { time: scheduledTime }),
+    formatFlightStatus(flight, now, language),
+    value !== null && `${t(`flight.${kind}`)} ${value}`,
+  ].filter((fact) => fact !== false);
+}
+
+/** Returns the time, status and gate or carousel of a flight, as phrases for a screen reader. */
+export function listFlightFacts(flight: Flight, now: Date, localization: Localization): string[] {
+  const time = formatTimeWithDate(getTimeDisplay(flight).time, now, localization.language);
+  return [time, ...listStatusFacts(flight, now, localization)];
+}
+
+interface ShareTextOptions extends FlightCopy {
+  flightNumber: string;
+  webUrl: string;
+  now: Date;
+}
+
+export function formatShareText(options: ShareTextOptions, localization: Localization): string {
+  const { flight, feedCheckedAt, flightNumber, webUrl, now } = options;
+  const { t, language } = localization;
+  const { time } = getTimeDisplay(flight);
+  const dataTime = formatTimeWithDate(feedCheckedAt ?? flight.updatedAt, now, language);
+  return [
+    formatFlightTitle(flight, flightNumber, language),
+    `${formatAirportDate(time, language)}, ${formatAirportTime(time)} (${t("common.istanbulTime")})`,
+    joinDetails(...listStatusFacts(flight, now, localization)),
+    t("common.lastUpdated", { time: dataTime }),
+    `${webUrl}/${language}/${getFlightPath(flight.id, flightNumber)}`,
+  ].join("\n");
+}

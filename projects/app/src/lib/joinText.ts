@@ -1,0 +1,11 @@
+type OptionalText = string | false | null | undefined;
+
+/** Joins the parts that are present for display: "TK0001 · JFK". */
+export function joinDetails(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** Joins the parts that are present into one label for screen readers. */
+export function joinLabelParts(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(", ");
+}

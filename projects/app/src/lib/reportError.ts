@@ -1,0 +1,4 @@
+/** Records a failure that the app continues after. Nothing leaves the phone. */
+export function reportError(error: unknown): void {
+  console.error(error);
+}

@@ -1,0 +1,34 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from "@react-navigation/bottom-tabs";
+import type { LucideIcon } from "lucide-react-native";
+import Plane from "lucide-react-native/icons/plane";
+import type { ReactElement } from "react";
+
+import { useLocalization } from "../i18n/useLocalization";
+import FlightsScreen from "../screens/FlightsScreen";
+import TabBar from "./TabBar";
+import type { TabParamList } from "./types";
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function createTabOptions(title: string, TabIcon: LucideIcon): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ color, size }) => <TabIcon color={color} size={size} />,
+  };
+}
+
+export default function TabNavigator(): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen
+        name="Flights"
+        component={FlightsScreen}
+        options={createTabOptions(t("flightList.title"), Plane)}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,12 @@
+import type { LinkingOptions } from "@react-navigation/native";
+
+import type { RootStackParamList } from "./types";
+
+export const LINKING: LinkingOptions<RootStackParamList> = {
+  prefixes: ["leylek://"],
+  config: {
+    // Puts the tabs under a linked screen, so that Back leads into the app.
+    initialRouteName: "Tabs",
+    screens: { Tabs: { screens: { Flights: "flights" } }, FlightDetail: "flights/:flightId" },
+  },
+};

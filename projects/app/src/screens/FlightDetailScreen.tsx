@@ -1,0 +1,85 @@
+import { getCarrierByNumber } from "@leylek/shared";
+import Share from "lucide-react-native/icons/share";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet } from "react-native";
+
+import AssignmentChangeBanner from "../components/flightDetail/AssignmentChangeBanner";
+import CodeshareCard from "../components/flightDetail/CodeshareCard";
+import FlightDetailFooter from "../components/flightDetail/FlightDetailFooter";
+import FlightDetailHeader from "../components/flightDetail/FlightDetailHeader";
+import FlightSummaryCard from "../components/flightDetail/FlightSummaryCard";
+import FlightUnavailableView from "../components/flightDetail/FlightUnavailableView";
+import FlightDataBanner from "../components/status/FlightDataBanner";
+import ActionBar from "../components/ui/ActionBar";
+import Button from "../components/ui/Button";
+import DetailHeader from "../components/ui/DetailHeader";
+import Screen from "../components/ui/Screen";
+import { useNow } from "../context/NowContext";
+import { useServices } from "../context/ServicesContext";
+import { useFlight } from "../hooks/useFlight";
+import { usePullToRefresh } from "../hooks/usePullToRefresh";
+import { useLocalization } from "../i18n/useLocalization";
+import { formatShareText } from "../lib/flightFacts";
+import { reportError } from "../lib/reportError";
+import type { StackScreenProps } from "../navigation/types";
+import { SCREEN_GUTTER, SPACING } from "../theme/layout";
+
+export default function FlightDetailScreen({
+  route,
+  navigation,
+}: StackScreenProps<"FlightDetail">): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const now = useNow();
+  const { shareText, webUrl } = useServices();
+  const { copy, isOffline, isNotFound, refresh } = useFlight(route.params.flightId);
+  const refreshControl = usePullToRefresh(refresh);
+
+  if (!copy) {
+    return (
+      <Screen>
+        <DetailHeader title={t("flight.screenTitle")} />
+        <FlightUnavailableView
+          isOffline={isOffline}
+          isNotFound={isNotFound}
+          onRetry={refresh}
+          onFindFlight={() => navigation.popTo("Tabs", { screen: "Flights" })}
+        />
+      </Screen>
+    );
+  }
+
+  const { flight, feedCheckedAt } = copy;
+  const carrier = getCarrierByNumber(flight, route.params.flightNumber);
+
+  function handleShare(): void {
+    const options = { flight, feedCheckedAt, flightNumber: carrier.flightNumber, webUrl, now };
+    shareText(formatShareText(options, localization)).catch(reportError);
+  }
+
+  return (
+    <Screen>
+      <FlightDetailHeader flight={flight} carrier={carrier} />
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
+        <AssignmentChangeBanner flight={flight} />
+        <FlightSummaryCard flight={flight} />
+        <CodeshareCard flight={flight} leadingNumber={carrier.flightNumber} />
+        <FlightDetailFooter updatedAt={feedCheckedAt ?? flight.updatedAt} />
+      </ScrollView>
+      <ActionBar>
+        <Button
+          label={t("flight.share")}
+          icon={Share}
+          style={styles.action}
+          onPress={handleShare}
+        />
+      </ActionBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER, paddingBottom: SPACING.lg },
+  action: { flexGrow: 1 },
+});

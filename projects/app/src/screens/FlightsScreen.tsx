@@ -1,0 +1,92 @@
+import { directionSchema, getAirportDate, isSearchQuery } from "@leylek/shared";
+import { type ReactElement, useDeferredValue, useState } from "react";
+import { StyleSheet } from "react-native";
+
+import FlightListSkeleton from "../components/flights/FlightListSkeleton";
+import FlightSchedule from "../components/flights/FlightSchedule";
+import FlightSearchResults from "../components/flights/FlightSearchResults";
+import FlightsHeader, { type FlightFilters } from "../components/flights/FlightsHeader";
+import FlightDataBanner from "../components/status/FlightDataBanner";
+import NoConnectionView from "../components/status/NoConnectionView";
+import Screen from "../components/ui/Screen";
+import { useNow } from "../context/NowContext";
+import { useFlightLists } from "../hooks/useFlightLists";
+import { useOpenFlight } from "../navigation/useAppNavigation";
+import { SCREEN_GUTTER, SPACING } from "../theme/layout";
+
+const INITIAL_FILTERS: FlightFilters = { direction: "departure", day: "today", scope: "all" };
+
+export default function FlightsScreen(): ReactElement {
+  const now = useNow();
+  const openFlight = useOpenFlight();
+  const [filters, setFilters] = useState(INITIAL_FILTERS);
+  const [typedQuery, setTypedQuery] = useState("");
+  const query = useDeferredValue(typedQuery);
+
+  const isSearching = isSearchQuery(query);
+  const lists = useFlightLists(isSearching ? directionSchema.options : [filters.direction]);
+  const date = getAirportDate(now, filters.day === "tomorrow" ? 1 : 0);
+  const hasData = isSearching ? lists.flights.length > 0 : lists.hasList(filters.direction, date);
+
+  // Search spans both days and directions, so choosing one of those returns to its schedule.
+  function handleChangeFilters(changes: Partial<FlightFilters>): void {
+    setFilters({ ...filters, ...changes });
+    if (changes.scope === undefined) setTypedQuery("");
+  }
+
+  function renderList(): ReactElement {
+    const incompleteView = lists.isOffline ? (
+      <NoConnectionView onRetry={lists.refresh} />
+    ) : (
+      <FlightListSkeleton />
+    );
+    if (isSearching) {
+      return (
+        <FlightSearchResults
+          flights={lists.flights}
+          query={query}
+          scope={filters.scope}
+          incompleteView={lists.hasAllLists ? null : incompleteView}
+          onRefresh={lists.refresh}
+          onClearScope={() => handleChangeFilters({ scope: "all" })}
+          onOpenFlight={openFlight}
+        />
+      );
+    }
+    if (!hasData) return incompleteView;
+    return (
+      <FlightSchedule
+        key={Object.values(filters).join()}
+        flights={lists.flights}
+        filters={filters}
+        date={date}
+        isFirstLoad={filters === INITIAL_FILTERS}
+        onRefresh={lists.refresh}
+        onOpenFlight={openFlight}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <FlightsHeader
+        filters={filters}
+        query={typedQuery}
+        onChangeFilters={handleChangeFilters}
+        onChangeQuery={setTypedQuery}
+      />
+      {hasData && (
+        <FlightDataBanner
+          isOffline={lists.isOffline}
+          feedCheckedAt={lists.feedCheckedAt}
+          style={styles.banner}
+        />
+      )}
+      {renderList()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.sm },
+});

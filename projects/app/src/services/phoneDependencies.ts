@@ -1,0 +1,33 @@
+import Constants from "expo-constants";
+
+import type { AppDependencies } from "../dependencies";
+import { createSystemDependencies } from "./systemDependencies";
+
+const DEVELOPMENT_API_PORT = 4000;
+const DEVELOPMENT_WEB_PORT = 3000;
+
+/** A development build without `configuredUrl` uses `developmentPort` on Metro's host. */
+function resolveUrl(
+  variableName: string,
+  configuredUrl: string | undefined,
+  developmentPort: number,
+): string {
+  if (configuredUrl) return configuredUrl.replace(/\/+$/, "");
+  const metroHost = Constants.expoConfig?.hostUri?.split(":")[0];
+  if (!metroHost) throw new Error(`${variableName} must be set when the app is built`);
+  return `http://${metroHost}:${developmentPort}`;
+}
+
+export function createPhoneDependencies(): AppDependencies {
+  const apiUrl = resolveUrl(
+    "EXPO_PUBLIC_API_URL",
+    process.env.EXPO_PUBLIC_API_URL,
+    DEVELOPMENT_API_PORT,
+  );
+  const webUrl = resolveUrl(
+    "EXPO_PUBLIC_WEB_URL",
+    process.env.EXPO_PUBLIC_WEB_URL,
+    DEVELOPMENT_WEB_PORT,
+  );
+  return createSystemDependencies(apiUrl, webUrl);
+}

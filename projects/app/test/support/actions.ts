@@ -1,0 +1,35 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+export async function pressButton(name) {
+  await fireEvent.press(await screen.findByRole("button", { name }));
+}
+
+export async function pressTab(name) {
+  await fireEvent.press(await screen.findByRole("tab", { name }));
+}
+
+export async function typeSearch(query) {
+  await fireEvent.changeText(await screen.findByRole("searchbox"), query);
+}
+
+export function findFlightRow(flightNumber) {
+  return screen.findByRole("button", { name: new RegExp(`^${flightNumber} `) });
+}
+
+/** Returns the leading number of each rendered flight row, in order. */
+export function listFlightNumbers() {
+  const rows = screen.queryAllByRole("button", { name: /^[A-Z\d]{2,3}\d{4} / });
+  return rows.map((row) => row.props.accessibilityLabel.split(" ")[0]);
+}
+
+export async function openFlight(flightNumber) {
+  await fireEvent.press(await findFlightRow(flightNumber));
+}
+
+export function listImages(element = screen.root) {
+  return element.queryAll((node) => node.type === "ViewManagerAdapter_ExpoImage");
+}
+
+export function listImageUrls(element) {
+  return listImages(element).map((image) => image.props.source[0].uri);
+}

@@ -1,0 +1,55 @@
+import { DatabaseSync } from "node:sqlite";
+
+import axios from "axios/dist/node/axios.cjs";
+
+export function createTestDatabase() {
+  const database = new DatabaseSync(":memory:");
+  return {
+    execAsync: async (sql) => database.exec(sql),
+    runAsync: async (sql, parameters) => database.prepare(sql).run(...parameters),
+    getAllAsync: async (sql, parameters) => database.prepare(sql).all(...parameters),
+  };
+}
+
+function createTestStorage() {
+  const items = new Map();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+  };
+}
+
+function createEventSource() {
+  const handlers = new Set();
+  return {
+    subscribe(handler) {
+      handlers.add(handler);
+      return () => handlers.delete(handler);
+    },
+    emit: (value) => [...handlers].forEach((handler) => handler(value)),
+  };
+}
+
+/** A phone whose database and settings survive a restart of the app. */
+export function createTestPhone({ apiUrl, clock, languageCode = "en", utcOffsetMinutes = 180 }) {
+  const database = createTestDatabase();
+  const foregroundEvents = createEventSource();
+  const reconnectEvents = createEventSource();
+  const sharedTexts = [];
+
+  const dependencies = {
+    httpClient: axios.create({ baseURL: apiUrl, adapter: "http", proxy: false }),
+    webUrl: "https://leylek.example",
+    openDatabase: async () => database,
+    settingsStorage: createTestStorage(),
+    clock,
+    device: { languageCode, getUtcOffsetMinutes: () => utcOffsetMinutes, getFontScale: () => 1 },
+    systemEvents: {
+      onForegroundChange: foregroundEvents.subscribe,
+      onReconnect: reconnectEvents.subscribe,
+    },
+    shareText: async (text) => sharedTexts.push(text),
+  };
+
+  return { dependencies, database, foregroundEvents, reconnectEvents, sharedTexts };
+}

@@ -27,9 +27,9 @@ const SERVER_ERROR_BACKOFF: Backoff = {
   maxDelayMs: millisecondsInHour,
 };
 
-const errorBodySchema = z.object({ reason: z.string(), timestamp: z.number().optional() });
+const errorBodySchema = z.object({ reason: z.string(), timestamp: z.number() }).partial();
 
-type ApnsReply = Http2Response & Partial<z.infer<typeof errorBodySchema>>;
+type ApnsReply = Http2Response & z.infer<typeof errorBodySchema>;
 
 interface ApnsSettings {
   origin: string;

@@ -1,5 +1,6 @@
 import http2, { type ClientHttp2Session, type OutgoingHttpHeaders } from "node:http2";
 import type { Socket } from "node:net";
+import { setImmediate } from "node:timers/promises";
 
 import pLimit from "p-limit";
 
@@ -10,7 +11,9 @@ const TCP_KEEP_ALIVE_DELAY_MS = 30_000;
 const MAX_ATTEMPT_COUNT = 3;
 // FCM's limit; that of APNs is higher.
 const MAX_STREAMS_PER_CONNECTION = 100;
-const MAX_CONNECTION_COUNT = 4;
+export const MAX_CONCURRENT_REQUEST_COUNT = 4 * MAX_STREAMS_PER_CONNECTION;
+// Keeps each event loop iteration short, so that the API stays responsive during a fan-out.
+const MAX_REQUESTS_PER_LOOP_ITERATION = 25;
 
 export interface Http2Response {
   status: number;
@@ -91,7 +94,8 @@ function sendRequest(
 
 /** Keeps its connections open, and adds one only when the others are full. */
 export function createHttp2Client(origin: string, timeoutMs = DEFAULT_TIMEOUT_MS): Http2Client {
-  const limitConcurrency = pLimit(MAX_CONNECTION_COUNT * MAX_STREAMS_PER_CONNECTION);
+  const limitConcurrency = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
+  const limitRequestStarts = pLimit(MAX_REQUESTS_PER_LOOP_ITERATION);
   let connections: Connection[] = [];
 
   function getConnection(): Connection {
@@ -127,7 +131,8 @@ export function createHttp2Client(origin: string, timeoutMs = DEFAULT_TIMEOUT_MS
   return {
     post(path, headers, body) {
       const queuedAtMs = performance.now();
-      return limitConcurrency(() => {
+      return limitConcurrency(async () => {
+        await limitRequestStarts(() => setImmediate());
         // A message that waited behind a stalled service may be outdated; its retry is built anew.
         if (performance.now() - queuedAtMs > timeoutMs) {
           throw new TimeoutError(`no free stream within ${timeoutMs} ms`);

@@ -73,14 +73,14 @@ it("keeps the time baseline through a gate change that is switched off", () => {
   expect(alerts).toMatchObject([[{ previousValue: toIsoTime("14:50") }]]);
 });
 
-it("reports each new gate exactly once, whatever else changes", () => {
+it("reports each new gate exactly once, whatever else changes", async () => {
   const readArbitrary = fc.record({
     gate: fc.constantFrom(null, "A11", "B5", "F7"),
     status: fc.constantFrom("scheduled", "on_time", "delayed", "boarding", "gate_closed"),
     estimatedTime: fc.constantFrom(null, toIsoTime("14:55"), toIsoTime("16:00")),
   });
 
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(readArbitrary, { maxLength: 30 }), (reads) => {
       const assignedGates = reads.flatMap((read) => read.gate ?? []);
       const expectedGates = assignedGates.filter(

@@ -1,0 +1,178 @@
+import { buildNotifiedState } from "@leylek/fixtures/factories";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+
+import { startAlertStack } from "../support/alert-stack";
+
+let stack;
+let flights;
+beforeAll(async () => {
+  stack = await startAlertStack({ environment: { FCM_SERVICE_ACCOUNT_FILE: "" } });
+  flights = await Promise.all(Array.from({ length: 25 }, () => stack.addFlight()));
+});
+afterAll(() => stack.stop());
+
+async function readError(response) {
+  return { status: response.status, ...(await response.json()).error };
+}
+
+async function registerDevice(tagCount = 0) {
+  const device = stack.createDevice();
+  await device.register();
+  for (const flight of flights.slice(0, tagCount)) await device.addTag(flight);
+  return device;
+}
+
+describe("PUT /device", () => {
+  it("answers 204", async () => {
+    expect((await stack.createDevice().register()).status).toBe(204);
+  });
+
+  it.each([{}, { authorization: "Bearer 1234" }])("answers 401 for headers %o", async (headers) => {
+    const response = await stack.server.request("/device", { method: "PUT", headers });
+
+    expect(await readError(response)).toMatchObject({ status: 401, code: "unauthorized" });
+  });
+
+  it.each([
+    ["token", "a/b"],
+    ["platform", "web"],
+    ["language", "de"],
+    ["alertTypes", ["weather"]],
+  ])("names an invalid %s", async (field, value) => {
+    const response = await stack.createDevice({ [field]: value }).register();
+
+    expect(await readError(response)).toMatchObject({
+      status: 400,
+      message: expect.stringContaining(field),
+    });
+  });
+
+  it("refuses a body over 2,048 bytes", async () => {
+    const response = await stack.createDevice({ token: "a".repeat(2048) }).register();
+
+    expect(await readError(response)).toMatchObject({ status: 413, code: "body_too_large" });
+  });
+
+  it("keeps one device when several ids register one token at once", async () => {
+    const devices = Array.from({ length: 5 }, () => stack.createDevice({ token: "shared-token" }));
+
+    const responses = await Promise.all(devices.map((device) => device.register()));
+
+    expect(responses.map((response) => response.status)).toEqual([204, 204, 204, 204, 204]);
+    expect(
+      await stack.queryDatabase("select id from devices where token = 'shared-token'"),
+    ).toHaveLength(1);
+  });
+});
+
+describe("a platform without credentials", () => {
+  it("refuses registration", async () => {
+    const response = await stack.createDevice({ platform: "android" }).register();
+
+    expect(await readError(response)).toMatchObject({ status: 503, code: "push_unavailable" });
+  });
+
+  it("is logged at start-up", () => {
+    expect(stack.server.logLines).toContainEqual(
+      expect.stringMatching(/"platform":"android".*push credentials are not set/),
+    );
+  });
+});
+
+describe("PUT /device/tags/:flightId", () => {
+  it("refuses an unknown device", async () => {
+    const response = await stack.createDevice().addTag(flights[0]);
+
+    expect(await readError(response)).toMatchObject({ status: 404, code: "device_not_registered" });
+  });
+
+  it.each([
+    ["unknown", 404, "flight_not_found"],
+    ["%00", 400, "invalid_request"],
+  ])("refuses the flightId %s", async (id, status, code) => {
+    const device = await registerDevice();
+
+    const response = await device.addTag({ id, number: "TK0001" });
+
+    expect(await readError(response)).toMatchObject({ status, code });
+  });
+
+  it.each([{ gate: "A\u0000" }, { carousel: "\ud800" }, { estimatedTime: "14:50" }])(
+    "refuses the lastSeenState %j",
+    async (fields) => {
+      const device = await registerDevice();
+
+      const response = await device.addTag(flights[0], {
+        lastSeenState: buildNotifiedState(fields),
+      });
+
+      expect(await readError(response)).toMatchObject({ status: 400, code: "invalid_request" });
+    },
+  );
+
+  it("refuses a 21st tag", async () => {
+    const device = await registerDevice(20);
+
+    const response = await device.addTag(flights[20]);
+
+    expect(await readError(response)).toMatchObject({ status: 409, code: "tag_limit_reached" });
+  });
+
+  it("accepts a repeated tag at the limit", async () => {
+    const device = await registerDevice(20);
+
+    expect((await device.addTag(flights[0])).status).toBe(204);
+  });
+
+  it("accepts 20 of 25 concurrent tags", async () => {
+    const device = await registerDevice();
+
+    const responses = await Promise.all(flights.map((flight) => device.addTag(flight)));
+
+    expect(responses.filter((response) => response.ok)).toHaveLength(20);
+  });
+});
+
+describe("DELETE", () => {
+  it("answers 204 for an unknown device", async () => {
+    expect((await stack.createDevice().unregister()).status).toBe(204);
+  });
+
+  it("answers 204 for an unknown tag", async () => {
+    expect((await stack.createDevice().removeTag(flights[0])).status).toBe(204);
+  });
+
+  it("removes the tags of a device with it", async () => {
+    const device = await registerDevice(2);
+
+    await device.unregister();
+
+    expect(await stack.queryDatabase("select from tags where device_id = $1", [device.id])).toEqual(
+      [],
+    );
+  });
+});
+
+describe("after 120 requests of a device in a minute", () => {
+  let device;
+  beforeAll(async () => {
+    device = stack.createDevice();
+    await Promise.all(Array.from({ length: 120 }, () => device.unregister()));
+  });
+
+  it("refuses its next request", async () => {
+    const response = await device.register();
+
+    expect(await readError(response)).toMatchObject({ status: 429, code: "rate_limited" });
+  });
+
+  it("serves another device at the same address", async () => {
+    expect((await stack.createDevice().register()).status).toBe(204);
+  });
+});
+
+it("counts the registrations of an address against a limit of 2,000", async () => {
+  const response = await stack.createDevice().register();
+
+  expect(response.headers.get("x-ratelimit-limit")).toBe("2000");
+});

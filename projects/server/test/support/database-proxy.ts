@@ -32,6 +32,11 @@ export async function startDatabaseProxy(databaseUrl) {
   return {
     url: url.href,
     disconnect,
+    /** Stops forwarding on the open connections without closing them, and refuses new ones. */
+    stallConnections() {
+      isConnected = false;
+      for (const socket of sockets) socket.unpipe();
+    },
     reconnect() {
       isConnected = true;
     },

@@ -50,7 +50,7 @@ export interface FlightTable {
   updatedAt: ColumnType<Date, string, string>;
 }
 
-export interface FlightListTable {
+interface FlightListTable {
   key: string;
   day: string;
   revision: number;

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { formatAlertMessage, type PushPlatform } from "@leylek/shared";
-import { chunk, countBy, uniq } from "es-toolkit";
+import { type AlertMessage, formatAlertMessage, type PushPlatform } from "@leylek/shared";
+import { chunk, countBy, memoize, uniq } from "es-toolkit";
 import pLimit from "p-limit";
 
 import type { ServerContext } from "../context";
@@ -23,22 +23,34 @@ interface DeliveryContext extends Pick<ServerContext, "database" | "logger" | "c
 }
 
 interface SendResult {
+  token: string;
   outcome: PushOutcome;
   update: TagUpdate;
 }
 
-async function sendAlert(context: DeliveryContext, alert: PendingAlert): Promise<SendResult> {
-  const { database, clock, platform, sender } = context;
-  const { flight, changes } = alert;
-  const { flightId, token, savedNumber, language } = alert.tag;
-  const outcome = await sender.sendMessage(token, {
-    ...formatAlertMessage({ flight, changes, savedNumber, language, now: clock.getNow() }),
-    data: { flightId, eventId: randomUUID() },
-  });
-  if (outcome.type === "unregistered") {
-    await deleteUnregisteredDevice(database, { platform, token }, outcome.invalidSince);
+function getMessageKey({ tag, flight, changes }: PendingAlert): string {
+  const { flightId, savedNumber, language } = tag;
+  return JSON.stringify([flightId, flight.gate, flight.carousel, changes, savedNumber, language]);
+}
+
+/** Most tags of a batch get the same text, so each distinct message is formatted once. */
+function createMessageFormatter(now: Date): (alert: PendingAlert) => AlertMessage {
+  function formatMessage({ flight, changes, tag }: PendingAlert): AlertMessage {
+    const { savedNumber, language } = tag;
+    return formatAlertMessage({ flight, changes, savedNumber, language, now });
   }
-  return { outcome, update: applyPushOutcome(alert, outcome, clock.getNow()) };
+  return memoize(formatMessage, { getCacheKey: getMessageKey });
+}
+
+async function sendAlert(
+  { clock, sender }: DeliveryContext,
+  alert: PendingAlert,
+  { title, body }: AlertMessage,
+): Promise<SendResult> {
+  const { flightId, token } = alert.tag;
+  const data = { flightId, eventId: randomUUID() };
+  const outcome = await sender.sendMessage(token, { title, body, data });
+  return { token, outcome, update: applyPushOutcome(alert, outcome, clock.getNow()) };
 }
 
 function reportOutcomes({ logger, platform }: DeliveryContext, results: SendResult[]): void {
@@ -50,7 +62,7 @@ function reportOutcomes({ logger, platform }: DeliveryContext, results: SendResu
 
 /** Reads tags and flights anew, so a long fan-out sends no outdated gate and honors an unsave. */
 async function deliverBatch(context: DeliveryContext, tagIds: number[]): Promise<void> {
-  const { database, clock } = context;
+  const { database, clock, platform } = context;
   const tags = await readDeliveryTags(database, tagIds);
   const flightIds = uniq(tags.map((tag) => tag.flightId));
   const flights = await readStoredFlights(database, matchAny("id", flightIds));
@@ -66,9 +78,17 @@ async function deliverBatch(context: DeliveryContext, tagIds: number[]): Promise
     if (action?.type === "update") updates.push(action.update);
   }
 
-  const results = await Promise.all(alerts.map((alert) => sendAlert(context, alert)));
+  const formatMessage = createMessageFormatter(now);
+  const results = await Promise.all(
+    alerts.map((alert) => sendAlert(context, alert, formatMessage(alert))),
+  );
   await updateTags(database, [...updates, ...results.map((result) => result.update)]);
   reportOutcomes(context, results);
+
+  for (const { token, outcome } of results) {
+    if (outcome.type !== "unregistered") continue;
+    await deleteUnregisteredDevice(database, { platform, token }, outcome.invalidSince);
+  }
 }
 
 /** Returns the job handler of one platform. Its concurrent calls share one limit on batches. */

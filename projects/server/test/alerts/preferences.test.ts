@@ -36,6 +36,16 @@ describe.concurrent("a gate change", () => {
     expect(device.listMessages()).toEqual([]);
   });
 
+  it("is worded for each device that saved the flight", async () => {
+    const { flight, device } = await saveNewFlight({ language: "en" });
+    const otherDevice = await stack.saveFlight(flight, { language: "tr" });
+
+    await flight.applyReads({ gate: "F7" });
+
+    expect(device.listLeadingChanges()).toEqual(["New gate F7 (was A11)"]);
+    expect(otherDevice.listLeadingChanges()).toEqual(["Yeni kapı F7 (önceki A11)"]);
+  });
+
   it("still reaches the others when one device unsaves the flight", async () => {
     const { flight, device } = await saveNewFlight();
     const otherDevice = await stack.saveFlight(flight);

@@ -1,5 +1,7 @@
 import { networkInterfaces } from "node:os";
 
+import { renderUnicodeCompact } from "uqr";
+
 import { readSettings } from "./settings";
 import { SetupError } from "./setup-error";
 
@@ -58,10 +60,14 @@ export function getPublicUrl(addresses: DevAddresses, name: keyof DevAddresses["
 
 export function printAddresses(addresses: DevAddresses, otherUrls: Record<string, string>): void {
   const { publicHost, ports } = addresses;
+  const expoGoUrl = `exp://${publicHost}:${ports.metro}`;
+  if (!isLoopbackHost(publicHost))
+    console.log(`\n${renderUnicodeCompact(expoGoUrl, { border: 2 })}`);
+
   const entries = Object.entries({
     // The app's SQLite needs a secure context, which a browser grants to localhost.
     "App in a browser": `http://localhost:${ports.metro}`,
-    "App in Expo Go": `exp://${publicHost}:${ports.metro}`,
+    "App in Expo Go": expoGoUrl,
     API: getPublicUrl(addresses, "api"),
     ...otherUrls,
   });

@@ -9,7 +9,7 @@ export function createMetroCommand({ publicHost, ports }: DevAddresses): Concurr
   return {
     name: "app",
     command: `npm start --silent --workspace @leylek/dev-app -- --port ${ports.metro} ${hostFlag}`,
-    // Expo prints its QR code and reads key commands only when it has the terminal.
+    // Expo shows bundling progress and reads key commands only when it has the terminal.
     raw: true,
     env: {
       // Without these two, Expo contacts its hosted services and downloads DevTools.

@@ -122,6 +122,15 @@ describe("progress", () => {
     expect(findRow(earlierRows, row.flightNumber).gate).not.toBeOneOf(["", row.gate]);
   });
 
+  it("first gives different gates to flights that leave at the same time", () => {
+    const assignments = generateFeedRows(DATE, AFTERNOON)
+      .filter((row) => /\d/.test(row.gate) && row.scheduledDatetime >= "2027-01-09T15:15:00")
+      .map((row) => `${row.scheduledDatetime} ${row.gate}`);
+
+    expect(assignments.length).toBeGreaterThan(50);
+    expect(new Set(assignments).size).toBe(assignments.length);
+  });
+
   it("diverts one arrival a day", () => {
     const rows = generateFeedRows(DATE, DAYS_LATER).filter((row) => row.remarkCode === "DVR");
 

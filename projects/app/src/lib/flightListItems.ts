@@ -9,15 +9,10 @@ import {
 
 const ISO_DATE_LENGTH = 10;
 
-export type FlightListItem =
-  | { type: "header"; key: string; time: string; direction?: Direction }
-  | {
-      type: "flight";
-      key: string;
-      flight: Flight;
-      codeshare: CodeshareRef | null;
-      hasNowMarker: boolean;
-    };
+export type FlightListItem = { key: string; hasNowMarker?: boolean } & (
+  | { type: "header"; time: string; direction?: Direction }
+  | { type: "flight"; flight: Flight; codeshare: CodeshareRef | null }
+);
 
 interface Schedule {
   items: FlightListItem[];
@@ -30,6 +25,19 @@ interface Schedule {
 // API times carry +03:00, so they begin with the Istanbul date.
 function getScheduledDate(flight: Flight): string {
   return flight.scheduledTime.slice(0, ISO_DATE_LENGTH);
+}
+
+function insertDateHeaders(flights: Flight[], listDate: string): FlightListItem[] {
+  const items: FlightListItem[] = [];
+  let previousDate = listDate;
+  for (const flight of flights) {
+    const date = getScheduledDate(flight);
+    if (date !== previousDate)
+      items.push({ type: "header", key: date, time: flight.scheduledTime });
+    previousDate = date;
+    items.push({ type: "flight", key: flight.id, flight, codeshare: null });
+  }
+  return items;
 }
 
 /**
@@ -52,23 +60,15 @@ export function buildSchedule(
   );
   const listedFlights = isLateOnly ? [...lateFlights, ...upcomingFlights] : flights;
 
-  const items: FlightListItem[] = [];
-  let previousDate = listDate;
-  let lastEarlierIndex = 0;
-  for (const flight of listedFlights) {
-    const date = getScheduledDate(flight);
-    if (date !== previousDate) {
-      items.push({ type: "header", key: date, time: flight.scheduledTime });
-    }
-    previousDate = date;
-    if (flight === earlierFlights.at(-1)) lastEarlierIndex = items.length;
-    const hasNowMarker = flight === upcomingFlights[0] && flight !== listedFlights[0];
-    items.push({ type: "flight", key: flight.id, flight, codeshare: null, hasNowMarker });
-  }
+  const items = insertDateHeaders(listedFlights, listDate);
+  const lastEarlierFlight = listedFlights[listedFlights.length - upcomingFlights.length - 1];
+  const lastEarlierIndex = items.findIndex((item) => item.key === lastEarlierFlight?.id);
+  const firstUpcomingItem = items[lastEarlierIndex + 1];
+  if (lastEarlierFlight && firstUpcomingItem) firstUpcomingItem.hasNowMarker = true;
 
   return {
     items,
-    initialIndex: isLateOnly ? 0 : lastEarlierIndex,
+    initialIndex: isLateOnly ? 0 : Math.max(lastEarlierIndex, 0),
     lateFlightCount: lateFlights.length,
   };
 }
@@ -84,7 +84,7 @@ export function buildSearchItems(results: FlightSearchResult[]): FlightListItem[
       items.push({ type: "header", key: `header:${flight.id}`, time, direction });
     }
     previousGroup = group;
-    items.push({ type: "flight", key: flight.id, flight, codeshare, hasNowMarker: false });
+    items.push({ type: "flight", key: flight.id, flight, codeshare });
   }
   return items;
 }

@@ -64,3 +64,10 @@ export const DARK_COLORS: ThemeColors = {
 export function getToneColorName(tone: Tone): ColorName {
   return tone === "neutral" ? "textSecondary" : tone;
 }
+
+const TONE_TINT_OPACITIES = { light: 0.2, dark: TINT_OPACITY };
+
+/** Both themes tint with the dark theme's bright hues, since the light theme's deep ones turn gray. */
+export function getToneTint(tone: Tone, themeName: keyof typeof TONE_TINT_OPACITIES): string {
+  return applyOpacity(DARK_COLORS[getToneColorName(tone)], TONE_TINT_OPACITIES[themeName]);
+}

@@ -32,20 +32,24 @@ export default function FlightItemList({
   const getAirlineName = useAirlineNames();
   const refreshControl = usePullToRefresh(onRefresh);
 
-  function renderItem({ item, index }: { item: FlightListItem; index: number }): ReactElement {
-    if (item.type === "header")
+  function renderContent(item: FlightListItem): ReactElement {
+    if (item.type === "header") {
       return <FlightGroupHeader time={item.time} direction={item.direction} />;
-
+    }
     const { flight, codeshare } = item;
     const codeshareProps = codeshare && {
       flightNumber: codeshare.flightNumber,
       detail: getAirlineName(codeshare),
       note: t("flight.operatedBy", { airline: getAirlineName(getOperatingCarrier(flight)) }),
     };
+    return <FlightRow flight={flight} {...codeshareProps} onPress={onOpenFlight} />;
+  }
+
+  function renderItem({ item, index }: { item: FlightListItem; index: number }): ReactElement {
     return (
       <StaggeredEntry order={isStaggered ? index - initialIndex : null}>
         {index > 0 && <Divider />}
-        <FlightRow flight={flight} {...codeshareProps} onPress={onOpenFlight} />
+        {renderContent(item)}
         {item.hasNowMarker && <NowMarker />}
       </StaggeredEntry>
     );

@@ -48,20 +48,11 @@ function FlightRow({
   const carrier = getCarrierByNumber(flight, flightNumber);
   const flightTitle = formatFlightTitle(flight, carrier.flightNumber, localization.language);
 
-  const names = (
-    <>
-      <AppText variant="rowTitle" numberOfLines={1}>
-        {title ?? localization.localize(flight.cityName)}
-      </AppText>
-      <AppText variant="detail" color="textSecondary" numberOfLines={1}>
-        {joinDetails(carrier.flightNumber, detail ?? flight.airportCode)}
-      </AppText>
-      {note !== undefined && (
-        <AppText variant="detail" color="textSecondary" numberOfLines={2}>
-          {note}
-        </AppText>
-      )}
-    </>
+  const status = (
+    <View style={layoutMode === "regular" ? styles.trailingStatus : styles.statusLine}>
+      <FlightStatusChip flight={flight} />
+      <FlightAssignmentBadge flight={flight} />
+    </View>
   );
 
   return (
@@ -79,20 +70,26 @@ function FlightRow({
       <View style={styles.line}>
         <FlightTime flight={flight} />
         {layoutMode !== "stacked" && <AirlineLogo carrier={carrier} />}
-        <View style={styles.names}>{names}</View>
-        {layoutMode === "regular" && (
-          <View style={styles.trailingStatus}>
-            <FlightStatusChip flight={flight} />
-            <FlightAssignmentBadge flight={flight} />
+        <View style={styles.column}>
+          <View style={styles.summary}>
+            <View style={styles.column}>
+              <AppText variant="rowTitle" numberOfLines={1}>
+                {title ?? localization.localize(flight.cityName)}
+              </AppText>
+              <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+                {joinDetails(carrier.flightNumber, detail ?? flight.airportCode)}
+              </AppText>
+            </View>
+            {layoutMode === "regular" && status}
           </View>
-        )}
-      </View>
-      {layoutMode !== "regular" && (
-        <View style={styles.statusLine}>
-          <FlightStatusChip flight={flight} />
-          <FlightAssignmentBadge flight={flight} />
+          {note !== undefined && (
+            <AppText variant="detail" color="textSecondary" numberOfLines={3}>
+              {note}
+            </AppText>
+          )}
         </View>
-      )}
+      </View>
+      {layoutMode !== "regular" && status}
     </Touchable>
   );
 }
@@ -108,8 +105,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  names: { flex: 1 },
-  trailingStatus: { alignItems: "flex-end", gap: SPACING.xs, marginLeft: -SPACING.sm },
+  column: { flex: 1 },
+  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  trailingStatus: { alignItems: "flex-end", gap: SPACING.xs },
   statusLine: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -3,7 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
-import { getTint, getToneColorName } from "../../theme/colors";
+import { getToneColorName, getToneTint } from "../../theme/colors";
 import { RADIUS, SPACING } from "../../theme/layout";
 import { FONTS } from "../../theme/typography";
 import { useTheme } from "../../theme/useTheme";
@@ -28,9 +28,12 @@ export default function Banner({
   children,
 }: BannerProps): ReactElement {
   const colorName = getToneColorName(tone);
-  const color = useTheme().colors[colorName];
+  const theme = useTheme();
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: getTint(color) }]}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: getToneTint(tone, theme.name) }]}
+    >
       <Icon icon={icon} size="sm" color={colorName} />
       <View style={styles.content}>
         <AppText variant="detail" color={colorName}>

@@ -2,7 +2,7 @@ import type { Tone } from "@leylek/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { getTint, getToneColorName } from "../../theme/colors";
+import { getToneColorName, getToneTint } from "../../theme/colors";
 import { RADIUS, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import AppText from "./AppText";
@@ -17,10 +17,10 @@ interface StatusChipProps {
 
 export default function StatusChip({ label, tone, hasDot = true }: StatusChipProps): ReactElement {
   const colorName = getToneColorName(tone);
-  const color = useTheme().colors[colorName];
+  const theme = useTheme();
   return (
-    <View style={[styles.chip, { backgroundColor: getTint(color) }]}>
-      {hasDot && <View style={[styles.dot, { backgroundColor: color }]} />}
+    <View style={[styles.chip, { backgroundColor: getToneTint(tone, theme.name) }]}>
+      {hasDot && <View style={[styles.dot, { backgroundColor: theme.colors[colorName] }]} />}
       <AppText variant="chip" color={colorName} style={styles.label}>
         {label}
       </AppText>

@@ -6,6 +6,7 @@ import {
   type PierId,
   type Place,
   type PlaceMarker,
+  TERMINAL_COLORS,
   TERMINAL_LAYOUT,
   type TerminalPoint,
   type TerminalShape,
@@ -17,25 +18,6 @@ const PADDING_METERS = 110;
 const DOT_RADIUS_METERS = 38;
 const HALO_RADIUS_METERS = 84;
 const OUTLINE_WIDTH_METERS = 7;
-
-const PALETTES = {
-  light: {
-    ground: "#F5F5F5",
-    hall: "#E4E4E9",
-    building: "#D7D7DE",
-    label: "#666666",
-    accent: "#D0261B",
-    accentTint: "#F2B5AF",
-  },
-  dark: {
-    ground: "#1F1F26",
-    hall: "#2C2C36",
-    building: "#3A3A47",
-    label: "#A1A1AA",
-    accent: "#FF655B",
-    accentTint: "#7D4144",
-  },
-};
 
 /** Strokes centred on the origin. SVG text would depend on the fonts of the host. */
 const LETTER_PATHS: Record<PierId | "P", string> = {
@@ -49,9 +31,9 @@ const LETTER_PATHS: Record<PierId | "P", string> = {
   P: "M-12 20V-20H2a12 12 0 0 1 0 24H-12",
 };
 
-export type ColorScheme = keyof typeof PALETTES;
+export type ColorScheme = keyof typeof TERMINAL_COLORS;
 export type PlaceLocation = Pick<Place, "position" | "nearestGate" | "zone">;
-type Palette = (typeof PALETTES)[ColorScheme];
+type Palette = (typeof TERMINAL_COLORS)[ColorScheme];
 
 function drawShapes(shapes: TerminalShape[], color: string, insetMeters = 0): string {
   const paths = shapes.map(
@@ -67,10 +49,8 @@ function drawLetter(letter: PierId | "P", { x, y }: TerminalPoint, color: string
 }
 
 function drawCarParks(palette: Palette): string {
-  const { carParks } = TERMINAL_LAYOUT;
-  const yValues = carParks.flatMap(({ points }) => points.map(({ y }) => y));
-  const center = { x: 0, y: (Math.min(...yValues) + Math.max(...yValues)) / 2 };
-  return drawShapes(carParks, palette.hall) + drawLetter("P", center, palette.label);
+  const { carParks, carParkCenter } = TERMINAL_LAYOUT;
+  return drawShapes(carParks, palette.hall) + drawLetter("P", carParkCenter, palette.label);
 }
 
 /** Only a known position gets a dot. A nearest gate gets a dashed circle, and a zone an outline. */
@@ -92,7 +72,7 @@ function drawMarker(marker: PlaceMarker, { accent, accentTint }: Palette): strin
 export function drawLocation(location: PlaceLocation, colorScheme: ColorScheme): string {
   const { carParks, landsideHall, mainBuilding, piers, pierLabels } = TERMINAL_LAYOUT;
   const { width, height } = IMAGE_SIZE;
-  const palette = PALETTES[colorScheme];
+  const palette = TERMINAL_COLORS[colorScheme];
   const marker = getPlaceMarker(location);
   const isLandside = ZONES[location.zone].side === "landside";
   const framedShapes = isLandside ? [...piers, ...carParks] : piers;

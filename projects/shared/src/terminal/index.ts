@@ -1,3 +1,4 @@
+export * from "./colors";
 export * from "./coordinates";
 export * from "./corridors";
 export * from "./gates";

@@ -16,6 +16,7 @@ export const TERMINAL_LAYOUT = {
   carParks: [-250, -125, 0, 125, 250].map((x) =>
     createRectangle({ west: x - 55, east: x + 55, north: 290, south: 455 }),
   ),
+  carParkCenter: { x: 0, y: 372 },
   /** Its northern corners lie under the main building. */
   landsideHall: createRectangle({ west: -290, east: 290, north: -20, south: 205 }),
   mainBuilding: createRectangle({ west: -430, east: 430, north: -180, south: 0 }),

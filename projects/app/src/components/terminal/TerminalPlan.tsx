@@ -1,0 +1,50 @@
+import { TERMINAL_LAYOUT, type TerminalShape } from "@leylek/shared";
+import type { ReactElement } from "react";
+import { Circle, Path } from "react-native-svg";
+
+import { useDiagram } from "./DiagramContext";
+import DiagramLabel from "./DiagramLabel";
+import DiagramLayer from "./DiagramLayer";
+
+const METRO_RADIUS_METERS = 55;
+
+function renderShapes(shapes: TerminalShape[], color: string): ReactElement[] {
+  return shapes.map(({ path, strokeWidth }) => (
+    <Path key={path} d={path} fill={color} stroke={color} strokeWidth={strokeWidth} />
+  ));
+}
+
+/** The buildings and their letters. */
+export default function TerminalPlan({ hasTransport }: { hasTransport: boolean }): ReactElement {
+  const { colors } = useDiagram();
+  const { carParks, carParkCenter, metroStation, landsideHall, mainBuilding, piers, pierLabels } =
+    TERMINAL_LAYOUT;
+  return (
+    <>
+      <DiagramLayer>
+        {renderShapes([landsideHall], colors.hall)}
+        {renderShapes([mainBuilding, ...piers], colors.building)}
+      </DiagramLayer>
+      {pierLabels.map(({ pier, position }) => (
+        <DiagramLabel key={pier} position={position}>
+          {pier}
+        </DiagramLabel>
+      ))}
+      {hasTransport && (
+        <>
+          <DiagramLayer>
+            {renderShapes(carParks, colors.hall)}
+            <Circle
+              cx={metroStation.x}
+              cy={metroStation.y}
+              r={METRO_RADIUS_METERS}
+              fill={colors.hall}
+            />
+          </DiagramLayer>
+          <DiagramLabel position={carParkCenter}>P</DiagramLabel>
+          <DiagramLabel position={metroStation}>M</DiagramLabel>
+        </>
+      )}
+    </>
+  );
+}

@@ -3,6 +3,11 @@ import { useQueryClient } from "@tanstack/react-query";
 import { millisecondsInMinute } from "date-fns/constants";
 
 import { useServices } from "../context/ServicesContext";
+import {
+  ARTICLES_RESOURCE,
+  CITY_GUIDE_RESOURCE,
+  PLACES_RESOURCE,
+} from "../services/api/contentResources";
 import { createResourceQuery } from "../services/api/fetchPolicy";
 import { AIRLINES_RESOURCE, getListedFlightResources } from "../services/api/flightResources";
 import type { Resource } from "../services/api/resource";
@@ -26,6 +31,9 @@ export function useOfflinePrefetch(): void {
       await prefetchResource(list);
     }
     await prefetchResource(AIRLINES_RESOURCE);
+    await prefetchResource(PLACES_RESOURCE);
+    await prefetchResource(ARTICLES_RESOURCE);
+    await prefetchResource(CITY_GUIDE_RESOURCE);
   }
 
   useResumeEffect(() => void prefetchAll());

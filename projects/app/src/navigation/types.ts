@@ -1,14 +1,24 @@
+import type { ArticleSection, CityGuideSectionId } from "@leylek/shared";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
   Flights: undefined;
+  ShopAndDine: undefined;
+  Guide: undefined;
 };
 
 export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** `flightNumber` is the number that the traveller searched or saved. */
   FlightDetail: { flightId: string; flightNumber?: string };
+  PlaceDetail: { placeId: string };
+  Services: { section?: ArticleSection } | undefined;
+  Info: { section?: ArticleSection } | undefined;
+  Article: { articleId: string };
+  CityGuide: { sectionId?: CityGuideSectionId } | undefined;
+  /** `pageId` is the id of the article or city guide section whose points are shown. */
+  Map: { source: "articles" | "cityguide"; pageId: string };
 };
 
 export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -16,3 +16,9 @@ export function useOpenFlight(): (flightId: string, flightNumber: string) => voi
     [navigation],
   );
 }
+
+/** The function is stable, so that memoized place rows do not render again. */
+export function useOpenPlace(): (placeId: string) => void {
+  const navigation = useAppNavigation();
+  return useCallback((placeId) => navigation.navigate("PlaceDetail", { placeId }), [navigation]);
+}

@@ -1,3 +1,4 @@
 export { common } from "./common";
 export { flight } from "./flight";
 export { flightList } from "./flightList";
+export { placeAreas, places } from "./places";

@@ -1,0 +1,61 @@
+import {
+  CATEGORY_LABELS,
+  formatOpeningState,
+  getOpeningState,
+  isPlaceOpen,
+  type Place,
+  ZONE_LABELS,
+  ZONES,
+} from "@leylek/shared";
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useNow } from "../../context/NowContext";
+import { useLocalization } from "../../i18n/useLocalization";
+import { joinDetails, joinLabelParts } from "../../lib/joinText";
+import { PLACE_CATEGORY_STYLES } from "../../theme/categoryStyles";
+import { SPACING } from "../../theme/layout";
+import ThumbnailRow from "../content/ThumbnailRow";
+import StatusChip from "../ui/StatusChip";
+
+interface PlaceRowProps {
+  place: Place;
+  /** Follows the zone, such as a walking distance. Defaults to the nearest gate. */
+  proximity?: string;
+  onPress: (placeId: string) => void;
+}
+
+function PlaceRow({ place, proximity, onPress }: PlaceRowProps): ReactElement {
+  const { t, language, localize } = useLocalization();
+  const now = useNow();
+  const name = localize(place.name);
+  const details = [
+    localize(CATEGORY_LABELS[place.category]),
+    localize(ZONE_LABELS[place.zone]),
+    proximity ?? (place.nearestGate && t("places.nearGate", { gate: place.nearestGate })),
+  ];
+  const openingLabel = formatOpeningState(getOpeningState(place, now), language);
+  const areaLabel = t(`placeAreas.${ZONES[place.zone].area}`);
+
+  return (
+    <ThumbnailRow
+      title={name}
+      detail={joinDetails(...details)}
+      photoUrl={place.photos[0]}
+      categoryStyle={PLACE_CATEGORY_STYLES[place.category]}
+      accessibilityLabel={joinLabelParts(name, ...details, openingLabel, areaLabel)}
+      onPress={() => onPress(place.id)}
+    >
+      <View style={styles.chips}>
+        <StatusChip label={openingLabel} tone={isPlaceOpen(place, now) ? "success" : "neutral"} />
+        <StatusChip label={areaLabel} tone="neutral" hasDot={false} />
+      </View>
+    </ThumbnailRow>
+  );
+}
+
+export default memo(PlaceRow);
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.xs, marginTop: SPACING.sm },
+});

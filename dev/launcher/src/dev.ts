@@ -7,6 +7,7 @@ import { checkPostgres } from "./postgres-check";
 import { runScript } from "./run-script";
 import { startSeedSteps } from "./seed-steps";
 import { readSettings } from "./settings";
+import { TEST_LOGIN } from "./test-login";
 
 await runScript(async (stopSignal) => {
   const addresses = getDevAddresses();
@@ -29,6 +30,7 @@ await runScript(async (stopSignal) => {
   try {
     stopSignal.throwIfAborted();
     printAddresses(addresses, {
+      "Staff login": `${TEST_LOGIN.email} / ${TEST_LOGIN.password}`,
       "Change a flight": `curl -X PATCH ${getPublicUrl(addresses, "feed")}/control/flights/TK0001 --json '{"gate":"F7"}'`,
     });
     await runCommands([createMetroCommand(addresses)]);

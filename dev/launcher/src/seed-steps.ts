@@ -13,6 +13,7 @@ import { storeMedia } from "@leylek/server/media/media-store";
 import type { Backend } from "./backend";
 import { readSettings, REPOSITORY_DIRECTORY } from "./settings";
 import { SetupError } from "./setup-error";
+import { createTestLogin } from "./test-login";
 
 const DEFAULT_PHOTO_LIBRARY_DIRECTORY = "../shared/data/photos";
 const COMMAND_RUNNER_PATH = path.join(REPOSITORY_DIRECTORY, "projects/server/run-command.js");
@@ -54,7 +55,7 @@ export async function insertSampleAds({ databaseUrl, clock }: Backend): Promise<
 }
 
 /** The steps that fill a development database. Running one again changes nothing. */
-export const SEED_STEPS: SeedStep[] = [importPhotoLibrary, insertSampleAds];
+export const SEED_STEPS: SeedStep[] = [createTestLogin, importPhotoLibrary, insertSampleAds];
 
 /** Runs the steps in the background, since the first photo import takes about a minute. */
 export function startSeedSteps(backend: Backend): { stop: () => Promise<void> } {

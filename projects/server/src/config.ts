@@ -4,6 +4,9 @@ import * as z from "zod";
 /** Variables whose values never appear in an error message. */
 const SECRET_VARIABLES = new Set(["DATABASE_URL", "AUTH_SECRET"]);
 
+const MIN_SECRET_LENGTH = 32;
+const MIN_DISTINCT_SECRET_CHARACTER_COUNT = 10;
+
 export class ConfigError extends Error {}
 
 function defineInteger(min: number, max: number): z.ZodCoercedNumber {
@@ -20,6 +23,21 @@ const databaseUrlSchema = z
   .regex(/^postgres(ql)?:\/\//, "must be a postgres:// URL");
 
 const baseUrlSchema = urlSchema.transform((url) => url.replace(/\/+$/, ""));
+
+const originSchema = urlSchema.transform((url) => new URL(url).origin);
+
+function isStrongSecret(secret: string): boolean {
+  const isRepetition = /^(.+)\1+$/.test(secret);
+  const isVaried = new Set(secret).size >= MIN_DISTINCT_SECRET_CHARACTER_COUNT;
+  return secret.length >= MIN_SECRET_LENGTH && isVaried && !isRepetition;
+}
+
+const secretSchema = z
+  .string({ error: "is required" })
+  .refine(
+    isStrongSecret,
+    `must be at least ${MIN_SECRET_LENGTH} random characters, as from "openssl rand -base64 32"`,
+  );
 
 const configSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
@@ -42,6 +60,8 @@ const configSchema = z.object({
   FCM_SERVICE_ACCOUNT_FILE: z.string().optional(),
   FCM_ORIGIN: baseUrlSchema.default("https://fcm.googleapis.com"),
   METAR_URL: urlSchema.optional(),
+  AUTH_SECRET: secretSchema,
+  WEB_URL: originSchema,
 });
 
 export type Config = z.infer<typeof configSchema>;

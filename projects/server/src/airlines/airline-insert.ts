@@ -5,7 +5,7 @@ import type { AirlineTable } from "../db/tables/flights";
 import { renderIcon, renderMonogram, storeLogo } from "./airline-logo";
 import { readAirlinesByCode } from "./airline-store";
 
-interface NewAirline extends Omit<AirlineTable, "logoFileName" | "isMonogram"> {
+interface NewAirline extends Omit<AirlineTable, "logoFileName" | "isMonogram" | "version"> {
   /** Undefined for an airline that gets a monogram. */
   iconName?: string;
 }
@@ -29,7 +29,7 @@ export async function insertAirlines(
   );
   const rows: AirlineTable[] = [];
   for (const { logo, ...airline } of renderedAirlines) {
-    rows.push({ ...airline, logoFileName: await storeLogo(transaction, logo) });
+    rows.push({ ...airline, logoFileName: await storeLogo(transaction, logo), version: 1 });
   }
   await transaction
     .insertInto("airlines")

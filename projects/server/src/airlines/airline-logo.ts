@@ -11,7 +11,7 @@ import type { Database } from "../db/database";
 import { storeMedia } from "../media/media-store";
 
 /** Three times the largest tile in the app. */
-const LOGO_SIZE = 144;
+export const LOGO_SIZE = 144;
 const ICON_PADDING = 24;
 const ICON_SIZE = LOGO_SIZE - 2 * ICON_PADDING;
 const MONOGRAM_FONT_SIZE = 58;

@@ -35,7 +35,7 @@ export async function updateAirline(
   };
   const airline = await transaction
     .updateTable("airlines")
-    .set({ code, name, ...logoColumns })
+    .set((expression) => ({ name, ...logoColumns, version: expression("version", "+", 1) }))
     .where("code", "=", code)
     .returningAll()
     .executeTakeFirst();

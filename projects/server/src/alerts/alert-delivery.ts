@@ -7,6 +7,7 @@ import pLimit from "p-limit";
 import type { ServerContext } from "../context";
 import { matchAny, readStoredFlights } from "../flights/flight-store";
 import type { PushOutcome, PushSender } from "../push/push-sender";
+import { recordAlertCounts } from "./alert-counts";
 import type { AlertJobHandler } from "./alert-queue";
 import { applyPushOutcome, type PendingAlert, selectDeliveryAction } from "./delivery-rules";
 import { listTagIds, readDeliveryTags, type TagUpdate, updateTags } from "./delivery-store";
@@ -82,7 +83,9 @@ async function deliverBatch(context: DeliveryContext, tagIds: number[]): Promise
   const results = await Promise.all(
     alerts.map((alert) => sendAlert(context, alert, formatMessage(alert))),
   );
-  await updateTags(database, [...updates, ...results.map((result) => result.update)]);
+  const sendUpdates = results.map((result) => result.update);
+  await updateTags(database, [...updates, ...sendUpdates]);
+  await recordAlertCounts(database, sendUpdates, now);
   reportOutcomes(context, results);
 
   for (const { token, outcome } of results) {

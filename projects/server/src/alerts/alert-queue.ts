@@ -39,6 +39,8 @@ export type AlertJobHandler = (flightIds: string[], signal: AbortSignal) => Prom
 export interface AlertQueue extends BackgroundTask {
   /** The jobs start when `transaction` commits. */
   enqueueJobs: (transaction: Database, jobs: AlertJob[]) => Promise<void>;
+  /** The jobs that no worker has started. */
+  listQueuedJobs: () => Promise<AlertJob[]>;
   startWorkers: (platform: PushPlatform, handleJobs: AlertJobHandler) => Promise<void>;
 }
 
@@ -76,6 +78,12 @@ export async function openAlertQueue(databaseUrl: string, logger: Logger): Promi
           { db: fromKysely(transaction) },
         );
       }
+    },
+    async listQueuedJobs() {
+      const jobLists = pushPlatformSchema.options.map((platform) =>
+        boss.findJobs<AlertJob>(getQueueName(platform), { queued: true }),
+      );
+      return (await Promise.all(jobLists)).flat().map((job) => job.data);
     },
     async startWorkers(platform, handleJobs) {
       await boss.work<AlertJob>(getQueueName(platform), WORK_OPTIONS, async (jobs) => {

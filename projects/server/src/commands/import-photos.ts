@@ -1,12 +1,10 @@
 import path from "node:path";
 
-import { ConfigError, parseDatabaseUrl } from "../config";
-import { DataFileError } from "../content/data-file";
+import { ConfigError } from "../config";
 import { importLibraryPhoto } from "../content/photo-import";
 import { type LibraryPhoto, readPhotoLibrary } from "../content/photo-library";
-import { createDatabase, type Database } from "../db/database";
-import { migrateDatabase } from "../db/migrate";
-import { createLogger } from "../lib/logger";
+import type { Database } from "../db/database";
+import { reportCommandError, runWithDatabase } from "../lib/command";
 
 const USAGE = "Usage: npm run photos:import -- <directory with credits.json>";
 
@@ -35,18 +33,8 @@ async function main(): Promise<void> {
   // npm runs a script in the repository root; INIT_CWD is the directory in which it was called.
   const photos = await readPhotoLibrary(path.resolve(process.env.INIT_CWD ?? ".", directory));
 
-  const database = createDatabase(parseDatabaseUrl(process.env), createLogger("warn"));
-  try {
-    await migrateDatabase(database);
-    const failureCount = await importPhotos(database, photos);
-    if (failureCount > 0) process.exitCode = 1;
-  } finally {
-    await database.destroy();
-  }
+  const failureCount = await runWithDatabase((database) => importPhotos(database, photos));
+  if (failureCount > 0) process.exitCode = 1;
 }
 
-main().catch((error: unknown) => {
-  const isInputError = error instanceof ConfigError || error instanceof DataFileError;
-  console.error(isInputError ? error.message : error);
-  process.exitCode = 1;
-});
+main().catch(reportCommandError);

@@ -8,9 +8,9 @@ import {
   type DailyHours,
   type LocalizedText,
   localizedTextSchema,
-  PLACE_CATEGORIES,
   placeCategorySchema,
 } from "@leylek/shared";
+import { getPlaceType } from "@leylek/shared/staff";
 import { daysInWeek } from "date-fns/constants";
 import { parse as parseYaml } from "yaml";
 
@@ -30,13 +30,12 @@ export interface InitialContent {
 
 async function readPlaceFile(filePath: string): Promise<StoredPlace[]> {
   const category = validateFileData(filePath, placeCategorySchema, path.parse(filePath).name);
-  const isShop = PLACE_CATEGORIES.shop.some((shopCategory) => shopCategory === category);
   const brands = await readDataFile(filePath, parseYaml, placeFileSchema);
   return brands.flatMap(({ outlets, ...brand }) =>
     outlets.map(({ hours, ...outlet }) => ({
       ...brand,
       ...outlet,
-      type: isShop ? "shop" : "dining",
+      type: getPlaceType(category),
       category,
       hours: typeof hours === "object" ? Array<DailyHours>(daysInWeek).fill(hours) : null,
       open24: hours === "24h",

@@ -54,25 +54,28 @@ function resolvePhotos<Content extends { photoKeys: string[] }>(
 }
 
 /** A photo of the city or the airport does not show a shop or restaurant. */
-function toPlacePhoto(photo: StoredPhoto): StoredPhoto {
+export function toPlacePhoto(photo: StoredPhoto): StoredPhoto {
   if (!isSightPhotoKey(photo.id)) return photo;
   return { ...photo, credit: { ...photo.credit, isIllustrative: true } };
 }
 
-function comparePlaces(first: StoredPlace, second: StoredPlace): number {
+export function comparePlaces(first: StoredPlace, second: StoredPlace): number {
   return NAME_COLLATOR.compare(
     getLocalizedText(first.name, "en"),
     getLocalizedText(second.name, "en"),
   );
 }
 
-function compareArticles(first: StoredArticle, second: StoredArticle): number {
+export function compareArticles(first: StoredArticle, second: StoredArticle): number {
   const sections = articleSectionSchema.options;
   const sectionDifference = sections.indexOf(first.section) - sections.indexOf(second.section);
   return sectionDifference || first.sortOrder - second.sortOrder;
 }
 
-function compareSections(first: CityGuideSectionContent, second: CityGuideSectionContent): number {
+export function compareSections(
+  first: CityGuideSectionContent,
+  second: CityGuideSectionContent,
+): number {
   const ids = cityGuideSectionIdSchema.options;
   return ids.indexOf(first.id) - ids.indexOf(second.id);
 }

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type * as z from "zod";
 
 import type { Database } from "../db/database";
@@ -24,6 +25,8 @@ export interface RecordStore<Content> {
     contents: Content[],
     now: Date,
   ) => Promise<StoredRecord<Content>[]>;
+  /** Inserts or replaces in one statement. No version is checked: hold the dataset's lock. */
+  upsertRecords: (transaction: Database, contents: Content[], now: Date) => Promise<void>;
   /** Returns undefined when no record has `content.id` and `expectedVersion`. */
   updateRecord: (
     transaction: Database,
@@ -46,6 +49,14 @@ export function createRecordStore<Content extends { id: string }>(
   dataset: Dataset,
   schema: z.ZodType<Content>,
 ): RecordStore<Content> {
+  function toRows(contents: Content[], now: Date): Omit<StoredRecord<Content>, "version">[] {
+    return contents.map((content) => ({
+      id: content.id,
+      content: schema.parse(content),
+      updatedAt: now,
+    }));
+  }
+
   return {
     tableName,
 
@@ -69,11 +80,7 @@ export function createRecordStore<Content extends { id: string }>(
 
     async insertRecords(transaction, contents, now) {
       if (contents.length === 0) return [];
-      const rows = contents.map((content) => ({
-        id: content.id,
-        content: schema.parse(content),
-        updatedAt: now,
-      }));
+      const rows = toRows(contents, now);
       await incrementDatasetRevision(transaction, dataset, now);
       return transaction
         .insertInto(tableName)
@@ -81,6 +88,22 @@ export function createRecordStore<Content extends { id: string }>(
         .onConflict((conflict) => conflict.doNothing())
         .returningAll()
         .$castTo<StoredRecord<Content>>()
+        .execute();
+    },
+
+    async upsertRecords(transaction, contents, now) {
+      if (contents.length === 0) return;
+      await incrementDatasetRevision(transaction, dataset, now);
+      await transaction
+        .insertInto(tableName)
+        .values(toRows(contents, now))
+        .onConflict((conflict) =>
+          conflict.column("id").doUpdateSet({
+            content: sql`excluded.content`,
+            version: sql`${sql.table(tableName)}.version + 1`,
+            updatedAt: now,
+          }),
+        )
         .execute();
     },
 

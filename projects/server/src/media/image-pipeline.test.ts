@@ -1,8 +1,9 @@
+import { MAX_IMAGE_BYTES } from "@leylek/shared/staff";
 import sharp from "sharp";
 import { describe, expect, it } from "vitest";
 
 import { createImage, readImageSize } from "../../test/support/test-images";
-import { encodeAdCreative, encodePhoto, MAX_IMAGE_BYTES } from "./image-pipeline";
+import { encodeAdCreative, encodePhoto } from "./image-pipeline";
 
 function readRenditionSizes(renditions) {
   return Promise.all(renditions.map(({ content }) => readImageSize(content)));

@@ -1,12 +1,12 @@
 import { AD_CREATIVE_SIZE, PHOTO_WIDTHS } from "@leylek/shared";
+import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from "@leylek/shared/staff";
 import sharp, { type ResizeOptions } from "sharp";
 
+import { LOGO_SIZE, renderLogo } from "../airlines/airline-logo";
 import { HttpError } from "../http/http-error";
 import { runImageTask } from "./image-task";
 import type { Rendition } from "./media-store";
 
-export const MAX_IMAGE_BYTES = 15_000_000;
-const MAX_IMAGE_PIXELS = 50_000_000;
 const INPUT_FORMATS = ["jpeg", "png", "webp"];
 
 const PHOTO_QUALITY = 72;
@@ -50,20 +50,24 @@ async function validateImage(input: Buffer): Promise<{ width: number; height: nu
   return { width, height };
 }
 
-/** sharp writes no metadata by default, so the output has no EXIF and no GPS position. */
-async function encodeWebp(input: Buffer, size: ResizeOptions, quality: number): Promise<Buffer> {
+async function runEncoder(encode: () => Promise<Buffer>): Promise<Buffer> {
   try {
-    return await runImageTask(() =>
-      sharp(input, { autoOrient: true })
-        .resize({ ...size, withoutEnlargement: true })
-        .flatten({ background: "white" })
-        .webp({ quality })
-        .toBuffer(),
-    );
+    return await runImageTask(encode);
   } catch (error) {
     const message = `Image cannot be decoded: ${(error as Error).message}`;
     throw new InvalidImageError("image_corrupt", message);
   }
+}
+
+/** sharp writes no metadata by default, so the output has no EXIF and no GPS position. */
+function encodeWebp(input: Buffer, size: ResizeOptions, quality: number): Promise<Buffer> {
+  return runEncoder(() =>
+    sharp(input, { autoOrient: true })
+      .resize({ ...size, withoutEnlargement: true })
+      .flatten({ background: "white" })
+      .webp({ quality })
+      .toBuffer(),
+  );
 }
 
 /** Crops a square of `sideLength` pixels, or of fewer when that exceeds MAX_THUMBNAIL_BYTES. */
@@ -105,4 +109,13 @@ export async function encodeAdCreative(input: Buffer): Promise<Rendition[]> {
   }
   const content = await encodeWebp(input, AD_CREATIVE_SIZE, AD_CREATIVE_QUALITY);
   return [{ width: AD_CREATIVE_SIZE.width, content }];
+}
+
+/**
+ * Encodes `input` as the PNG tile of an airline.
+ * @throws InvalidImageError
+ */
+export async function encodeLogo(input: Buffer): Promise<Rendition[]> {
+  await validateImage(input);
+  return [{ width: LOGO_SIZE, content: await runEncoder(() => renderLogo(input)) }];
 }

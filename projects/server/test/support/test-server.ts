@@ -6,6 +6,8 @@ import { createLogger } from "../../src/lib/logger";
 import { startServer } from "../../src/server";
 import { createTestDatabase } from "./test-database";
 
+export const WEB_URL = "http://portal.leylek.test";
+
 /** Starts the whole server in this process, on a temporary database that `stop` drops. */
 export async function startTestServer({ environment = {}, clock = createTestClock() } = {}) {
   const database = await createTestDatabase();
@@ -16,6 +18,8 @@ export async function startTestServer({ environment = {}, clock = createTestCloc
     HOST: "127.0.0.1",
     PORT: String(port),
     PUBLIC_URL: url,
+    WEB_URL,
+    AUTH_SECRET: "test-secret-that-protects-no-real-account",
     // The server's own 404 stands for an unavailable feed.
     FEED_URL: `${url}/unavailable-feed`,
     ...environment,

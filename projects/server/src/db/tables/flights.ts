@@ -17,6 +17,8 @@ export interface AirlineTable {
   name: LocalizedText;
   logoFileName: string;
   isMonogram: boolean;
+  /** Starts at 1 and increases with each update. */
+  version: number;
 }
 
 export interface FlightTable {

@@ -1,0 +1,98 @@
+import { randomUUID } from "node:crypto";
+
+import { getLocalizedText } from "@leylek/shared";
+import { getPlaceType, type PlaceImportPreview, type PlaceImportRow } from "@leylek/shared/staff";
+
+import type { StoredPlace } from "../content/content-stores";
+import { FIELD_COLUMNS } from "./place-export";
+import { matchRows, type RowMatch } from "./row-matching";
+import { mergeRow } from "./row-merge";
+import type { RowErrors } from "./row-reader";
+import { type Column, NAME_COLUMNS } from "./sheet-columns";
+import type { PlaceSheet, SheetRow } from "./sheet-reader";
+
+export interface PlaceWrite {
+  /** Undefined for a new place. */
+  previous: StoredPlace | undefined;
+  current: StoredPlace;
+}
+
+interface ImportPlan {
+  preview: Omit<PlaceImportPreview, "previewToken">;
+  writes: PlaceWrite[];
+}
+
+/** Returns the header as the file spells it. Any of the file's name columns stands for the name. */
+function getHeader({ headers }: PlaceSheet, column: Column): string {
+  const candidates = NAME_COLUMNS.includes(column) ? [column, ...NAME_COLUMNS] : [column];
+  return candidates.map((candidate) => headers.get(candidate)).find(Boolean) ?? column;
+}
+
+function getRowName({ cells }: SheetRow): string | undefined {
+  return NAME_COLUMNS.map((column) => cells.get(column)).find(Boolean);
+}
+
+function listChanges({ previous, current }: PlaceWrite): PlaceImportRow["changes"] {
+  return FIELD_COLUMNS.map(({ header, getValue }) => ({
+    column: header,
+    previousValue: String((previous && getValue(previous)) ?? ""),
+    value: String(getValue(current) ?? ""),
+  })).filter(({ previousValue, value }) => previousValue !== value);
+}
+
+function listErrors(sheet: PlaceSheet, row: SheetRow, errors: RowErrors): PlaceImportRow["errors"] {
+  return [...errors].map(([column, message]) => ({
+    column: getHeader(sheet, column),
+    value: (column === "Name" ? getRowName(row) : row.cells.get(column)) ?? "",
+    message,
+  }));
+}
+
+function planWrite(row: SheetRow, match: RowMatch): PlaceWrite | RowErrors {
+  if (match.kind === "rejected") return new Map([[match.column, match.message]]);
+  const previous = match.kind === "stored" ? match.place : undefined;
+  const { fields, errors } = mergeRow(row, previous);
+  if (errors) return errors;
+
+  const otherFields =
+    match.kind === "stored"
+      ? match.place
+      : { id: match.id ?? randomUUID(), featuredRank: null, photoKeys: [] };
+  return { previous, current: { ...otherFields, ...fields, type: getPlaceType(fields.category) } };
+}
+
+/** A stored place that the sheet does not list stays as it is. */
+export function planImport(sheet: PlaceSheet, places: StoredPlace[]): ImportPlan {
+  const rows: PlaceImportRow[] = [];
+  const writes: PlaceWrite[] = [];
+
+  for (const [row, match] of matchRows(sheet.rows, places)) {
+    const place = match.kind === "stored" ? match.place : undefined;
+    const name = place ? getLocalizedText(place.name, "en") : (getRowName(row) ?? "");
+    const summary = { rowNumber: row.rowNumber, placeId: place?.id ?? null, name };
+    const result = planWrite(row, match);
+    if (result instanceof Map) {
+      const errors = listErrors(sheet, row, result);
+      rows.push({ ...summary, outcome: "rejected", changes: [], errors });
+      continue;
+    }
+    const changes = listChanges(result);
+    if (changes.length === 0) continue;
+    rows.push({ ...summary, outcome: place ? "changed" : "added", changes, errors: [] });
+    writes.push(result);
+  }
+
+  const countRows = (outcome: PlaceImportRow["outcome"]): number =>
+    rows.filter((row) => row.outcome === outcome).length;
+  return {
+    writes,
+    preview: {
+      addedCount: countRows("added"),
+      changedCount: countRows("changed"),
+      rejectedCount: countRows("rejected"),
+      unchangedCount: sheet.rows.length - rows.length,
+      rows,
+      ignoredColumns: sheet.ignoredColumns,
+    },
+  };
+}

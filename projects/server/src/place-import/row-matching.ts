@@ -1,0 +1,137 @@
+import { resolveGate } from "@leylek/shared";
+import { compact, isEqual, uniq } from "es-toolkit";
+
+import type { StoredPlace } from "../content/content-stores";
+import { parseGate, ZONE_CELL } from "./cell-types";
+import { getNameKey, mergeRow } from "./row-merge";
+import { type Column, NAME_COLUMNS } from "./sheet-columns";
+import type { SheetRow } from "./sheet-reader";
+
+const ID_PATTERN = /^[a-z\d][\w-]{0,63}$/;
+
+export type RowMatch =
+  | { kind: "stored"; place: StoredPlace }
+  | { kind: "new"; id: string | undefined }
+  | { kind: "rejected"; column: Column; message: string };
+
+/** What tells the place of one row from another. A field is undefined when the row lacks it. */
+interface RowIdentity {
+  row: SheetRow;
+  id: string | undefined;
+  nameKeys: string[];
+  zone: string | undefined;
+  gate: string | undefined;
+}
+
+function identifyRow(row: SheetRow): RowIdentity {
+  const { cells } = row;
+  return {
+    row,
+    id: cells.get("ID")?.toLowerCase(),
+    nameKeys: compact(NAME_COLUMNS.map((column) => cells.get(column))).map(getNameKey),
+    zone: ZONE_CELL.parseText(cells.get("Zone") ?? ""),
+    gate: resolveGate(parseGate(cells.get("Nearest gate") ?? ""))?.name ?? undefined,
+  };
+}
+
+function indexPlacesByName(places: StoredPlace[]): Map<string, { place: StoredPlace }[]> {
+  const entries = places.flatMap((place) =>
+    compact([place.name.en, place.name.tr]).map((name) => ({ place, nameKey: getNameKey(name) })),
+  );
+  return Map.groupBy(entries, ({ nameKey }) => nameKey);
+}
+
+function isUnchangedBy(row: SheetRow, place: StoredPlace): boolean {
+  const { fields } = mergeRow(row, place);
+  return fields !== undefined && isEqual(place, { ...place, ...fields });
+}
+
+function getOnlyPlace(places: StoredPlace[]): StoredPlace | undefined {
+  return places.length === 1 ? places[0] : undefined;
+}
+
+/** A chain has several outlets in one zone, so the most specific rule takes its matches first. */
+const NAME_MATCH_RULES: ((
+  identity: RowIdentity,
+  namesakes: StoredPlace[],
+) => StoredPlace | undefined)[] = [
+  ({ row }, namesakes) => namesakes.find((place) => isUnchangedBy(row, place)),
+  ({ gate }, namesakes) => getOnlyPlace(namesakes.filter((place) => place.nearestGate === gate)),
+  (_identity, namesakes) => getOnlyPlace(namesakes),
+];
+
+/** Rows with the same key describe the same place. */
+function getDuplicateKey({ row, id, nameKeys, zone, gate }: RowIdentity): string {
+  const location = (["Floor", "X", "Y"] as const).map((column) => row.cells.get(column));
+  return id ?? JSON.stringify([nameKeys[0] ?? row.rowNumber, zone, gate, ...location]);
+}
+
+function rejectRow(column: Column, message: string): RowMatch {
+  return { kind: "rejected", column, message };
+}
+
+/** An unmatched row adds a place, unless it may mean one of the unmatched `namesakes`. */
+function classifyUnmatchedRow({ id, gate }: RowIdentity, namesakes: StoredPlace[]): RowMatch {
+  if (id === undefined) {
+    if (namesakes.length === 0) return { kind: "new", id };
+    const message = `${namesakes.length} places have this name. Add the zone, the nearest gate or the ID of the one you mean, or give a new place a new ID.`;
+    return rejectRow("Name", message);
+  }
+  if (!ID_PATTERN.test(id)) {
+    return rejectRow(
+      "ID",
+      "Use up to 64 letters (a–z), digits and hyphens, or leave the ID empty.",
+    );
+  }
+  const namesake = namesakes.find(({ nearestGate }) => gate === undefined || nearestGate === gate);
+  if (!namesake) return { kind: "new", id };
+  const message = `This place already has the ID ${namesake.id}. Use that ID, or leave the ID empty.`;
+  return rejectRow("ID", message);
+}
+
+/** Matches a row by its ID, or else by name and zone. No place is matched by two rows. */
+export function matchRows(rows: SheetRow[], places: StoredPlace[]): Map<SheetRow, RowMatch> {
+  const identities = rows.map(identifyRow);
+  const placesByName = indexPlacesByName(places);
+  const unmatchedPlaces = new Map(places.map((place) => [place.id, place]));
+  const matchedPlaces = new Map<RowIdentity, StoredPlace>();
+  const rowNumbersByKey = new Map<string, number>();
+
+  function recordMatch(identity: RowIdentity, place: StoredPlace | undefined): void {
+    if (!place) return;
+    matchedPlaces.set(identity, place);
+    unmatchedPlaces.delete(place.id);
+    rowNumbersByKey.set(getDuplicateKey(identity), identity.row.rowNumber);
+  }
+
+  function listNamesakes({ nameKeys, zone }: RowIdentity): StoredPlace[] {
+    const entries = nameKeys.flatMap((nameKey) => placesByName.get(nameKey) ?? []);
+    return uniq(entries.map(({ place }) => place)).filter(
+      (place) => unmatchedPlaces.has(place.id) && (zone === undefined || place.zone === zone),
+    );
+  }
+
+  function resolveRow(identity: RowIdentity): RowMatch {
+    const place = matchedPlaces.get(identity);
+    if (place) return { kind: "stored", place };
+    const duplicateKey = getDuplicateKey(identity);
+    const otherRowNumber = rowNumbersByKey.get(duplicateKey);
+    if (otherRowNumber !== undefined) {
+      const message = `Row ${otherRowNumber} is the same place. Remove one of the two rows.`;
+      return rejectRow(identity.id === undefined ? "Name" : "ID", message);
+    }
+    rowNumbersByKey.set(duplicateKey, identity.row.rowNumber);
+    return classifyUnmatchedRow(identity, listNamesakes(identity));
+  }
+
+  for (const identity of identities) {
+    if (identity.id !== undefined) recordMatch(identity, unmatchedPlaces.get(identity.id));
+  }
+  for (const selectPlace of NAME_MATCH_RULES) {
+    for (const identity of identities) {
+      if (identity.id !== undefined || matchedPlaces.has(identity)) continue;
+      recordMatch(identity, selectPlace(identity, listNamesakes(identity)));
+    }
+  }
+  return new Map(identities.map((identity) => [identity.row, resolveRow(identity)]));
+}

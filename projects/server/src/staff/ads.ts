@@ -1,0 +1,80 @@
+import { randomUUID } from "node:crypto";
+
+import { toAirportIsoTime } from "@leylek/shared";
+import type { AdInput, AdUpdate, StaffAd, StaffAdList } from "@leylek/shared/staff";
+
+import { adStore, type StoredAd } from "../ads/ad-store";
+import type { StoredRecord } from "../content/record-store";
+import type { ServerContext } from "../context";
+import { getMediaUrl } from "../media/media-store";
+import { readUploadedImage } from "./images";
+import { createRecordEditor } from "./record-editor";
+import { runStaffWrite, type StaffContext } from "./staff-write";
+
+const adEditor = createRecordEditor({
+  store: adStore,
+  entityType: "ad",
+  noun: "ad",
+  getLabel: ({ altText }) => altText,
+});
+
+function getAdState({ startsAt, endsAt }: StoredAd, now: Date): StaffAd["state"] {
+  if (now < new Date(startsAt)) return "scheduled";
+  return now < new Date(endsAt) ? "running" : "ended";
+}
+
+function toStaffAd(
+  { config, clock }: ServerContext,
+  { content, version, updatedAt }: StoredRecord<StoredAd>,
+): StaffAd {
+  return {
+    ...content,
+    imageUrl: getMediaUrl(config.PUBLIC_URL, content.creativeFileName),
+    startsAt: toAirportIsoTime(content.startsAt),
+    endsAt: toAirportIsoTime(content.endsAt),
+    state: getAdState(content, clock.getNow()),
+    version,
+    updatedAt: toAirportIsoTime(updatedAt),
+  };
+}
+
+async function checkCreative({ database }: ServerContext, input: AdInput): Promise<void> {
+  await readUploadedImage(database, "ad-creative", input.creativeFileName, "creativeFileName");
+}
+
+export async function listAds(context: ServerContext): Promise<StaffAdList> {
+  const records = await adStore.listRecords(context.database);
+  const ads = records
+    .map((record) => toStaffAd(context, record))
+    .sort((first, second) => Date.parse(second.endsAt) - Date.parse(first.endsAt));
+  return { ads };
+}
+
+export async function readAd(context: ServerContext, id: string): Promise<StaffAd> {
+  return toStaffAd(context, await adEditor.readRecord(context.database, id));
+}
+
+export async function createAd(context: StaffContext, input: AdInput): Promise<StaffAd> {
+  await checkCreative(context, input);
+  const id = randomUUID();
+  await runStaffWrite(context, "ads", (write) => adEditor.createRecord(write, { ...input, id }));
+  return readAd(context, id);
+}
+
+export async function saveAd(
+  context: StaffContext,
+  id: string,
+  { version, ...input }: AdUpdate,
+): Promise<StaffAd> {
+  await checkCreative(context, input);
+  await runStaffWrite(context, "ads", async (write) => {
+    await adEditor.updateRecord(write, await adEditor.readVersion(write, id, version), input);
+  });
+  return readAd(context, id);
+}
+
+export function deleteAd(context: StaffContext, id: string, version: number): Promise<void> {
+  return runStaffWrite(context, "ads", async (write) => {
+    await adEditor.deleteRecord(write, await adEditor.readVersion(write, id, version));
+  });
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useLayoutMode } from "../../hooks/useLayoutMode";
+import { SPACING } from "../../theme/layout";
+import AssignmentFact from "../journey/AssignmentFact";
+import CheckInFact from "../journey/CheckInFact";
+import FactRow from "../journey/FactRow";
+import type { PhaseProps } from "../journey/phaseAppearance";
+import PhaseHeadline from "../journey/PhaseHeadline";
+import PhaseNotes from "../journey/PhaseNotes";
+import PhaseProgress from "../journey/PhaseProgress";
+import PhaseStatusLine from "../journey/PhaseStatusLine";
+import TimeFact from "../journey/TimeFact";
+import Card from "../ui/Card";
+import Divider from "../ui/Divider";
+import FlightRoute from "./FlightRoute";
+
+/** With little space, the route and the counters move below the time, the gate and the status. */
+export default function FlightPhaseCard({ flight, phase }: PhaseProps): ReactElement {
+  const isRegular = useLayoutMode() === "regular";
+  const route = <FlightRoute flight={flight} />;
+  const checkInFact = <CheckInFact flight={flight} phase={phase} />;
+
+  return (
+    <Card isPadded={false}>
+      <PhaseHeadline flight={flight} phase={phase} />
+      <View style={styles.body}>
+        {isRegular && (
+          <>
+            {route}
+            <Divider />
+          </>
+        )}
+        <View style={styles.facts}>
+          <FactRow>
+            <TimeFact flight={flight} />
+            {isRegular && checkInFact}
+            <AssignmentFact flight={flight} phase={phase} />
+          </FactRow>
+          <PhaseStatusLine flight={flight} countdownMinutes={phase.countdownMinutes} />
+        </View>
+        <PhaseNotes flight={flight} phase={phase} />
+        <PhaseProgress flight={flight} phase={phase} />
+        {!isRegular && (
+          <>
+            <Divider />
+            {checkInFact}
+            {route}
+          </>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.md },
+  facts: { gap: SPACING.xs },
+});

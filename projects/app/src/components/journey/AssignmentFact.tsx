@@ -1,0 +1,64 @@
+import { type FlightPhaseKind, getFlightAssignment } from "@leylek/shared";
+import type { ReactElement } from "react";
+
+import { useLocalization } from "../../i18n/useLocalization";
+import { joinDetails } from "../../lib/joinText";
+import GateBadge from "../flights/GateBadge";
+import AppText from "../ui/AppText";
+import ChangeHighlight from "../ui/ChangeHighlight";
+import Fact from "./Fact";
+import type { PhaseProps } from "./phaseAppearance";
+
+/** In these phases nobody should go to the gate or carousel, and none will be announced. */
+const INACTIVE_PHASE_KINDS = new Set<FlightPhaseKind>([
+  "gate_closed",
+  "departed",
+  "cancelled",
+  "diverted",
+  "no_recent_update",
+]);
+
+interface AssignmentFactProps extends PhaseProps {
+  /** Adds a replaced gate or carousel to the caption. */
+  hasPreviousValue?: boolean;
+}
+
+/** The gate of a departure or the carousel of an arrival. */
+export default function AssignmentFact({
+  flight,
+  phase,
+  hasPreviousValue = false,
+}: AssignmentFactProps): ReactElement | null {
+  const { t } = useLocalization();
+  const { kind, value, previousValue } = getFlightAssignment(flight);
+  const name = t(`flight.${kind}`);
+
+  if (INACTIVE_PHASE_KINDS.has(phase.kind)) {
+    if (value === null) return null;
+    return (
+      <Fact caption={name} isTrailing>
+        <AppText variant="title" color="textSecondary">
+          {value}
+        </AppText>
+      </Fact>
+    );
+  }
+
+  const previousNote =
+    hasPreviousValue &&
+    previousValue !== null &&
+    t("phase.previousValue", { value: previousValue });
+  return (
+    <Fact caption={joinDetails(name, previousNote)} isTrailing>
+      {value === null ? null : (
+        <ChangeHighlight recordId={flight.id} value={value}>
+          {kind === "gate" ? (
+            <GateBadge gate={value} size="large" />
+          ) : (
+            <AppText variant="display">{value}</AppText>
+          )}
+        </ChangeHighlight>
+      )}
+    </Fact>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+
+import { useLocalization } from "../../i18n/useLocalization";
+import { formatCounters } from "../../lib/journeyText";
+import AppText from "../ui/AppText";
+import Fact from "./Fact";
+import type { PhaseProps } from "./phaseAppearance";
+
+/** The length of a range such as "F–H". A longer list is set smaller. */
+const MAX_LARGE_COUNTERS_LENGTH = 3;
+
+export default function CheckInFact({
+  flight,
+  phase,
+  isTrailing,
+}: PhaseProps & { isTrailing?: boolean }): ReactElement | null {
+  const { t } = useLocalization();
+  const counters = formatCounters(flight);
+  const isClosed = phase.checkInDeadline === null;
+  if (flight.direction === "arrival" || phase.kind === "cancelled") return null;
+  if (counters === null && isClosed) return null;
+
+  return (
+    <Fact caption={t("flight.checkIn")} isTrailing={isTrailing}>
+      {counters === null ? null : (
+        <AppText
+          variant={counters.length > MAX_LARGE_COUNTERS_LENGTH ? "heading" : "title"}
+          color={isClosed ? "textSecondary" : "textPrimary"}
+        >
+          {counters}
+        </AppText>
+      )}
+    </Fact>
+  );
+}

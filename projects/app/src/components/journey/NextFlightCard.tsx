@@ -1,0 +1,110 @@
+import {
+  formatAirportDate,
+  formatFlightTitle,
+  getCarrierByNumber,
+  getFlightPhase,
+  getTimeDisplay,
+} from "@leylek/shared";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useNow } from "../../context/NowContext";
+import { useAirlineNames } from "../../hooks/useAirlines";
+import { useLayoutMode } from "../../hooks/useLayoutMode";
+import { useLocalization } from "../../i18n/useLocalization";
+import { getRelativeDayName } from "../../lib/dayLabels";
+import type { FlightCopy } from "../../lib/feedCheckTimes";
+import { listFlightFacts } from "../../lib/flightFacts";
+import { joinDetails, joinLabelParts } from "../../lib/joinText";
+import { formatChangeNotice } from "../../lib/journeyText";
+import { formatPhaseAdvice, formatPhaseTitle } from "../../lib/phaseText";
+import { SPACING } from "../../theme/layout";
+import AirlineLogo from "../flights/AirlineLogo";
+import FlightStatusChip from "../flights/FlightStatusChip";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import Touchable from "../ui/Touchable";
+import AdviceNote from "./AdviceNote";
+import FactRow from "./FactRow";
+import LeadingFact from "./LeadingFact";
+import { PHASE_APPEARANCES } from "./phaseAppearance";
+import PhaseNotes from "./PhaseNotes";
+import PhaseStatusLine from "./PhaseStatusLine";
+import TimeFact from "./TimeFact";
+
+interface NextFlightCardProps {
+  copy: FlightCopy;
+  /** The number that the traveller saved. */
+  flightNumber: string;
+  onPress: (flightId: string, flightNumber: string) => void;
+}
+
+/** The phase card on Home. */
+export default function NextFlightCard({
+  copy: { flight, feedCheckedAt },
+  flightNumber,
+  onPress,
+}: NextFlightCardProps): ReactElement {
+  const localization = useLocalization();
+  const { t, language } = localization;
+  const now = useNow();
+  const getAirlineName = useAirlineNames();
+  const layoutMode = useLayoutMode();
+
+  const phase = getFlightPhase(flight, now, feedCheckedAt);
+  const { icon, tone } = PHASE_APPEARANCES[phase.kind];
+  const advice = formatPhaseAdvice(flight, phase, localization);
+  const carrier = getCarrierByNumber(flight, flightNumber);
+  const title = formatFlightTitle(flight, carrier.flightNumber, language);
+  const { time } = getTimeDisplay(flight);
+  const day = getRelativeDayName(time, now, t) ?? formatAirportDate(time, language);
+
+  return (
+    <Touchable
+      accessibilityLabel={joinLabelParts(title, day, ...listFlightFacts(flight, now, localization))}
+      accessibilityHint={joinLabelParts(
+        formatPhaseTitle(flight, phase, now, localization),
+        formatChangeNotice(flight, phase, localization),
+        advice,
+      )}
+      onPress={() => onPress(flight.id, carrier.flightNumber)}
+    >
+      <Card>
+        <View style={styles.header}>
+          {layoutMode !== "stacked" && <AirlineLogo carrier={carrier} />}
+          <View style={styles.names}>
+            <AppText variant="rowTitle" numberOfLines={2}>
+              {title}
+            </AppText>
+            <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+              {joinDetails(day, getAirlineName(carrier))}
+            </AppText>
+          </View>
+          {layoutMode === "regular" && <FlightStatusChip flight={flight} />}
+        </View>
+        <View style={styles.facts}>
+          <FactRow>
+            <TimeFact flight={flight} countdownMinutes={phase.countdownMinutes} />
+            <LeadingFact flight={flight} phase={phase} />
+          </FactRow>
+          <PhaseStatusLine flight={flight} hasStatus={layoutMode !== "regular"} />
+        </View>
+        <View style={styles.notes}>
+          <PhaseNotes flight={flight} phase={phase} />
+          {advice !== null && (
+            <AdviceNote icon={icon} tone={tone}>
+              {advice}
+            </AdviceNote>
+          )}
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  names: { flex: 1 },
+  facts: { gap: SPACING.xs },
+  notes: { gap: SPACING.xs },
+});

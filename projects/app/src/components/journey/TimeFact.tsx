@@ -1,0 +1,49 @@
+import {
+  type Flight,
+  formatAirportTime,
+  formatDuration,
+  getTimeDisplay,
+  isFlightFinished,
+} from "@leylek/shared";
+import type { ReactElement } from "react";
+
+import { useLocalization } from "../../i18n/useLocalization";
+import AppText from "../ui/AppText";
+import ChangeHighlight from "../ui/ChangeHighlight";
+import Fact from "./Fact";
+
+interface TimeFactProps {
+  flight: Flight;
+  /** Makes the caption a countdown. */
+  countdownMinutes?: number | null;
+}
+
+export default function TimeFact({ flight, countdownMinutes = null }: TimeFactProps): ReactElement {
+  const { t, language } = useLocalization();
+  const { time, isLate, isCancelled } = getTimeDisplay(flight);
+  const punctualColor = isCancelled ? "textSecondary" : "textPrimary";
+
+  function formatCaption(): string {
+    if (countdownMinutes !== null) {
+      const duration = formatDuration(countdownMinutes, language);
+      return t(`phase.${flight.direction}Countdown`, { duration });
+    }
+    if (isFlightFinished(flight)) return t(`flight.${flight.direction}`);
+    return t(flight.direction === "departure" ? "flight.departs" : "flight.arrives");
+  }
+
+  return (
+    <Fact caption={formatCaption()}>
+      <ChangeHighlight recordId={flight.id} value={time}>
+        <AppText
+          variant="display"
+          color={isLate ? "warning" : punctualColor}
+          isTabular
+          isStruckOut={isCancelled}
+        >
+          {formatAirportTime(time)}
+        </AppText>
+      </ChangeHighlight>
+    </Fact>
+  );
+}

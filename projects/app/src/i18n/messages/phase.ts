@@ -1,0 +1,81 @@
+import { defineMessages } from "../defineMessages";
+
+export const phase = defineMessages({
+  checkInTitle: { en: "Check-in counters {{counters}}", tr: "Check-in kontuarı {{counters}}" },
+  checkInOpenTitle: { en: "Check-in has opened", tr: "Check-in başladı" },
+  awaitingGateTitle: { en: "Waiting for the gate", tr: "Kapı bilgisi bekleniyor" },
+  gateTitle: { en: "Leaves from gate {{gate}}", tr: "Kalkış kapısı {{gate}}" },
+  goToGateTitle: { en: "Go to gate {{gate}}", tr: "{{gate}} kapısına gidin" },
+  gateChangedTitle: { en: "The gate has changed", tr: "Kapı değişti" },
+  boardingTitle: { en: "Boarding at gate {{gate}}", tr: "Biniş başladı: kapı {{gate}}" },
+  lastCallTitle: { en: "Last call at gate {{gate}}", tr: "Son çağrı: kapı {{gate}}" },
+  gateClosedTitle: { en: "Boarding has ended", tr: "Biniş sona erdi" },
+  departedTitle: { en: "This flight has left", tr: "Uçak kalktı" },
+  landedTitle: { en: "Landed in Istanbul", tr: "Uçak İstanbul’a indi" },
+  carouselTitle: { en: "Bags at carousel {{carousel}}", tr: "Bagaj bandı {{carousel}}" },
+  cancelledTitle: { en: "This flight is cancelled", tr: "Uçuş iptal edildi" },
+  divertedTitle: { en: "This flight was diverted", tr: "Uçuş yönlendirildi" },
+  noUpdateTitle: { en: "Status unknown", tr: "Uçuşun durumu bilinmiyor" },
+
+  checkInDeadline: {
+    en: "Check-in usually closes at {{time}}.",
+    tr: "Check-in genellikle {{time}} itibarıyla kapanır.",
+  },
+  checkInDeadlineAtCounters: {
+    en: "Check-in at {{counters}} usually closes at {{time}}.",
+    tr: "{{counters}} kontuarı genellikle {{time}} itibarıyla kapanır.",
+  },
+  checkInNotExtended: { en: "The delay doesn’t extend it.", tr: "Gecikme bu süreyi uzatmaz." },
+  gateDeadline: { en: "Be at the gate by {{time}}", tr: "Kapıda olun: en geç {{time}}" },
+  goToGateNow: { en: "Go to the gate now", tr: "Hemen kapıya gidin" },
+  findGateNow: {
+    en: "Find your gate on the airport screens now",
+    tr: "Kapınızı hemen havalimanı ekranlarından öğrenin",
+  },
+  walkEstimate: { en: "est. walk {{duration}}", tr: "tahmini yürüyüş {{duration}}" },
+  pickupEstimate: {
+    en: "In the arrivals hall around {{window}}",
+    tr: "Karşılama salonuna tahmini çıkış {{window}}",
+  },
+  missedAdvice: {
+    en: "If you missed it, go to your airline’s desk.",
+    tr: "Uçağı kaçırdıysanız havayolunuzun bankosuna gidin.",
+  },
+  cancelledAdvice: {
+    en: "Ask the airline about another flight or a refund.",
+    tr: "Başka bir uçuş veya iade için havayoluna başvurun.",
+  },
+  divertedAdvice: {
+    en: "It was sent to another airport. Ask the airline what happens next.",
+    tr: "Uçak başka bir havalimanına gönderildi. Ayrıntılar için havayoluna başvurun.",
+  },
+  noUpdateAdvice: {
+    en: "Look for it on the airport screens, or ask the airline.",
+    tr: "Havalimanı ekranlarına bakın veya havayoluna sorun.",
+  },
+  previousGateOnAnotherPier: {
+    en: "It was {{value}}, on another pier.",
+    tr: "Önceki: {{value}} (başka bir iskelede).",
+  },
+  departureNight: {
+    en: "{{evening}} night, in the early hours of {{morning}}",
+    tr: "{{evening}} gecesi, {{morning}} sabaha karşı",
+  },
+
+  departureCountdown: { en: "Departs in {{duration}}", tr: "Kalkışa {{duration}}" },
+  arrivalCountdown: { en: "Lands in {{duration}}", tr: "İnişe {{duration}}" },
+  countdown: { en: "in {{duration}}", tr: "{{duration}} kaldı" },
+  previousValue: { en: "was {{value}}", tr: "önceki {{value}}" },
+
+  progress: {
+    en: "Step {{stepNumber}} of {{stepCount}}: {{step}}",
+    tr: "Adım {{stepNumber}}/{{stepCount}}: {{step}}",
+  },
+  checkInStep: { en: "Check-in", tr: "Check-in" },
+  gateStep: { en: "Go to gate", tr: "Kapı" },
+  boardingStep: { en: "Boarding", tr: "Biniş" },
+  departedStep: { en: "Departed", tr: "Kalkış" },
+  expectedStep: { en: "Expected", tr: "Bekleniyor" },
+  landedStep: { en: "Landed", tr: "İniş" },
+  baggageStep: { en: "Baggage", tr: "Bagaj" },
+});

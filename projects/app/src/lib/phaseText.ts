@@ -1,0 +1,104 @@
+import {
+  type Flight,
+  type FlightPhase,
+  formatAirportDate,
+  getEffectiveTime,
+  getPickupWindow,
+  STATUS_LABELS,
+} from "@leylek/shared";
+
+import type { Localization } from "../i18n/useLocalization";
+import { getRelativeDayName } from "./dayLabels";
+import { joinLabelParts } from "./joinText";
+import {
+  formatCheckInAdvice,
+  formatCounters,
+  formatGateAdvice,
+  formatPickupWindow,
+} from "./journeyText";
+
+const FIXED_TITLE_KEYS = {
+  awaiting_gate: "phase.awaitingGateTitle",
+  gate_changed: "phase.gateChangedTitle",
+  gate_closed: "phase.gateClosedTitle",
+  departed: "phase.departedTitle",
+  landed: "phase.landedTitle",
+  cancelled: "phase.cancelledTitle",
+  diverted: "phase.divertedTitle",
+  no_recent_update: "phase.noUpdateTitle",
+} as const;
+
+const FIXED_ADVICE_KEYS = {
+  gate_closed: "phase.missedAdvice",
+  departed: "phase.missedAdvice",
+  cancelled: "phase.cancelledAdvice",
+  diverted: "phase.divertedAdvice",
+  no_recent_update: "phase.noUpdateAdvice",
+} as const;
+
+/** Returns the one fact that matters in the phase. */
+export function formatPhaseTitle(
+  flight: Flight,
+  { kind }: FlightPhase,
+  now: Date,
+  { t, language }: Localization,
+): string {
+  const { gate, carousel, passengerInstruction } = flight;
+  switch (kind) {
+    case "upcoming": {
+      const time = getEffectiveTime(flight);
+      return joinLabelParts(getRelativeDayName(time, now, t), formatAirportDate(time, language));
+    }
+    case "check_in": {
+      const counters = formatCounters(flight);
+      return counters === null
+        ? t("phase.checkInOpenTitle")
+        : t("phase.checkInTitle", { counters });
+    }
+    case "gate":
+      return t(passengerInstruction === "go_to_gate" ? "phase.goToGateTitle" : "phase.gateTitle", {
+        gate,
+      });
+    case "boarding":
+      return gate === null ? STATUS_LABELS.boarding[language] : t("phase.boardingTitle", { gate });
+    case "last_call":
+      return gate === null ? STATUS_LABELS.last_call[language] : t("phase.lastCallTitle", { gate });
+    case "carousel":
+      return t("phase.carouselTitle", { carousel });
+    default:
+      return t(FIXED_TITLE_KEYS[kind]);
+  }
+}
+
+function formatPickupAdvice(arrival: Flight, { t }: Localization): string | null {
+  const pickupWindow = getPickupWindow(arrival);
+  return pickupWindow && t("phase.pickupEstimate", { window: formatPickupWindow(pickupWindow) });
+}
+
+/** Returns what the traveller should do next. */
+export function formatPhaseAdvice(
+  flight: Flight,
+  phase: FlightPhase,
+  localization: Localization,
+): string | null {
+  switch (phase.kind) {
+    case "upcoming":
+      return flight.direction === "arrival"
+        ? formatPickupAdvice(flight, localization)
+        : formatCheckInAdvice(flight, phase, localization);
+    case "check_in":
+      return formatCheckInAdvice(flight, phase, localization);
+    case "awaiting_gate":
+    case "gate":
+    case "gate_changed":
+      return formatGateAdvice(flight, phase.gateDeadline, localization);
+    case "boarding":
+    case "last_call":
+      return formatGateAdvice(flight, null, localization);
+    case "landed":
+    case "carousel":
+      return formatPickupAdvice(flight, localization);
+    default:
+      return localization.t(FIXED_ADVICE_KEYS[phase.kind]);
+  }
+}

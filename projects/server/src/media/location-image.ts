@@ -7,6 +7,8 @@ import { type ColorScheme, drawLocation, type PlaceLocation } from "./location-d
 import type { MediaFile } from "./media-store";
 
 const FILE_NAME_HASH_LENGTH = 12;
+// Lossless encoding would keep about twice as much memory resident.
+const WEBP_QUALITY = 90;
 
 export interface LocationImage {
   location: PlaceLocation;
@@ -21,6 +23,8 @@ export function getLocationImageFileName({ location, colorScheme }: LocationImag
 
 export async function renderLocationImage(image: LocationImage): Promise<MediaFile> {
   const svg = Buffer.from(drawLocation(image.location, image.colorScheme));
-  const content = await runImageTask(() => sharp(svg).webp({ lossless: true }).toBuffer());
+  const content = await runImageTask(() =>
+    sharp(svg).removeAlpha().webp({ quality: WEBP_QUALITY }).toBuffer(),
+  );
   return { contentType: "image/webp", content };
 }

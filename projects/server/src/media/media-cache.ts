@@ -5,7 +5,7 @@ import type { Database } from "../db/database";
 import { renderLocationImage } from "./location-image";
 import { findMedia, type MediaFile } from "./media-store";
 
-const MAX_CACHE_BYTES = 32_000_000;
+const MAX_CACHE_BYTES = 20_000_000;
 
 type MediaLoader = () => Promise<MediaFile | undefined>;
 

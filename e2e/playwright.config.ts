@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
+import { PORTAL_PROJECT, WEB_BUILD_PROJECT } from "./portal/support/projects";
 import { BASE_CONFIG, PHONE_OPTIONS, PREVIEW_BUILD_PROJECT } from "./support/playwright-options";
 
 export default defineConfig({
@@ -7,5 +8,7 @@ export default defineConfig({
   projects: [
     PREVIEW_BUILD_PROJECT,
     { name: "app", testDir: "app", dependencies: [PREVIEW_BUILD_PROJECT.name], use: PHONE_OPTIONS },
+    WEB_BUILD_PROJECT,
+    PORTAL_PROJECT,
   ],
 });

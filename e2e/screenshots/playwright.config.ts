@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
 
+import { PORTAL_PROJECT, WEB_BUILD_PROJECT } from "../portal/support/projects";
 import { BASE_CONFIG, PHONE_OPTIONS, PREVIEW_BUILD_PROJECT } from "../support/playwright-options";
 
 const PHONES = {
@@ -38,5 +39,7 @@ export default defineConfig({
     createAppProject("dark", "tr", 430),
     createAppProject("light", "en", 430, 2),
     createAppProject("dark", "tr", 320, 2),
+    WEB_BUILD_PROJECT,
+    { ...PORTAL_PROJECT, testMatch: "*.screenshots.ts" },
   ],
 });

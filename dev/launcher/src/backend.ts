@@ -22,13 +22,15 @@ const OFFSET_CLOCK_ENTRY_PATH = "dev/launcher/src/offset-clock-server.ts";
 type PushSimulator = Awaited<ReturnType<typeof startPushSimulator>>;
 type StopFunction = () => Promise<unknown>;
 
-interface BackendOptions {
+export interface BackendOptions {
   /** By default a temporary database, which `stop` drops. */
   databaseUrl?: string;
   /** By default free ports on the loopback interface. */
   addresses?: DevAddresses;
   /** The ISO time from which the clocks of the simulators and the server run. By default now. */
   startTime?: string;
+  /** The server's entry point when there is no `startTime`, relative to the repository. */
+  entryPath?: string;
   feed?: FeedContent;
   /** Overrides the server's variables. */
   environment?: Environment;
@@ -51,6 +53,8 @@ export interface Backend {
   waitForFlights: () => Promise<void>;
   /** The API's departures and arrivals for `day`: a date, "today" or "tomorrow". */
   listFlights: (day: string) => Promise<Flight[]>;
+  /** Ends the server process with SIGKILL. The simulators keep running. */
+  killServer: () => Promise<void>;
   stop: () => Promise<void>;
 }
 
@@ -106,8 +110,9 @@ async function startServices(
     ...push.environment,
     ...options.environment,
   };
+  const { entryPath = SERVER_ENTRY_PATH } = options;
   const server = spawnServer({
-    entryPath: options.startTime ? OFFSET_CLOCK_ENTRY_PATH : SERVER_ENTRY_PATH,
+    entryPath: options.startTime ? OFFSET_CLOCK_ENTRY_PATH : entryPath,
     port: ports.api,
     environment,
     isWatchEnabled: options.isWatchEnabled ?? false,
@@ -130,6 +135,7 @@ async function startServices(
       }
     },
     listFlights: (day) => fetchFlights(server.url, day),
+    killServer: () => server.stop("SIGKILL"),
   };
 }
 

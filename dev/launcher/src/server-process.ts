@@ -31,13 +31,18 @@ interface ServerProcess {
   url: string;
   /** Requests `path` until `isExpected` accepts the response. */
   waitForResponse: (path: string, isExpected: (response: Response) => boolean) => Promise<void>;
-  stop: () => Promise<void>;
+  /** Sends `signal`, by default SIGTERM, and waits for the exit. */
+  stop: (signal?: NodeJS.Signals) => Promise<void>;
+}
+
+function getNodeArguments({ entryPath, isWatchEnabled }: ServerProcessOptions): string[] {
+  if (isWatchEnabled) return [...WATCH_ARGUMENTS, entryPath];
+  return entryPath.endsWith(".ts") ? [...RUN_ARGUMENTS, entryPath] : [entryPath];
 }
 
 export function spawnServer(options: ServerProcessOptions): ServerProcess {
   const url = `http://127.0.0.1:${options.port}`;
-  const nodeArguments = options.isWatchEnabled ? WATCH_ARGUMENTS : RUN_ARGUMENTS;
-  const child = spawn(process.execPath, [...nodeArguments, options.entryPath], {
+  const child = spawn(process.execPath, getNodeArguments(options), {
     cwd: REPOSITORY_DIRECTORY,
     env: { ...process.env, ...options.environment },
     stdio: ["ignore", "inherit", "inherit"],
@@ -58,8 +63,8 @@ export function spawnServer(options: ServerProcessOptions): ServerProcess {
       }
       throw new Error(`No expected response from ${url}${path} within ${RESPONSE_TIMEOUT_MS} ms`);
     },
-    async stop() {
-      child.kill();
+    async stop(signal) {
+      child.kill(signal);
       await exit;
     },
   };

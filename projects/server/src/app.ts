@@ -7,6 +7,7 @@ import { createStaffAuth } from "./auth/staff-auth";
 import type { ContentCache } from "./content/content-cache";
 import type { ServerContext } from "./context";
 import type { FlightCache } from "./flights/flight-cache";
+import { createRequestTimer } from "./metrics/request-metrics";
 import { createErrorHandler, rejectUnknownRoute } from "./middleware/error-handler";
 import { allowAnyOrigin } from "./middleware/public-cors";
 import { setSecurityHeaders } from "./middleware/security-headers";
@@ -34,27 +35,34 @@ interface AppDependencies extends ServerContext {
 }
 
 export function createApp(dependencies: AppDependencies): Express {
-  const { config, logger, clock, database, contentCache } = dependencies;
+  const { config, logger, clock, database, contentCache, metricsRegistry } = dependencies;
+  const staffAuth = createStaffAuth(dependencies);
+  const staffRouters = {
+    "/api/auth": createAuthRouter(dependencies, staffAuth),
+    "/staff": createStaffRouter(dependencies, staffAuth),
+  };
+  const publicRouters = {
+    "/flights": createFlightsRouter(dependencies.flightCache, clock),
+    "/airlines": createAirlinesRouter(dependencies.airlineCache),
+    "/media": createMediaRouter(database, contentCache),
+    "/places": createPlacesRouter(contentCache),
+    "/articles": createArticlesRouter(contentCache),
+    "/cityguide": createCityGuideRouter(contentCache),
+    "/weather": createWeatherRouter(dependencies.weatherCache, clock),
+    "/ads": createAdsRouter(dependencies.adCache, clock),
+    "/device": createDeviceRouter(dependencies, dependencies.alertService),
+    "/health": createHealthRouter(clock),
+  };
+
   const app = express();
   app.set("trust proxy", config.TRUST_PROXY);
+  app.use(createRequestTimer(metricsRegistry, Object.keys({ ...staffRouters, ...publicRouters })));
   app.use(setSecurityHeaders);
 
   // These use cookies, so they end their requests before any CORS header is set.
-  const staffAuth = createStaffAuth(dependencies);
-  app.use("/api/auth", createAuthRouter(dependencies, staffAuth));
-  app.use("/staff", createStaffRouter(dependencies, staffAuth));
-
+  for (const [path, router] of Object.entries(staffRouters)) app.use(path, router);
   app.use(allowAnyOrigin);
-  app.use("/flights", createFlightsRouter(dependencies.flightCache, clock));
-  app.use("/airlines", createAirlinesRouter(dependencies.airlineCache));
-  app.use("/media", createMediaRouter(database, contentCache));
-  app.use("/places", createPlacesRouter(contentCache));
-  app.use("/articles", createArticlesRouter(contentCache));
-  app.use("/cityguide", createCityGuideRouter(contentCache));
-  app.use("/weather", createWeatherRouter(dependencies.weatherCache, clock));
-  app.use("/ads", createAdsRouter(dependencies.adCache, clock));
-  app.use("/device", createDeviceRouter(dependencies, dependencies.alertService));
-  app.use("/health", createHealthRouter(clock));
+  for (const [path, router] of Object.entries(publicRouters)) app.use(path, router);
 
   app.use(rejectUnknownRoute);
   app.use(createErrorHandler(logger));

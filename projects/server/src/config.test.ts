@@ -51,3 +51,9 @@ it("removes the trailing slash of PUBLIC_URL", () => {
 
   expect(config.PUBLIC_URL).toBe("https://api.leylek.example");
 });
+
+it("binds the metrics to the loopback interface whatever HOST is", () => {
+  const config = parseConfig({ ...VALID_ENVIRONMENT, HOST: "0.0.0.0", METRICS_PORT: "9464" });
+
+  expect(config.METRICS_HOST).toBe("127.0.0.1");
+});

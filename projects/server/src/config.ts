@@ -45,6 +45,8 @@ const configSchema = z.object({
   PORT: defineInteger(0, 65_535).default(4000),
   PUBLIC_URL: baseUrlSchema,
   TRUST_PROXY: defineInteger(0, 10).default(0),
+  METRICS_HOST: z.string().default("127.0.0.1"),
+  METRICS_PORT: defineInteger(1, 65_535).optional(),
   LOG_LEVEL: z
     .enum(["debug", "info", "warn", "error", "silent"], {
       error: "must be debug, info, warn, error or silent",

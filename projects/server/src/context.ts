@@ -1,4 +1,5 @@
 import type { Logger } from "pino";
+import type { Registry } from "prom-client";
 
 import type { Config } from "./config";
 import type { Database } from "./db/database";
@@ -15,4 +16,5 @@ export interface ServerContext {
   clock: Clock;
   database: Database;
   datasetWatcher: DatasetWatcher;
+  metricsRegistry: Registry;
 }

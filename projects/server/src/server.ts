@@ -1,4 +1,5 @@
 import type { Logger } from "pino";
+import { Registry } from "prom-client";
 
 import { watchAds } from "./ads/ad-cache";
 import { watchAirlines } from "./airlines/airline-cache";
@@ -17,6 +18,8 @@ import { startFeedPoller } from "./feed/feed-poller";
 import { watchFlights } from "./flights/flight-cache";
 import { startListener } from "./http/listener";
 import { type BackgroundTask, startPeriodicTask } from "./lib/periodic-task";
+import { registerFeedAgeGauge } from "./metrics/feed-metrics";
+import { startMetricsListener } from "./metrics/metrics-listener";
 import { watchWeather } from "./weather/weather-cache";
 import { startWeatherPoller } from "./weather/weather-poller";
 
@@ -31,7 +34,14 @@ export async function startServer(
 ): Promise<BackgroundTask> {
   const database = createDatabase(config.DATABASE_URL, logger);
   const datasetWatcher = createDatasetWatcher(database);
-  const context: ServerContext = { config, logger, clock, database, datasetWatcher };
+  const context: ServerContext = {
+    config,
+    logger,
+    clock,
+    database,
+    datasetWatcher,
+    metricsRegistry: new Registry(),
+  };
 
   await migrateDatabase(database);
   await seedAirlines(database, clock.getNow());
@@ -53,6 +63,8 @@ export async function startServer(
     adCache,
     weatherCache,
   });
+  registerFeedAgeGauge(context, flightCache);
+  const metricsListener = await startMetricsListener(context);
   const listener = await startListener(app, config.HOST, config.PORT);
   logger.info({ port: listener.port }, "server listening");
 
@@ -70,7 +82,7 @@ export async function startServer(
 
   return {
     async stop() {
-      await listener.stop();
+      await Promise.all([listener.stop(), metricsListener?.stop()]);
       await Promise.all(backgroundTasks.map((task) => task.stop()));
       await alertService.stop();
       await database.destroy();

@@ -30,7 +30,7 @@ export async function recordAlertCounts(
 }
 
 /** Counts the tags that wait for a queued job or for a retry. */
-async function countQueuedAlerts(database: Database, queue: AlertQueue): Promise<number> {
+export async function countQueuedAlerts(database: Database, queue: AlertQueue): Promise<number> {
   const jobs = JSON.stringify(await queue.listQueuedJobs());
   const { queuedCount } = await database
     .selectFrom("tags")

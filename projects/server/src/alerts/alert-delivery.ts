@@ -6,6 +6,7 @@ import pLimit from "p-limit";
 
 import type { ServerContext } from "../context";
 import { matchAny, readStoredFlights } from "../flights/flight-store";
+import type { PushOutcomeCounter } from "../metrics/alert-metrics";
 import type { PushOutcome, PushSender } from "../push/push-sender";
 import { recordAlertCounts } from "./alert-counts";
 import type { AlertJobHandler } from "./alert-queue";
@@ -21,6 +22,7 @@ const MAX_CONCURRENT_BATCH_COUNT = 6;
 interface DeliveryContext extends Pick<ServerContext, "database" | "logger" | "clock"> {
   platform: PushPlatform;
   sender: PushSender;
+  countOutcome: PushOutcomeCounter;
 }
 
 interface SendResult {
@@ -44,13 +46,14 @@ function createMessageFormatter(now: Date): (alert: PendingAlert) => AlertMessag
 }
 
 async function sendAlert(
-  { clock, sender }: DeliveryContext,
+  { clock, platform, sender, countOutcome }: DeliveryContext,
   alert: PendingAlert,
   { title, body }: AlertMessage,
 ): Promise<SendResult> {
   const { flightId, token } = alert.tag;
   const data = { flightId, eventId: randomUUID() };
   const outcome = await sender.sendMessage(token, { title, body, data });
+  countOutcome(platform, outcome);
   return { token, outcome, update: applyPushOutcome(alert, outcome, clock.getNow()) };
 }
 

@@ -3,8 +3,10 @@ import { millisecondsInMinute } from "date-fns/constants";
 import type { ServerContext } from "../context";
 import type { OnFlightsChanged } from "../flights/flight-ingest";
 import { type BackgroundTask, startPeriodicTask } from "../lib/periodic-task";
+import { createPushOutcomeCounter, registerQueueDepthGauge } from "../metrics/alert-metrics";
 import { loadPushSenders } from "../push/load-push-senders";
 import type { PushSenders } from "../push/push-sender";
+import { countQueuedAlerts } from "./alert-counts";
 import { createAlertJobHandler } from "./alert-delivery";
 import { enqueueDueRetries, enqueueFlightAlerts } from "./alert-jobs";
 import { type AlertQueue, openAlertQueue } from "./alert-queue";
@@ -28,8 +30,11 @@ export async function startAlertService(context: ServerContext): Promise<AlertSe
   const { config, logger, clock, database } = context;
   const senders = await loadPushSenders(config, logger, clock);
   const queue = await openAlertQueue(config.DATABASE_URL, logger);
+  registerQueueDepthGauge(context, () => countQueuedAlerts(database, queue));
+  const countOutcome = createPushOutcomeCounter(context.metricsRegistry);
   for (const [platform, sender] of senders) {
-    await queue.startWorkers(platform, createAlertJobHandler({ ...context, platform, sender }));
+    const handleJobs = createAlertJobHandler({ ...context, platform, sender, countOutcome });
+    await queue.startWorkers(platform, handleJobs);
   }
 
   const tasks = [

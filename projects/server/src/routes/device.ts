@@ -18,7 +18,7 @@ const MAX_DEVICE_REQUESTS_PER_MINUTE = 120;
 const MAX_ADDRESS_REGISTRATIONS_PER_MINUTE = 2000;
 
 const deviceIdSchema = z.uuid();
-const tagParametersSchema = z.object({ flightId: z.string().regex(/^[\w-]{1,64}$/) });
+export const tagParametersSchema = z.object({ flightId: z.string().regex(/^[\w-]{1,64}$/) });
 
 // PostgreSQL's jsonb refuses NUL and unpaired surrogates.
 const printableTextSchema = z.string().regex(/^[^\p{Cc}\p{Cs}]*$/u, "expected printable text");

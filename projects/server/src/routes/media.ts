@@ -8,7 +8,7 @@ import { HttpError } from "../http/http-error";
 import { parseInput } from "../http/parse-input";
 import { createMediaCache } from "../media/media-cache";
 
-const mediaRequestSchema = z.object({
+export const mediaRequestSchema = z.object({
   fileName: z.string().regex(/^[\w.-]+$/),
   width: z.coerce.number().int().min(1).max(10_000).optional(),
 });

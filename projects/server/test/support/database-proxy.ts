@@ -4,15 +4,28 @@ import { pipeline } from "node:stream";
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
+/** A `host` parameter names the directory of a Unix socket. */
+function getConnectOptions(url) {
+  const port = Number(url.port) || DEFAULT_POSTGRES_PORT;
+  const socketDirectory = url.searchParams.get("host");
+  if (socketDirectory) return { path: `${socketDirectory}/.s.PGSQL.${port}` };
+  return { host: url.hostname, port };
+}
+
 /** A TCP proxy for the database at `databaseUrl`. Connect to `url` to be subject to its faults. */
 export async function startDatabaseProxy(databaseUrl) {
   const url = new URL(databaseUrl);
-  const target = { host: url.hostname, port: Number(url.port) || DEFAULT_POSTGRES_PORT };
+  const target = getConnectOptions(url);
   const sockets = new Set();
   let isConnected = true;
+  let refusalCount = 0;
 
   const server = createServer((clientSocket) => {
-    if (!isConnected) return clientSocket.destroy();
+    if (!isConnected) {
+      refusalCount += 1;
+      clientSocket.destroy();
+      return;
+    }
     const databaseSocket = connect(target);
     sockets.add(clientSocket).add(databaseSocket);
     pipeline(clientSocket, databaseSocket, clientSocket, () => {
@@ -22,6 +35,7 @@ export async function startDatabaseProxy(databaseUrl) {
   });
   await once(server.listen(0, "127.0.0.1"), "listening");
   url.host = `127.0.0.1:${server.address().port}`;
+  url.searchParams.delete("host");
 
   /** Closes the open connections and refuses new ones. */
   function disconnect() {
@@ -37,6 +51,7 @@ export async function startDatabaseProxy(databaseUrl) {
       isConnected = false;
       for (const socket of sockets) socket.unpipe();
     },
+    getRefusalCount: () => refusalCount,
     reconnect() {
       isConnected = true;
     },

@@ -1,0 +1,1 @@
+export { TableSkeleton as default } from "@/components/portal/page-skeletons";

@@ -1,0 +1,1 @@
+export { StatusSkeleton as default } from "@/components/portal/page-skeletons";

@@ -1,0 +1,39 @@
+import {
+  type Flight,
+  formatAirportTime,
+  formatMinuteRange,
+  getPickupWindow,
+  type Language,
+} from "@leylek/shared";
+import { DoorOpen } from "lucide-react";
+import type { ReactElement } from "react";
+
+import { MESSAGES } from "@/components/public/messages";
+
+interface PickupCardProps {
+  flight: Flight;
+  language: Language;
+}
+
+export function PickupCard({ flight, language }: PickupCardProps): ReactElement | null {
+  const pickupWindow = getPickupWindow(flight);
+  if (!pickupWindow) return null;
+
+  const messages = MESSAGES[language];
+  return (
+    <section className="card flex gap-3 p-4">
+      <span className="grid size-10 shrink-0 place-items-center rounded-xl bg-accent-tint text-accent">
+        <DoorOpen size={20} />
+      </span>
+      <div className="space-y-0.5">
+        <h2 className="caption">{messages.pickup}</h2>
+        <p className="text-title tabular-nums">
+          {formatAirportTime(pickupWindow.startTime)}–{formatAirportTime(pickupWindow.endTime)}
+        </p>
+        <p className="text-detail text-secondary">
+          {messages.formatPickupNote(formatMinuteRange(pickupWindow, language))}
+        </p>
+      </div>
+    </section>
+  );
+}

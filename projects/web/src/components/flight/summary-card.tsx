@@ -1,0 +1,94 @@
+import {
+  type Flight,
+  type FlightPhase,
+  formatAirportDate,
+  formatAirportTime,
+  formatDuration,
+  formatFlightStatus,
+  getDisplayStatus,
+  getFlightAssignment,
+  getTimeDisplay,
+  type Language,
+  STATUS_TONES,
+} from "@leylek/shared";
+import { clsx } from "clsx";
+import type { ReactElement } from "react";
+
+import { MESSAGES } from "@/components/public/messages";
+import { Chip } from "@/components/ui/chip";
+
+import { FlightProgress } from "./flight-progress";
+import { FlightRoute } from "./flight-route";
+
+interface SummaryCardProps {
+  flight: Flight;
+  phase: FlightPhase;
+  now: Date;
+  language: Language;
+}
+
+export function SummaryCard({ flight, phase, now, language }: SummaryCardProps): ReactElement {
+  const messages = MESSAGES[language];
+  const { time, isCancelled, isLate, isRetimed, isOnAnotherDate } = getTimeDisplay(flight);
+  const assignment = getFlightAssignment(flight);
+  const status = getDisplayStatus(flight, now);
+
+  return (
+    <section className="card space-y-3 p-4">
+      <FlightRoute flight={flight} language={language} />
+      <dl aria-live="polite" className="flex flex-wrap justify-between gap-2 border-t pt-3">
+        <div>
+          <dt className="caption">{messages[flight.direction]}</dt>
+          <dd
+            className={clsx(
+              "mt-1 text-display tabular-nums",
+              isLate && "text-warning",
+              isCancelled && "text-secondary line-through",
+            )}
+          >
+            {formatAirportTime(time)}
+          </dd>
+          {isOnAnotherDate && (
+            <dd className="text-detail font-bold">{formatAirportDate(time, language)}</dd>
+          )}
+          {isRetimed && (
+            <dd className="text-detail font-medium text-secondary">
+              {messages.scheduled} <s>{formatAirportTime(flight.scheduledTime)}</s>
+            </dd>
+          )}
+        </div>
+        {!isCancelled && flight.checkInCounters && (
+          <div>
+            <dt className="caption">{messages.checkIn}</dt>
+            <dd className="mt-2.5 text-2xl font-black tracking-tight">{flight.checkInCounters}</dd>
+          </div>
+        )}
+        {!isCancelled && (
+          <div className="flex flex-col items-end gap-1">
+            <dt className="caption">{messages[assignment.kind]}</dt>
+            {assignment.value ? (
+              <dd
+                className={clsx(
+                  "rounded-xl px-3.5 py-1.5 text-title",
+                  assignment.kind === "gate" ? "bg-gate text-on-gate" : "bg-surface-variant",
+                )}
+              >
+                {assignment.value}
+              </dd>
+            ) : (
+              <dd className="mt-2.5 font-medium text-secondary">{messages.notAnnounced}</dd>
+            )}
+          </div>
+        )}
+      </dl>
+      <p className="flex flex-wrap items-center gap-2 text-detail font-bold">
+        <span aria-live="polite">
+          <Chip tone={STATUS_TONES[status]}>{formatFlightStatus(flight, now, language)}</Chip>
+        </span>
+        {phase.countdownMinutes !== null &&
+          messages.formatCountdown(formatDuration(phase.countdownMinutes, language))}
+      </p>
+      <FlightProgress status={status} language={language} />
+    </section>
+  );
+}

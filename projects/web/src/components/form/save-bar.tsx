@@ -1,0 +1,55 @@
+import { GitMerge } from "lucide-react";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { Notice } from "@/components/ui/notice";
+import type { ApiError } from "@/lib/api-result";
+
+import { ErrorNotice } from "./error-notice";
+
+interface SaveBarProps {
+  submitLabel: string;
+  isDirty: boolean;
+  isSaving: boolean;
+  hasFieldErrors: boolean;
+  saveError: ApiError | null;
+  onMerge: () => void;
+}
+
+export function SaveBar(props: SaveBarProps): ReactElement {
+  const { submitLabel, isDirty, isSaving, hasFieldErrors, saveError, onMerge } = props;
+  const isConflict = saveError?.code === "edit_conflict";
+
+  return (
+    <div className="card sticky bottom-4 z-10 space-y-3 p-3 shadow-[0_4px_24px_rgb(0_0_0/10%)]">
+      {isConflict && (
+        <Notice
+          tone="warning"
+          title={saveError.message}
+          action={
+            <Button icon={GitMerge} onClick={onMerge}>
+              Merge changes
+            </Button>
+          }
+        >
+          Merge to load their changes into this form. Where you both changed a field, yours stays.
+        </Notice>
+      )}
+      {saveError && !isConflict && <ErrorNotice error={saveError} />}
+      <div className="flex items-center justify-between gap-3">
+        <p role="status" className="flex flex-wrap gap-2 pl-2 text-sm text-secondary">
+          {isDirty ? (
+            <Chip tone="warning">Unsaved changes</Chip>
+          ) : (
+            !hasFieldErrors && "No unsaved changes"
+          )}
+          {hasFieldErrors && <Chip tone="danger">Check the marked fields</Chip>}
+        </p>
+        <Button type="submit" variant="primary" isBusy={isSaving} className="min-w-28">
+          {submitLabel}
+        </Button>
+      </div>
+    </div>
+  );
+}

@@ -84,9 +84,9 @@ describe("a connection with a sufficient buffer", () => {
   const STALE_DATA = { feedCheckedAt: "2027-01-09T11:54:00+03:00" };
 
   it.each([
-    ["cancelled", "on_time", "cancelled"],
-    ["on_time", "cancelled", "cancelled"],
-    ["diverted", "on_time", "diverted"],
+    ["cancelled", "on_time", { kind: "cancelled", leg: "arrival" }],
+    ["on_time", "cancelled", { kind: "cancelled", leg: "departure" }],
+    ["diverted", "on_time", { kind: "diverted", leg: "arrival" }],
   ] as const)("is insufficient with legs that are %s and %s", (arrivalStatus, status, warning) => {
     const arrival = buildArrivalLeg({ status: arrivalStatus });
 
@@ -107,7 +107,7 @@ describe("a connection with a sufficient buffer", () => {
   ])("is marginal with %s", (_description, arrival, departure) => {
     expect(assessConnection(arrival, departure, NOW)).toMatchObject({
       verdict: "marginal",
-      warning: "stale",
+      warning: { kind: "stale" },
     });
   });
 });

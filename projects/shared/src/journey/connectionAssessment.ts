@@ -1,5 +1,5 @@
 import { getDisplayStatus, getEffectiveTime, isFlightDataStale, isFlightPending } from "../flights";
-import type { Flight } from "../models";
+import type { Direction, Flight } from "../models";
 import type { Instant } from "../time";
 import { getGateDeadline, getGateLeadMinutes } from "./deadlines";
 import { getMinutesBetween, JOURNEY_MINUTES, type MinuteRange } from "./durations";
@@ -18,7 +18,10 @@ export interface ConnectionStep extends MinuteRange {
 export type ConnectionVerdict = "sufficient" | "marginal" | "insufficient";
 
 /** The state of a leg that rules out the verdict `sufficient`, whatever the buffer. */
-export type ConnectionWarning = "cancelled" | "diverted" | "stale";
+interface ConnectionWarning {
+  kind: "cancelled" | "diverted" | "stale";
+  leg: Direction;
+}
 
 export interface ConnectionAssessment {
   verdict: ConnectionVerdict;
@@ -54,12 +57,26 @@ function getLandingTime({ flight, feedCheckedAt }: ConnectionLeg, now: Date): In
   return isOverdue && !isFlightDataStale(feedCheckedAt, now) ? now : effectiveTime;
 }
 
-function findWarning(legs: ConnectionLeg[], now: Date): ConnectionWarning | null {
-  const statuses = legs.map(({ flight }) => getDisplayStatus(flight, now));
-  if (statuses.includes("cancelled")) return "cancelled";
-  if (statuses.includes("diverted")) return "diverted";
-  const hasStaleData = legs.some(({ feedCheckedAt }) => isFlightDataStale(feedCheckedAt, now));
-  return hasStaleData || statuses.includes("no_recent_update") ? "stale" : null;
+function getWarningKind(
+  { flight, feedCheckedAt }: ConnectionLeg,
+  now: Date,
+): ConnectionWarning["kind"] | null {
+  const status = getDisplayStatus(flight, now);
+  if (status === "cancelled" || status === "diverted") return status;
+  return status === "no_recent_update" || isFlightDataStale(feedCheckedAt, now) ? "stale" : null;
+}
+
+/** Returns the most serious warning of the two legs. */
+function findWarning(
+  arrival: ConnectionLeg,
+  departure: ConnectionLeg,
+  now: Date,
+): ConnectionWarning | null {
+  for (const kind of ["cancelled", "diverted", "stale"] as const) {
+    if (getWarningKind(arrival, now) === kind) return { kind, leg: "arrival" };
+    if (getWarningKind(departure, now) === kind) return { kind, leg: "departure" };
+  }
+  return null;
 }
 
 function subtractSteps(availableMinutes: number, steps: ConnectionStep[]): MinuteRange {
@@ -69,8 +86,9 @@ function subtractSteps(availableMinutes: number, steps: ConnectionStep[]): Minut
   };
 }
 
-function isBlockingWarning(warning: ConnectionWarning | null): boolean {
-  return warning === "cancelled" || warning === "diverted";
+/** True when a leg is cancelled or diverted, so that the times no longer apply. */
+export function isBlockingWarning(warning: ConnectionWarning | null): boolean {
+  return warning !== null && warning.kind !== "stale";
 }
 
 function getVerdict(buffer: MinuteRange, warning: ConnectionWarning | null): ConnectionVerdict {
@@ -95,7 +113,7 @@ export function assessConnection(
   const gateLeadMinutes = getGateLeadMinutes(departure.flight);
   const steps = listSteps(arrival.flight, departure.flight);
   const bufferMinutes = subtractSteps(layoverMinutes - gateLeadMinutes, steps);
-  const warning = findWarning([arrival, departure], now);
+  const warning = findWarning(arrival, departure, now);
   return {
     verdict: getVerdict(bufferMinutes, warning),
     warning,

@@ -8,7 +8,8 @@ const NOW = new Date("2027-01-09T12:00:00+03:00");
 const ARRIVAL = buildArrival({ scheduledTime: "2027-01-09T12:40:00+03:00" });
 
 function listConnectionIds(flights: Flight[]) {
-  return findConnections(flights, NOW).map((connection) => connection.id);
+  const legs = flights.map((flight) => ({ flight }));
+  return findConnections(legs, NOW).map((connection) => connection.id);
 }
 
 describe("findConnections", () => {

@@ -1,5 +1,5 @@
 export * from "./connectionAssessment";
-export * from "./connections";
+export * from "./connectionPlan";
 export * from "./deadlines";
 export * from "./disruption";
 export * from "./durations";

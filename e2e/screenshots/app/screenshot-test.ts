@@ -1,11 +1,11 @@
 import path from "node:path";
 
-import { buildWeather, createTestClock } from "@leylek/fixtures/factories";
+import { buildSavedFlight, buildWeather, createTestClock } from "@leylek/fixtures/factories";
 import { startFixtureServer } from "@leylek/fixtures/server";
 import { loadSampleContent } from "@leylek/launcher/sample-data/sample-content";
 import { createFlightMapper } from "@leylek/launcher/sample-data/sample-flights";
 import { REPOSITORY_DIRECTORY } from "@leylek/launcher/settings";
-import { findAirline, getAirportDate } from "@leylek/shared";
+import { findAirline, getAirportDate, toAirportIsoTime } from "@leylek/shared";
 import { generateFeedRows } from "@leylek/simulators/feed";
 
 import { test as appTest } from "../../support/app-test";
@@ -67,7 +67,7 @@ export const test = appTest.extend({
     const server = await startFixtureServer({ clock });
     if (fontScale !== 1) await emulateFontScale(page, fontScale);
 
-    await use(async ({ data = {}, scenario = {}, now = clock
+    await use(async ({ data = {}, scenario = {}, savedFlightIds = [], now = clock
         .getNow()
         .toISOString(), ...options } = {}) => {
       clock.setNow(now);
@@ -82,6 +82,15 @@ export const test = appTest.extend({
         insets,
         fontScale,
         isToolbarHidden: true,
+        notificationPermission: "granted",
+        savedFlights: flights
+          .filter((flight) => savedFlightIds.includes(flight.id))
+          .map((flight) =>
+            buildSavedFlight({
+              flight,
+              feedCheckedAt: data.feedCheckedAt ?? toAirportIsoTime(now),
+            }),
+          ),
         ...options,
       });
       return server;

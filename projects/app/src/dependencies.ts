@@ -1,5 +1,7 @@
 import type { AxiosInstance } from "axios";
 
+import type { NotificationPermissions, PushGateway, PushTokenSource } from "./services/push/types";
+
 export type Unsubscribe = () => void;
 
 type SqlValue = string | number | null;
@@ -34,8 +36,15 @@ interface DeviceProfile {
   getFontScale: () => number;
 }
 
+/** What needs a native build with push credentials. */
+export interface PushDependencies {
+  pushGateway: PushGateway;
+  pushTokens: PushTokenSource;
+  notificationPermissions: NotificationPermissions;
+}
+
 /** Everything outside the app's own code. Each entry point supplies its implementations. */
-export interface AppDependencies {
+export interface AppDependencies extends PushDependencies {
   httpClient: AxiosInstance;
   /** The origin of the public flight page and the privacy policy. */
   webUrl: string;
@@ -45,4 +54,6 @@ export interface AppDependencies {
   device: DeviceProfile;
   systemEvents: SystemEvents;
   shareText: (text: string) => Promise<unknown>;
+  openUrl: (url: string) => Promise<unknown>;
+  generateUuid: () => string;
 }

@@ -3,6 +3,7 @@ export * from "./flights";
 export * from "./journey";
 export * from "./models";
 export * from "./places";
+export * from "./saved";
 export * from "./terminal";
 export * from "./text";
 export * from "./time";

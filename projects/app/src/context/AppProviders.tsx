@@ -2,10 +2,13 @@ import { type ReactElement, type ReactNode, useMemo } from "react";
 
 import type { AppDependencies } from "../dependencies";
 import { useLocalData } from "../hooks/useLocalData";
+import { AlertsProvider } from "./AlertsContext";
 import { NowProvider } from "./NowContext";
 import QueryProvider from "./QueryProvider";
+import { SavedFlightsProvider } from "./SavedFlightsContext";
 import { ServicesContext } from "./ServicesContext";
 import { SettingsProvider } from "./SettingsContext";
+import { ToastProvider } from "./ToastContext";
 
 interface AppProvidersProps {
   dependencies: AppDependencies;
@@ -28,7 +31,13 @@ export default function AppProviders({
     <ServicesContext value={services}>
       <SettingsProvider initialStoredSettings={localData.storedSettings}>
         <NowProvider>
-          <QueryProvider>{children}</QueryProvider>
+          <QueryProvider>
+            <SavedFlightsProvider initialFlights={localData.savedFlights}>
+              <AlertsProvider initialTags={localData.tags}>
+                <ToastProvider>{children}</ToastProvider>
+              </AlertsProvider>
+            </SavedFlightsProvider>
+          </QueryProvider>
         </NowProvider>
       </SettingsProvider>
     </ServicesContext>

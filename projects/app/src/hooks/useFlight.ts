@@ -1,6 +1,7 @@
-import type { FlightChangeEvent, FlightList } from "@leylek/shared";
+import { findSavedFlight, type FlightChangeEvent, type FlightList } from "@leylek/shared";
 import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 
+import { useSavedFlights } from "../context/SavedFlightsContext";
 import { type FlightCopy, selectNewestCopy } from "../lib/feedCheckTimes";
 import { FLIGHT_LIST_PATH_PREFIX, getFlightDetailResource } from "../services/api/flightResources";
 import type { ResourceCopy } from "../services/api/resource";
@@ -27,12 +28,14 @@ function findListedCopies(queryClient: QueryClient, flightId: string): FlightCop
 /** Returns the newest copy of a flight that the phone has, so it opens at once and offline. */
 export function useFlight(flightId: string): FlightState {
   const queryClient = useQueryClient();
+  const savedFlight = findSavedFlight(useSavedFlights(), flightId);
   const { data, feedCheckedAt, isOffline, isNotFound, refresh } = useResource(
     getFlightDetailResource(flightId),
   );
   const copy = selectNewestCopy([
     data && { flight: data.flight, feedCheckedAt },
     ...findListedCopies(queryClient, flightId),
+    savedFlight,
   ]);
   return { copy, changeEvents: data?.changeEvents ?? [], isOffline, isNotFound, refresh };
 }

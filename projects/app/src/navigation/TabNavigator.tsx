@@ -3,11 +3,15 @@ import {
   createBottomTabNavigator,
 } from "@react-navigation/bottom-tabs";
 import type { LucideIcon } from "lucide-react-native";
+import Bookmark from "lucide-react-native/icons/bookmark";
+import House from "lucide-react-native/icons/house";
 import Plane from "lucide-react-native/icons/plane";
 import type { ReactElement } from "react";
 
 import { useLocalization } from "../i18n/useLocalization";
 import FlightsScreen from "../screens/FlightsScreen";
+import HomeScreen from "../screens/HomeScreen";
+import SavedScreen from "../screens/SavedScreen";
 import TabBar from "./TabBar";
 import type { TabParamList } from "./types";
 
@@ -25,9 +29,19 @@ export default function TabNavigator(): ReactElement {
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions(t("homeFlights.tab"), House)}
+      />
+      <Tab.Screen
         name="Flights"
         component={FlightsScreen}
         options={createTabOptions(t("flightList.title"), Plane)}
+      />
+      <Tab.Screen
+        name="Saved"
+        component={SavedScreen}
+        options={createTabOptions(t("saved.tab"), Bookmark)}
       />
     </Tab.Navigator>
   );

@@ -7,6 +7,17 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
   config: {
     // Puts the tabs under a linked screen, so that Back leads into the app.
     initialRouteName: "Tabs",
-    screens: { Tabs: { screens: { Flights: "flights" } }, FlightDetail: "flights/:flightId" },
+    screens: {
+      Tabs: {
+        screens: {
+          Home: "",
+          Flights: "flights",
+          Saved: "saved",
+        },
+      },
+      FlightDetail: "flights/:flightId",
+      Settings: "settings",
+      About: "about",
+    },
   },
 };

@@ -1,9 +1,13 @@
 import type { ArticleSection, CityGuideSectionId } from "@leylek/shared";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 export type TabParamList = {
-  Flights: undefined;
+  Home: undefined;
+  /** `shouldStartSearch` empties the search field and raises the keyboard. */
+  Flights: { shouldStartSearch?: boolean } | undefined;
+  Saved: undefined;
   ShopAndDine: undefined;
   Guide: undefined;
 };
@@ -19,7 +23,14 @@ export type RootStackParamList = {
   CityGuide: { sectionId?: CityGuideSectionId } | undefined;
   /** `pageId` is the id of the article or city guide section whose points are shown. */
   Map: { source: "articles" | "cityguide"; pageId: string };
+  Settings: undefined;
+  About: undefined;
 };
+
+export type TabScreenProps<Name extends keyof TabParamList> = BottomTabScreenProps<
+  TabParamList,
+  Name
+>;
 
 export type StackScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

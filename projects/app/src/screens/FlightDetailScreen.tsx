@@ -1,20 +1,23 @@
-import { getCarrierByNumber } from "@leylek/shared";
+import { findSavedFlight, getCarrierByNumber } from "@leylek/shared";
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
+import FlightAlertsCard from "../components/alerts/FlightAlertsCard";
 import AssignmentChangeBanner from "../components/flightDetail/AssignmentChangeBanner";
 import CodeshareCard from "../components/flightDetail/CodeshareCard";
 import FlightDetailFooter from "../components/flightDetail/FlightDetailFooter";
 import FlightDetailHeader from "../components/flightDetail/FlightDetailHeader";
 import FlightSummaryCard from "../components/flightDetail/FlightSummaryCard";
 import FlightUnavailableView from "../components/flightDetail/FlightUnavailableView";
+import SaveFlightButton from "../components/saved/SaveFlightButton";
 import FlightDataBanner from "../components/status/FlightDataBanner";
 import ActionBar from "../components/ui/ActionBar";
 import Button from "../components/ui/Button";
 import DetailHeader from "../components/ui/DetailHeader";
 import Screen from "../components/ui/Screen";
 import { useNow } from "../context/NowContext";
+import { useSavedFlights } from "../context/SavedFlightsContext";
 import { useServices } from "../context/ServicesContext";
 import { useFlight } from "../hooks/useFlight";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
@@ -34,6 +37,7 @@ export default function FlightDetailScreen({
   const { shareText, webUrl } = useServices();
   const { copy, isOffline, isNotFound, refresh } = useFlight(route.params.flightId);
   const refreshControl = usePullToRefresh(refresh);
+  const savedFlight = findSavedFlight(useSavedFlights(), route.params.flightId);
 
   if (!copy) {
     return (
@@ -64,13 +68,16 @@ export default function FlightDetailScreen({
         <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
         <AssignmentChangeBanner flight={flight} />
         <FlightSummaryCard flight={flight} />
+        {savedFlight && <FlightAlertsCard savedFlight={savedFlight} />}
         <CodeshareCard flight={flight} leadingNumber={carrier.flightNumber} />
         <FlightDetailFooter updatedAt={feedCheckedAt ?? flight.updatedAt} />
       </ScrollView>
       <ActionBar>
+        <SaveFlightButton copy={copy} flightNumber={carrier.flightNumber} style={styles.action} />
         <Button
           label={t("flight.share")}
           icon={Share}
+          variant={savedFlight ? "primary" : "secondary"}
           style={styles.action}
           onPress={handleShare}
         />

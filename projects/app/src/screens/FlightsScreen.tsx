@@ -1,6 +1,13 @@
 import { directionSchema, getAirportDate, isSearchQuery } from "@leylek/shared";
-import { type ReactElement, useDeferredValue, useState } from "react";
-import { StyleSheet } from "react-native";
+import {
+  type ComponentRef,
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
+import { StyleSheet, type TextInput } from "react-native";
 
 import FlightListSkeleton from "../components/flights/FlightListSkeleton";
 import FlightSchedule from "../components/flights/FlightSchedule";
@@ -11,12 +18,16 @@ import NoConnectionView from "../components/status/NoConnectionView";
 import Screen from "../components/ui/Screen";
 import { useNow } from "../context/NowContext";
 import { useFlightLists } from "../hooks/useFlightLists";
+import type { TabScreenProps } from "../navigation/types";
 import { useOpenFlight } from "../navigation/useAppNavigation";
 import { SCREEN_GUTTER, SPACING } from "../theme/layout";
 
 const INITIAL_FILTERS: FlightFilters = { direction: "departure", day: "today", scope: "all" };
 
-export default function FlightsScreen(): ReactElement {
+export default function FlightsScreen({
+  route,
+  navigation,
+}: TabScreenProps<"Flights">): ReactElement {
   const now = useNow();
   const openFlight = useOpenFlight();
   const [filters, setFilters] = useState(INITIAL_FILTERS);
@@ -27,6 +38,19 @@ export default function FlightsScreen(): ReactElement {
   const lists = useFlightLists(isSearching ? directionSchema.options : [filters.direction]);
   const date = getAirportDate(now, filters.day === "tomorrow" ? 1 : 0);
   const hasData = isSearching ? lists.flights.length > 0 : lists.hasList(filters.direction, date);
+
+  const searchFieldRef = useRef<ComponentRef<typeof TextInput>>(null);
+  const shouldStartSearch = route.params?.shouldStartSearch;
+  useEffect(() => {
+    if (!shouldStartSearch) return;
+    // The field can take the focus only after the tab has been attached.
+    const frameId = requestAnimationFrame(() => {
+      setTypedQuery("");
+      searchFieldRef.current?.focus();
+      navigation.setParams({ shouldStartSearch: undefined });
+    });
+    return () => cancelAnimationFrame(frameId);
+  }, [shouldStartSearch, navigation]);
 
   // Search spans both days and directions, so choosing one of those returns to its schedule.
   function handleChangeFilters(changes: Partial<FlightFilters>): void {

@@ -1,6 +1,14 @@
+import { pushPlatformSchema } from "@leylek/shared";
 import Constants from "expo-constants";
+import { Platform } from "react-native";
 
 import type { AppDependencies } from "../dependencies";
+import { createPushGateway } from "./push/pushGateway";
+import {
+  subscribeToSystemMessages,
+  systemPermissions,
+  systemPushTokens,
+} from "./push/systemNotifications";
 import { createSystemDependencies } from "./systemDependencies";
 
 const DEVELOPMENT_API_PORT = 4000;
@@ -29,5 +37,15 @@ export function createPhoneDependencies(): AppDependencies {
     process.env.EXPO_PUBLIC_WEB_URL,
     DEVELOPMENT_WEB_PORT,
   );
-  return createSystemDependencies(apiUrl, webUrl);
+  const system = createSystemDependencies(apiUrl, webUrl);
+  return {
+    ...system,
+    notificationPermissions: systemPermissions,
+    pushTokens: systemPushTokens,
+    pushGateway: createPushGateway({
+      httpClient: system.httpClient,
+      platform: pushPlatformSchema.parse(Platform.OS),
+      subscribeToMessages: subscribeToSystemMessages,
+    }),
+  };
 }

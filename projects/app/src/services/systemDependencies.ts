@@ -1,11 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import axios from "axios";
+import { randomUUID } from "expo-crypto";
+import { openURL } from "expo-linking";
 import { getLocales } from "expo-localization";
 import { addNetworkStateListener } from "expo-network";
 import { openDatabaseAsync } from "expo-sqlite";
 import { AppState, PixelRatio, Share } from "react-native";
 
-import type { AppDependencies, SystemEvents } from "../dependencies";
+import type { AppDependencies, PushDependencies, SystemEvents } from "../dependencies";
 
 const DATABASE_NAME = "leylek.db";
 
@@ -25,7 +27,10 @@ const systemEvents: SystemEvents = {
 };
 
 /** The dependencies that React Native and the Expo SDK provide without a custom native build. */
-export function createSystemDependencies(apiUrl: string, webUrl: string): AppDependencies {
+export function createSystemDependencies(
+  apiUrl: string,
+  webUrl: string,
+): Omit<AppDependencies, keyof PushDependencies> {
   return {
     httpClient: axios.create({ baseURL: apiUrl }),
     webUrl,
@@ -39,5 +44,7 @@ export function createSystemDependencies(apiUrl: string, webUrl: string): AppDep
     },
     systemEvents,
     shareText: (message) => Share.share({ message }),
+    openUrl: openURL,
+    generateUuid: randomUUID,
   };
 }

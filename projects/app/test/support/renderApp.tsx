@@ -1,3 +1,4 @@
+import { seedSavedFlights } from "@leylek/dev-app/src/seedSavedFlights";
 import { createTestClock } from "@leylek/fixtures/factories";
 import { startFixtureServer } from "@leylek/fixtures/server";
 import { focusManager } from "@tanstack/react-query";
@@ -24,12 +25,20 @@ afterEach(async () => {
  * Renders the whole app on a new phone, against a fixture server that serves `data`.
  * `beforeLaunch` can change the phone, such as its stored data, before the app starts.
  */
-export async function renderApp({ data, scenario = {}, now, beforeLaunch, ...phoneOptions } = {}) {
+export async function renderApp({
+  data,
+  scenario = {},
+  now,
+  savedFlights,
+  beforeLaunch,
+  ...phoneOptions
+} = {}) {
   const clock = createTestClock(now);
   const server = await startFixtureServer({ data, clock });
   runningServers.push(server);
   server.setScenario(scenario);
   const phone = createTestPhone({ apiUrl: server.url, clock, ...phoneOptions });
+  if (savedFlights) await seedSavedFlights(phone.database, savedFlights);
   await beforeLaunch?.(phone);
 
   async function launchApp() {

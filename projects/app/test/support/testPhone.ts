@@ -1,6 +1,10 @@
+import { randomUUID } from "node:crypto";
 import { DatabaseSync } from "node:sqlite";
 
 import axios from "axios/dist/node/axios.cjs";
+
+import { createEventSource } from "./eventSource";
+import { createTestNotifications } from "./testNotifications";
 
 export function createTestDatabase() {
   const database = new DatabaseSync(":memory:");
@@ -19,26 +23,19 @@ function createTestStorage() {
   };
 }
 
-function createEventSource() {
-  const handlers = new Set();
-  return {
-    subscribe(handler) {
-      handlers.add(handler);
-      return () => handlers.delete(handler);
-    },
-    emit: (value) => [...handlers].forEach((handler) => handler(value)),
-  };
-}
-
 /** A phone whose database and settings survive a restart of the app. */
 export function createTestPhone({ apiUrl, clock, languageCode = "en", utcOffsetMinutes = 180 }) {
   const database = createTestDatabase();
   const foregroundEvents = createEventSource();
   const reconnectEvents = createEventSource();
   const sharedTexts = [];
+  const openedUrls = [];
+  const httpClient = axios.create({ baseURL: apiUrl, adapter: "http", proxy: false });
+  const { notifications, pushDependencies } = createTestNotifications(httpClient);
 
   const dependencies = {
-    httpClient: axios.create({ baseURL: apiUrl, adapter: "http", proxy: false }),
+    ...pushDependencies,
+    httpClient,
     webUrl: "https://leylek.example",
     openDatabase: async () => database,
     settingsStorage: createTestStorage(),
@@ -49,7 +46,17 @@ export function createTestPhone({ apiUrl, clock, languageCode = "en", utcOffsetM
       onReconnect: reconnectEvents.subscribe,
     },
     shareText: async (text) => sharedTexts.push(text),
+    openUrl: async (url) => openedUrls.push(url),
+    generateUuid: randomUUID,
   };
 
-  return { dependencies, database, foregroundEvents, reconnectEvents, sharedTexts };
+  return {
+    dependencies,
+    database,
+    foregroundEvents,
+    reconnectEvents,
+    sharedTexts,
+    openedUrls,
+    notifications,
+  };
 }

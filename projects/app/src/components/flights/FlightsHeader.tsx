@@ -1,8 +1,8 @@
 import type { Direction, ScopeFilter } from "@leylek/shared";
 import PlaneLanding from "lucide-react-native/icons/plane-landing";
 import PlaneTakeoff from "lucide-react-native/icons/plane-takeoff";
-import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import type { ComponentRef, ReactElement, Ref } from "react";
+import { StyleSheet, type TextInput, View } from "react-native";
 
 import { useTimeZoneNote } from "../../hooks/useTimeZoneNote";
 import { useLocalization } from "../../i18n/useLocalization";
@@ -22,6 +22,7 @@ export interface FlightFilters {
 interface FlightsHeaderProps {
   filters: FlightFilters;
   query: string;
+  searchFieldRef: Ref<ComponentRef<typeof TextInput>>;
   onChangeFilters: (changes: Partial<FlightFilters>) => void;
   onChangeQuery: (query: string) => void;
 }
@@ -29,6 +30,7 @@ interface FlightsHeaderProps {
 export default function FlightsHeader({
   filters,
   query,
+  searchFieldRef,
   onChangeFilters,
   onChangeQuery,
 }: FlightsHeaderProps): ReactElement {
@@ -57,6 +59,7 @@ export default function FlightsHeader({
           onSelect={(direction) => onChangeFilters({ direction })}
         />
         <SearchField
+          ref={searchFieldRef}
           value={query}
           placeholder={t("flightList.searchPlaceholder")}
           onChangeText={onChangeQuery}

@@ -13,6 +13,7 @@ const MIN_HEIGHT = 50;
 
 interface ButtonProps {
   label: string;
+  accessibilityLabel?: string;
   icon?: LucideIcon;
   variant?: "primary" | "secondary";
   style?: StyleProp<ViewStyle>;
@@ -21,6 +22,7 @@ interface ButtonProps {
 
 export default function Button({
   label,
+  accessibilityLabel = label,
   icon,
   variant = "primary",
   style,
@@ -31,7 +33,7 @@ export default function Button({
   const color = isPrimary ? "textOnBrand" : "textPrimary";
   return (
     <Touchable
-      accessibilityLabel={label}
+      accessibilityLabel={accessibilityLabel}
       style={[styles.button, !isPrimary && styles.secondary, style]}
       onPress={onPress}
     >

@@ -1,5 +1,10 @@
+export { about } from "./about";
+export { alerts } from "./alerts";
 export { common } from "./common";
 export { flight } from "./flight";
 export { flightList } from "./flightList";
+export { homeFlights } from "./homeFlights";
 export { phase } from "./phase";
 export { placeAreas, places } from "./places";
+export { saved } from "./saved";
+export { settings } from "./settings";

@@ -10,6 +10,8 @@ const MIGRATIONS = [
     feed_checked_at text,
     app_version text not null
   )`,
+  "create table saved_flights (flight_id text primary key, json text not null)",
+  "create table tags (flight_id text primary key, json text not null)",
 ];
 
 export async function migrateDatabase(database: LocalDatabase): Promise<void> {

@@ -19,7 +19,7 @@ const storedSettingsSchema = z.object({
   language: languageSchema.optional().catch(undefined),
   pushEnabled: z.boolean().optional().catch(undefined),
   alertTypes: z.array(alertTypeSchema).optional().catch(undefined),
-  pushDeviceId: z.string().nullable().optional().catch(undefined),
+  pushDeviceId: z.uuid().nullable().optional().catch(undefined),
 });
 
 export function getDefaultLanguage(deviceLanguageCode: string | null): Language {

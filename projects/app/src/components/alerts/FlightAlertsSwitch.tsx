@@ -1,0 +1,45 @@
+import type { SavedFlight } from "@leylek/shared";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { useAlertStatus } from "../../hooks/useAlertStatus";
+import { useSavedFlightActions } from "../../hooks/useSavedFlightActions";
+import { useLocalization } from "../../i18n/useLocalization";
+import { joinLabelParts } from "../../lib/joinText";
+import { SPACING } from "../../theme/layout";
+import AppText from "../ui/AppText";
+import Icon from "../ui/Icon";
+import SwitchRow from "../ui/SwitchRow";
+import { ALERT_STATUS_STYLES } from "./alertStatusStyles";
+
+/** The one-line alerts switch under a row of the saved list. */
+export default function FlightAlertsSwitch({
+  savedFlight,
+}: {
+  savedFlight: SavedFlight;
+}): ReactElement {
+  const { t } = useLocalization();
+  const { setAlertsOn } = useSavedFlightActions();
+  const status = useAlertStatus(savedFlight);
+  const { icon, textColor } = ALERT_STATUS_STYLES[status];
+  const label = t(`alerts.${status}`);
+
+  return (
+    <SwitchRow
+      accessibilityLabel={joinLabelParts(label, savedFlight.savedNumber)}
+      isOn={savedFlight.alertsOn}
+      style={styles.row}
+      onChange={(isOn) => setAlertsOn(savedFlight.flight.id, isOn)}
+    >
+      <Icon icon={icon} size="sm" color={textColor} />
+      <AppText variant="detail" color={textColor} style={styles.label}>
+        {label}
+      </AppText>
+    </SwitchRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: SPACING.sm, paddingTop: 0, paddingBottom: SPACING.sm },
+  label: { flex: 1 },
+});

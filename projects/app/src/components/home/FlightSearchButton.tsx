@@ -1,0 +1,35 @@
+import Search from "lucide-react-native/icons/search";
+import type { ReactElement } from "react";
+
+import { useLocalization } from "../../i18n/useLocalization";
+import { createThemedStyles } from "../../theme/createThemedStyles";
+import { RADIUS, SPACING } from "../../theme/layout";
+import AppText from "../ui/AppText";
+import Icon from "../ui/Icon";
+import Touchable from "../ui/Touchable";
+
+/** Looks like the search field of Flights, to which it leads. */
+export default function FlightSearchButton({ onPress }: { onPress: () => void }): ReactElement {
+  const styles = useStyles();
+  const label = useLocalization().t("flightList.searchPlaceholder");
+  return (
+    <Touchable accessibilityLabel={label} style={styles.field} onPress={onPress}>
+      <Icon icon={Search} color="textSecondary" />
+      <AppText color="textSecondary" numberOfLines={1} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.controlFill,
+  },
+  label: { flex: 1 },
+}));

@@ -1,0 +1,88 @@
+import { findSavedFlight } from "@leylek/shared";
+import BookmarkCheck from "lucide-react-native/icons/bookmark-check";
+import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
+import { type ReactElement, useState } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withSpring,
+  withTiming,
+} from "react-native-reanimated";
+
+import { useAlerts } from "../../context/AlertsContext";
+import { useSavedFlights } from "../../context/SavedFlightsContext";
+import { useServices } from "../../context/ServicesContext";
+import { useSettings } from "../../context/SettingsContext";
+import { useSavedFlightActions } from "../../hooks/useSavedFlightActions";
+import { useLocalization } from "../../i18n/useLocalization";
+import type { FlightCopy } from "../../lib/feedCheckTimes";
+import PermissionSheet from "../alerts/PermissionSheet";
+import Button from "../ui/Button";
+
+const COMPRESSED_SCALE = 0.9;
+const COMPRESSION_TIMING = { duration: 80 };
+const RELEASE_SPRING = { duration: 400, dampingRatio: 0.4 };
+
+interface SaveFlightButtonProps {
+  copy: FlightCopy;
+  /** The number that leads on the screen. */
+  flightNumber: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function SaveFlightButton({
+  copy,
+  flightNumber,
+  style,
+}: SaveFlightButtonProps): ReactElement {
+  const { t } = useLocalization();
+  const { clock } = useServices();
+  const { pushEnabled } = useSettings().settings;
+  const { permission, requestPermission } = useAlerts();
+  const { saveFlight, removeFlight } = useSavedFlightActions();
+  const savedFlights = useSavedFlights();
+  const savedFlight = findSavedFlight(savedFlights, copy.flight.id);
+  const [isExplainingAlerts, setIsExplainingAlerts] = useState(false);
+  const scale = useSharedValue(1);
+  const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  function handleSave(): void {
+    // After "Not now", the banner is the only reminder for the trip's other flights.
+    const shouldExplain = savedFlights.length === 0 && pushEnabled && permission === "requestable";
+    const createdAt = clock.getNow().toISOString();
+    saveFlight({ ...copy, savedNumber: flightNumber, alertsOn: true, createdAt }, () => {
+      const compression = withTiming(COMPRESSED_SCALE, COMPRESSION_TIMING);
+      scale.set(withSequence(compression, withSpring(1, RELEASE_SPRING)));
+      setIsExplainingAlerts(shouldExplain);
+    });
+  }
+
+  function handleAcceptAlerts(): void {
+    setIsExplainingAlerts(false);
+    requestPermission();
+  }
+
+  return (
+    <Animated.View style={[style, springStyle]}>
+      {savedFlight ? (
+        <Button
+          label={t("saved.isSaved")}
+          accessibilityLabel={t("saved.unsave")}
+          icon={BookmarkCheck}
+          variant="secondary"
+          onPress={() => removeFlight(savedFlight)}
+        />
+      ) : (
+        <Button label={t("saved.save")} icon={BookmarkPlus} onPress={handleSave} />
+      )}
+      {isExplainingAlerts && (
+        <PermissionSheet
+          onAccept={handleAcceptAlerts}
+          onDecline={() => setIsExplainingAlerts(false)}
+        />
+      )}
+    </Animated.View>
+  );
+}

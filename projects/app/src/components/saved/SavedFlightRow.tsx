@@ -1,0 +1,38 @@
+import { formatAirportDate, type SavedFlight } from "@leylek/shared";
+import type { ReactElement } from "react";
+
+import { useNow } from "../../context/NowContext";
+import { useLocalization } from "../../i18n/useLocalization";
+import { getRelativeDayName } from "../../lib/dayLabels";
+import { useOpenFlight } from "../../navigation/useAppNavigation";
+import FlightRow from "../flights/FlightRow";
+
+interface SavedFlightRowProps {
+  savedFlight: SavedFlight;
+  /** Offered to screen readers as an action. */
+  onDelete?: () => void;
+}
+
+/** Names the direction and the day, since saved flights mix both. A tap opens the flight. */
+export default function SavedFlightRow({
+  savedFlight: { flight, savedNumber },
+  onDelete,
+}: SavedFlightRowProps): ReactElement {
+  const { t, language, localize } = useLocalization();
+  const dayName = getRelativeDayName(flight.scheduledTime, useNow(), t);
+  const openFlight = useOpenFlight();
+
+  return (
+    <FlightRow
+      flight={flight}
+      flightNumber={savedNumber}
+      title={t(`saved.${flight.direction}`, { city: localize(flight.cityName) })}
+      detail={dayName ?? formatAirportDate(flight.scheduledTime, language, "dayMonth")}
+      accessibilityActions={onDelete && [{ name: "delete", label: t("saved.delete") }]}
+      onAccessibilityAction={({ nativeEvent }) => {
+        if (nativeEvent.actionName === "delete") onDelete?.();
+      }}
+      onPress={openFlight}
+    />
+  );
+}

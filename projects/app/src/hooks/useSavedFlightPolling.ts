@@ -1,0 +1,25 @@
+import { useSavedFlights } from "../context/SavedFlightsContext";
+import { getOldestCheckTime } from "../lib/feedCheckTimes";
+import { getFlightDetailResource } from "../services/api/flightResources";
+import { useResources } from "./useResource";
+
+interface SavedFlightPolling {
+  isOffline: boolean;
+  feedCheckedAt: string | null;
+  refresh: () => Promise<unknown>;
+}
+
+/** Refreshes every saved flight while the screen is visible. */
+export function useSavedFlightPolling(): SavedFlightPolling {
+  const savedFlights = useSavedFlights();
+  const states = useResources(savedFlights.map(({ flight }) => getFlightDetailResource(flight.id)));
+  // A flight that has left the feed must not make the others look out of date.
+  const liveFlights = savedFlights.filter((_savedFlight, index) => !states[index]?.isNotFound);
+  const checkedFlights = liveFlights.length > 0 ? liveFlights : savedFlights;
+
+  return {
+    isOffline: states.some((state) => state.isOffline),
+    feedCheckedAt: getOldestCheckTime(checkedFlights.map(({ feedCheckedAt }) => feedCheckedAt)),
+    refresh: () => Promise.all(states.map((state) => state.refresh())),
+  };
+}

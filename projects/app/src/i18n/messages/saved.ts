@@ -1,0 +1,31 @@
+import { defineMessages } from "../defineMessages";
+
+export const saved = defineMessages({
+  tab: { en: "Saved", tr: "Kayıtlı" },
+  title: { en: "Saved flights", tr: "Kayıtlı uçuşlar" },
+  usage: { en: "{{flightCount}} of {{limit}}", tr: "{{flightCount}} / {{limit}}" },
+  past: { en: "Past", tr: "Geçmiş" },
+  removalNote: {
+    en: "Swipe left to delete a flight. Past flights are removed after a day.",
+    tr: "Bir uçuşu silmek için sola kaydırın. Geçmiş uçuşlar bir gün sonra kaldırılır.",
+  },
+  departure: { en: "To {{city}}", tr: "{{city}} gidiş" },
+  arrival: { en: "From {{city}}", tr: "{{city}} geliş" },
+  save: { en: "Save", tr: "Kaydet" },
+  isSaved: { en: "Saved", tr: "Kayıtlı" },
+  unsave: { en: "Saved, tap to unsave", tr: "Kayıtlı, kaldırmak için dokunun" },
+  delete: { en: "Delete", tr: "Sil" },
+  removed: { en: "{{flightNumber}} removed", tr: "{{flightNumber}} kaldırıldı" },
+  undo: { en: "Undo", tr: "Geri al" },
+  listFull: { en: "Saved list is full", tr: "Kayıtlı uçuş listesi dolu" },
+  viewList: { en: "View list", tr: "Listeyi aç" },
+  writeFailed: {
+    en: "Couldn’t save that change. Free up some space on your phone and try again.",
+    tr: "Değişiklik kaydedilemedi. Telefonunuzda yer açıp tekrar deneyin.",
+  },
+  emptyTitle: { en: "No saved flights", tr: "Kayıtlı uçuş yok" },
+  emptyMessage: {
+    en: "Save a flight to keep it at hand, even offline, and to hear when its gate or time changes.",
+    tr: "Kaydettiğiniz uçuş çevrimdışıyken de elinizin altında olur. Kapısı veya saati değişince haber veririz.",
+  },
+});

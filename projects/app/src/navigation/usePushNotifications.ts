@@ -1,0 +1,50 @@
+import { findSavedFlight } from "@leylek/shared";
+import { type NavigationContainerRef, StackActions } from "@react-navigation/native";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useEffectEvent } from "react";
+
+import { useSavedFlights } from "../context/SavedFlightsContext";
+import { useServices } from "../context/ServicesContext";
+import { createResourceQuery } from "../services/api/fetchPolicy";
+import { FLIGHT_LIST_PATH_PREFIX, getFlightDetailResource } from "../services/api/flightResources";
+import type { PushNotification } from "../services/push/types";
+import type { RootStackParamList } from "./types";
+
+/** Refreshes the flight of each push message, and opens it on a tap once `isReady`. */
+export function usePushNotifications(
+  navigation: NavigationContainerRef<RootStackParamList>,
+  isReady: boolean,
+): void {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const savedFlights = useSavedFlights();
+
+  async function refreshFlight(flightId: string): Promise<void> {
+    const query = createResourceQuery(getFlightDetailResource(flightId), services);
+    // A request in progress may have been answered before the change.
+    await queryClient.cancelQueries({ queryKey: query.queryKey });
+    await queryClient.prefetchQuery(query);
+    await queryClient.invalidateQueries({
+      predicate: ({ queryKey }) => String(queryKey[0]).startsWith(FLIGHT_LIST_PATH_PREFIX),
+    });
+  }
+
+  function openFlight(flightId: string): void {
+    const params = { flightId, flightNumber: findSavedFlight(savedFlights, flightId)?.savedNumber };
+    const route = navigation.getCurrentRoute();
+    const isOpen = route?.name === "FlightDetail" && route.params.flightId === flightId;
+    if (isOpen) navigation.navigate("FlightDetail", params);
+    else navigation.dispatch(StackActions.push("FlightDetail", params));
+  }
+
+  const handleNotification = useEffectEvent(({ flightId, action }: PushNotification) => {
+    void refreshFlight(flightId);
+    if (action === "opened") openFlight(flightId);
+  });
+
+  const { pushGateway } = services;
+  useEffect(() => {
+    if (!isReady) return;
+    return pushGateway.onNotification((notification) => handleNotification(notification));
+  }, [pushGateway, isReady]);
+}

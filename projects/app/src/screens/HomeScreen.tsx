@@ -1,0 +1,57 @@
+import { formatAirportDate } from "@leylek/shared";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import FlightSearchButton from "../components/home/FlightSearchButton";
+import HomeFlights from "../components/home/HomeFlights";
+import FlightDataBanner from "../components/status/FlightDataBanner";
+import Screen from "../components/ui/Screen";
+import ScreenHeader from "../components/ui/ScreenHeader";
+import { useNow } from "../context/NowContext";
+import { useSavedFlights } from "../context/SavedFlightsContext";
+import { usePullToRefresh } from "../hooks/usePullToRefresh";
+import { useSavedFlightPolling } from "../hooks/useSavedFlightPolling";
+import { useTimeZoneNote } from "../hooks/useTimeZoneNote";
+import { useLocalization } from "../i18n/useLocalization";
+import { APP_NAME } from "../lib/appVersion";
+import { joinDetails } from "../lib/joinText";
+import { useAppNavigation } from "../navigation/useAppNavigation";
+import { SCREEN_GUTTER, SPACING } from "../theme/layout";
+
+export default function HomeScreen(): ReactElement {
+  const { t, language } = useLocalization();
+  const navigation = useAppNavigation();
+  const date = formatAirportDate(useNow(), language);
+  const subtitle = joinDetails(useTimeZoneNote() ?? t("homeFlights.airport"), date);
+  const savedFlights = useSavedFlights();
+  const { isOffline, feedCheckedAt, refresh } = useSavedFlightPolling();
+  const refreshControl = usePullToRefresh(refresh);
+
+  function handleSearch(): void {
+    navigation.navigate("Tabs", { screen: "Flights", params: { shouldStartSearch: true } });
+  }
+
+  return (
+    <Screen>
+      <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
+        <ScreenHeader title={APP_NAME} titleColor="accent" subtitle={subtitle} />
+        <View style={styles.section}>
+          <FlightSearchButton onPress={handleSearch} />
+          {savedFlights.length > 0 && (
+            <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
+          )}
+          <HomeFlights
+            savedFlights={savedFlights}
+            onFindFlight={() => navigation.navigate("Tabs", { screen: "Flights" })}
+            onSeeAll={() => navigation.navigate("Tabs", { screen: "Saved" })}
+          />
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.lg },
+  section: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
+});

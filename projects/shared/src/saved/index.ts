@@ -1,0 +1,2 @@
+export * from "./savedFlight";
+export * from "./savedFlightListing";

@@ -10,6 +10,7 @@ import {
   getEffectiveTime,
   getFlightAssignment,
   isFlightLate,
+  type NearbyPlace,
   type PickupWindow,
 } from "@leylek/shared";
 
@@ -17,8 +18,8 @@ import type { Localization } from "../i18n/useLocalization";
 import { joinDetails } from "./joinText";
 
 /** The feed writes a range of counters with a hyphen. */
-export function formatCounters({ checkInCounters }: Flight): string | null {
-  return checkInCounters?.replace(/-/g, "–") ?? null;
+export function formatCounters(counters: string): string {
+  return counters.replace(/-/g, "–");
 }
 
 export function formatPickupWindow({ startTime, endTime }: PickupWindow): string {
@@ -41,7 +42,7 @@ export function formatCheckInAdvice(
   if (checkInDeadline === null) return null;
   const { t } = localization;
   const time = formatDeadline(checkInDeadline, flight, localization);
-  const counters = formatCounters(flight);
+  const counters = flight.checkInCounters && formatCounters(flight.checkInCounters);
   const advice =
     counters === null || kind === "check_in"
       ? t("phase.checkInDeadline", { time })
@@ -81,4 +82,12 @@ export function formatChangeNotice(
   const { kind, value, previousValue } = getFlightAssignment(flight);
   if (kind === "gate" || previousValue === null) return null;
   return `${t("flight.newCarousel", { value })} ${t("flight.previousValue", { value: previousValue })}`;
+}
+
+/** Returns "About 150 m", or undefined when only the zone of the place is known. */
+export function formatGateDistance(
+  { distanceMeters }: NearbyPlace,
+  { t }: Localization,
+): string | undefined {
+  return distanceMeters === null ? undefined : t("journey.distance", { meters: distanceMeters });
 }

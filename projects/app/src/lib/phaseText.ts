@@ -50,7 +50,7 @@ export function formatPhaseTitle(
       return joinLabelParts(getRelativeDayName(time, now, t), formatAirportDate(time, language));
     }
     case "check_in": {
-      const counters = formatCounters(flight);
+      const counters = flight.checkInCounters && formatCounters(flight.checkInCounters);
       return counters === null
         ? t("phase.checkInOpenTitle")
         : t("phase.checkInTitle", { counters });

@@ -1,14 +1,23 @@
-import { findSavedFlight, getCarrierByNumber } from "@leylek/shared";
+import {
+  findSavedFlight,
+  getCarrierByNumber,
+  getFlightPhase,
+  isDepartureDisrupted,
+} from "@leylek/shared";
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import FlightAlertsCard from "../components/alerts/FlightAlertsCard";
-import AssignmentChangeBanner from "../components/flightDetail/AssignmentChangeBanner";
 import CodeshareCard from "../components/flightDetail/CodeshareCard";
 import FlightDetailFooter from "../components/flightDetail/FlightDetailFooter";
 import FlightDetailHeader from "../components/flightDetail/FlightDetailHeader";
-import FlightSummaryCard from "../components/flightDetail/FlightSummaryCard";
+import DisruptionHelp from "../components/flightDetail/DisruptionHelp";
+import FlightPhaseCard from "../components/flightDetail/FlightPhaseCard";
+import FlightTimeline from "../components/flightDetail/FlightTimeline";
+import GateRouteCard from "../components/flightDetail/GateRouteCard";
+import NearGateSection from "../components/flightDetail/NearGateSection";
+import PickupCard from "../components/flightDetail/PickupCard";
 import FlightUnavailableView from "../components/flightDetail/FlightUnavailableView";
 import SaveFlightButton from "../components/saved/SaveFlightButton";
 import FlightDataBanner from "../components/status/FlightDataBanner";
@@ -25,7 +34,11 @@ import { useLocalization } from "../i18n/useLocalization";
 import { formatShareText } from "../lib/flightFacts";
 import { reportError } from "../lib/reportError";
 import type { StackScreenProps } from "../navigation/types";
+import { useOpenPlace } from "../navigation/useAppNavigation";
 import { SCREEN_GUTTER, SPACING } from "../theme/layout";
+
+const MEETING_ARTICLE_ID = "meeting-passengers";
+const RIGHTS_ARTICLE_ID = "passenger-rights";
 
 export default function FlightDetailScreen({
   route,
@@ -34,8 +47,9 @@ export default function FlightDetailScreen({
   const localization = useLocalization();
   const { t } = localization;
   const now = useNow();
+  const openPlace = useOpenPlace();
   const { shareText, webUrl } = useServices();
-  const { copy, isOffline, isNotFound, refresh } = useFlight(route.params.flightId);
+  const { copy, changeEvents, isOffline, isNotFound, refresh } = useFlight(route.params.flightId);
   const refreshControl = usePullToRefresh(refresh);
   const savedFlight = findSavedFlight(useSavedFlights(), route.params.flightId);
 
@@ -55,6 +69,11 @@ export default function FlightDetailScreen({
 
   const { flight, feedCheckedAt } = copy;
   const carrier = getCarrierByNumber(flight, route.params.flightNumber);
+  const phase = getFlightPhase(flight, now, feedCheckedAt);
+
+  function handleSeeAllPlaces(): void {
+    navigation.popTo("Tabs", { screen: "ShopAndDine", params: { nearFlightId: flight.id } });
+  }
 
   function handleShare(): void {
     const options = { flight, feedCheckedAt, flightNumber: carrier.flightNumber, webUrl, now };
@@ -66,10 +85,29 @@ export default function FlightDetailScreen({
       <FlightDetailHeader flight={flight} carrier={carrier} />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
-        <AssignmentChangeBanner flight={flight} />
-        <FlightSummaryCard flight={flight} />
+        <FlightPhaseCard flight={flight} phase={phase} />
+        <GateRouteCard flight={flight} phase={phase} />
+        <PickupCard
+          flight={flight}
+          phase={phase}
+          onOpenParking={() => navigation.navigate("Article", { articleId: MEETING_ARTICLE_ID })}
+          onOpenTransport={() => navigation.navigate("Services", { section: "transport" })}
+        />
+        {isDepartureDisrupted(flight) && (
+          <DisruptionHelp
+            flight={flight}
+            onOpenFlight={(flightId) => navigation.push("FlightDetail", { flightId })}
+            onOpenRights={() => navigation.navigate("Article", { articleId: RIGHTS_ARTICLE_ID })}
+          />
+        )}
         {savedFlight && <FlightAlertsCard savedFlight={savedFlight} />}
         <CodeshareCard flight={flight} leadingNumber={carrier.flightNumber} />
+        <NearGateSection
+          flight={flight}
+          onOpenPlace={openPlace}
+          onSeeAll={savedFlight && handleSeeAllPlaces}
+        />
+        <FlightTimeline changeEvents={changeEvents} />
         <FlightDetailFooter updatedAt={feedCheckedAt ?? flight.updatedAt} />
       </ScrollView>
       <ActionBar>

@@ -2,6 +2,7 @@ import { formatAirportDate } from "@leylek/shared";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import ConnectionLink from "../components/connection/ConnectionLink";
 import FlightSearchButton from "../components/home/FlightSearchButton";
 import HomeFlights from "../components/home/HomeFlights";
 import FlightDataBanner from "../components/status/FlightDataBanner";
@@ -45,6 +46,7 @@ export default function HomeScreen(): ReactElement {
             onFindFlight={() => navigation.navigate("Tabs", { screen: "Flights" })}
             onSeeAll={() => navigation.navigate("Tabs", { screen: "Saved" })}
           />
+          <ConnectionLink onPress={() => navigation.navigate("Tabs", { screen: "Saved" })} />
         </View>
       </ScrollView>
     </Screen>

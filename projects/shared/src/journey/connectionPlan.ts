@@ -17,6 +17,10 @@ export interface ConnectionPlan<Leg> {
   unanswered: PlannedConnection<Leg>[];
 }
 
+export function isConnectionConfirmed({ answer }: PlannedConnection<unknown>): boolean {
+  return answer === "one_booking" || answer === "separate_tickets";
+}
+
 /** Groups the possible connections among `legs` by the traveller's `answers`, keyed by their ids. */
 export function planConnections<Leg extends ConnectionLeg>(
   legs: readonly Leg[],
@@ -34,8 +38,7 @@ export function planConnections<Leg extends ConnectionLeg>(
   }
 
   for (const connection of connections) {
-    const isConfirmed = connection.answer !== null && connection.answer !== "not_connecting";
-    if (isConfirmed && hasUnusedLegs(connection)) confirmed.push(connection);
+    if (isConnectionConfirmed(connection) && hasUnusedLegs(connection)) confirmed.push(connection);
   }
   const others = connections.filter(hasUnusedLegs);
   return {

@@ -14,10 +14,10 @@ describe("toTerminalPoint", () => {
 });
 
 describe("toLatLng", () => {
-  it("is the inverse of toTerminalPoint", () => {
+  it("is the inverse of toTerminalPoint", async () => {
     const metersArbitrary = fc.integer({ min: -2000, max: 2000 });
 
-    fc.assert(
+    await fc.assert(
       fc.property(metersArbitrary, metersArbitrary, (x, y) => {
         const point = toTerminalPoint(toLatLng({ x, y }));
 

@@ -35,8 +35,8 @@ describe("findCorridorRoute", () => {
     expect(findCorridorRoute({ x: -200, y: -60 }, { x: 200, y: -140 }).distanceMeters).toBe(480);
   });
 
-  it("is never shorter than the straight line, apart from rounding", () => {
-    fc.assert(
+  it("is never shorter than the straight line, apart from rounding", async () => {
+    await fc.assert(
       fc.property(pointArbitrary, pointArbitrary, (start, end) => {
         const straightMeters = Math.hypot(end.x - start.x, end.y - start.y);
 

@@ -37,8 +37,8 @@ export default function FlightUnavailableView({
   }
   return (
     <Skeleton style={styles.skeleton}>
-      <SkeletonBlock height={224} radius="card" />
-      <SkeletonBlock height={88} radius="card" />
+      <SkeletonBlock height={300} radius="card" />
+      <SkeletonBlock height={280} radius="card" />
     </Skeleton>
   );
 }

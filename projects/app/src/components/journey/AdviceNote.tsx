@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useLayoutMode } from "../../hooks/useLayoutMode";
-import { getTint } from "../../theme/colors";
+import { getToneTint } from "../../theme/colors";
 import { RADIUS, SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import Icon from "../ui/Icon";
@@ -21,10 +21,10 @@ export default function AdviceNote({
   tone = "neutral",
   children,
 }: AdviceNoteProps): ReactElement {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const isStacked = useLayoutMode() === "stacked";
   const isNeutral = tone === "neutral";
-  const backgroundColor = isNeutral ? colors.surfaceVariant : getTint(colors[tone]);
+  const backgroundColor = isNeutral ? theme.colors.surfaceVariant : getToneTint(tone, theme.name);
   return (
     <View style={[styles.note, { backgroundColor }]}>
       {!isStacked && <Icon icon={icon} size="sm" color={isNeutral ? "textPrimary" : tone} />}

@@ -15,7 +15,7 @@ export default function CheckInFact({
   isTrailing,
 }: PhaseProps & { isTrailing?: boolean }): ReactElement | null {
   const { t } = useLocalization();
-  const counters = formatCounters(flight);
+  const counters = flight.checkInCounters && formatCounters(flight.checkInCounters);
   const isClosed = phase.checkInDeadline === null;
   if (flight.direction === "arrival" || phase.kind === "cancelled") return null;
   if (counters === null && isClosed) return null;

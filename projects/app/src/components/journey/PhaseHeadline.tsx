@@ -6,7 +6,7 @@ import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { formatChangeNotice } from "../../lib/journeyText";
 import { formatPhaseAdvice, formatPhaseTitle } from "../../lib/phaseText";
-import { getTint, getToneColorName } from "../../theme/colors";
+import { getToneTint } from "../../theme/colors";
 import { SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import AppText from "../ui/AppText";
@@ -17,7 +17,7 @@ import { PHASE_APPEARANCES, type PhaseProps } from "./phaseAppearance";
 export default function PhaseHeadline({ flight, phase }: PhaseProps): ReactElement {
   const localization = useLocalization();
   const now = useNow();
-  const { colors } = useTheme();
+  const theme = useTheme();
   const isStacked = useLayoutMode() === "stacked";
   const { icon, tone } = PHASE_APPEARANCES[phase.kind];
   const titleColor = tone === "neutral" ? "textPrimary" : tone;
@@ -29,7 +29,7 @@ export default function PhaseHeadline({ flight, phase }: PhaseProps): ReactEleme
     <View
       accessible
       aria-live="polite"
-      style={[styles.headline, { backgroundColor: getTint(colors[getToneColorName(tone)]) }]}
+      style={[styles.headline, { backgroundColor: getToneTint(tone, theme.name) }]}
     >
       {!isStacked && <Icon icon={icon} size="lg" color={titleColor} />}
       <View style={styles.texts}>

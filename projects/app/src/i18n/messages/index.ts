@@ -1,10 +1,13 @@
 export { about } from "./about";
 export { alerts } from "./alerts";
 export { common } from "./common";
+export { connection, connectionAnswer } from "./connection";
 export { flight } from "./flight";
 export { flightList } from "./flightList";
 export { homeFlights } from "./homeFlights";
+export { journey } from "./journey";
 export { phase } from "./phase";
 export { placeAreas, places } from "./places";
 export { saved } from "./saved";
 export { settings } from "./settings";
+export { timeline } from "./timeline";

@@ -12,6 +12,11 @@ const MIGRATIONS = [
   )`,
   "create table saved_flights (flight_id text primary key, json text not null)",
   "create table tags (flight_id text primary key, json text not null)",
+  `create table connection_answers (
+    connection_id text primary key,
+    answer text not null,
+    answered_at text not null
+  )`,
 ];
 
 export async function migrateDatabase(database: LocalDatabase): Promise<void> {

@@ -1,0 +1,16 @@
+import type { ConnectionVerdict, Tone } from "@leylek/shared";
+import type { ReactElement } from "react";
+
+import { useLocalization } from "../../i18n/useLocalization";
+import StatusChip from "../ui/StatusChip";
+
+export const VERDICT_TONES: Record<ConnectionVerdict, Tone> = {
+  sufficient: "success",
+  marginal: "warning",
+  insufficient: "danger",
+};
+
+export default function VerdictChip({ verdict }: { verdict: ConnectionVerdict }): ReactElement {
+  const { t } = useLocalization();
+  return <StatusChip label={t(`connection.${verdict}`)} tone={VERDICT_TONES[verdict]} />;
+}

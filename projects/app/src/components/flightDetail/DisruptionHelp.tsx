@@ -1,0 +1,95 @@
+import { findLaterFlights, type Flight } from "@leylek/shared";
+import { Fragment, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { useNow } from "../../context/NowContext";
+import { useFlightLists } from "../../hooks/useFlightLists";
+import { useLocalization } from "../../i18n/useLocalization";
+import { getRelativeDayName } from "../../lib/dayLabels";
+import { ARTICLE_SECTION_STYLES } from "../../theme/categoryStyles";
+import { SPACING } from "../../theme/layout";
+import FlightRow, { FLIGHT_ROW_HEIGHT } from "../flights/FlightRow";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import Divider from "../ui/Divider";
+import LinkRow from "../ui/LinkRow";
+import SectionHeader from "../ui/SectionHeader";
+import Skeleton from "../ui/Skeleton";
+import SkeletonBlock from "../ui/SkeletonBlock";
+
+const MAX_FLIGHT_COUNT = 5;
+
+interface DisruptionHelpProps {
+  flight: Flight;
+  onOpenFlight: (flightId: string, flightNumber: string) => void;
+  onOpenRights: () => void;
+}
+
+export default function DisruptionHelp({
+  flight,
+  onOpenFlight,
+  onOpenRights,
+}: DisruptionHelpProps): ReactElement {
+  const { t, localize } = useLocalization();
+  const now = useNow();
+  const lists = useFlightLists(["departure"]);
+  const laterFlights = findLaterFlights(lists.flights, flight, now).slice(0, MAX_FLIGHT_COUNT);
+
+  /** Returns null while the lists load. */
+  function getListNote(): string | null {
+    if (laterFlights.length > 0) return t("journey.rebookingAdvice");
+    if (lists.hasAllLists) return t("journey.noLaterFlights");
+    return lists.isOffline ? t("journey.laterFlightsOffline") : null;
+  }
+
+  function renderLaterFlights(): ReactElement {
+    const note = getListNote();
+    if (note === null) {
+      return (
+        <Skeleton>
+          <SkeletonBlock height={FLIGHT_ROW_HEIGHT} radius="card" />
+        </Skeleton>
+      );
+    }
+    return (
+      <Card isPadded={false}>
+        {laterFlights.map((laterFlight) => (
+          <Fragment key={laterFlight.id}>
+            <FlightRow
+              flight={laterFlight}
+              title={getRelativeDayName(laterFlight.scheduledTime, now, t) ?? undefined}
+              onPress={onOpenFlight}
+            />
+            <Divider />
+          </Fragment>
+        ))}
+        <AppText variant="detail" color="textSecondary" style={styles.note}>
+          {note}
+        </AppText>
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <Card isPadded={false}>
+        <LinkRow
+          {...ARTICLE_SECTION_STYLES.rights}
+          title={t("journey.rightsLink")}
+          detail={t("journey.rightsDetail")}
+          onPress={onOpenRights}
+        />
+      </Card>
+      {flight.status !== "departed" && (
+        <>
+          <SectionHeader title={t("journey.laterFlights", { city: localize(flight.cityName) })} />
+          {renderLaterFlights()}
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

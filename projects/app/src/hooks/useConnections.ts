@@ -1,0 +1,51 @@
+import {
+  type ConnectionAnswer,
+  type ConnectionPlan,
+  planConnections,
+  type PlannedConnection,
+  type SavedFlight,
+} from "@leylek/shared";
+import { useQuery } from "@tanstack/react-query";
+
+import { useNow } from "../context/NowContext";
+import { useSavedFlights } from "../context/SavedFlightsContext";
+import { useServices } from "../context/ServicesContext";
+import { playSelectionHaptic } from "../lib/haptics";
+import {
+  readConnectionAnswers,
+  writeConnectionAnswer,
+} from "../services/storage/connectionAnswerStore";
+import { useWriteErrorHandler } from "./useWriteErrorHandler";
+
+export type SavedConnection = PlannedConnection<SavedFlight>;
+
+export interface ConnectionsState extends ConnectionPlan<SavedFlight> {
+  /** Resolves when the answer is stored, or the traveller has been told that it was not. */
+  saveAnswer: (connectionId: string, answer: ConnectionAnswer) => Promise<unknown>;
+}
+
+export function useConnections(): ConnectionsState {
+  const { database } = useServices();
+  const now = useNow();
+  const savedFlights = useSavedFlights();
+  const handleWriteError = useWriteErrorHandler();
+  const { data: answers, refetch } = useQuery({
+    queryKey: ["connectionAnswers"],
+    queryFn: () => readConnectionAnswers(database),
+    staleTime: Infinity,
+    networkMode: "always",
+    throwOnError: true,
+  });
+
+  return {
+    // Until the answers are read, an answered pair would show its question again.
+    ...planConnections(answers ? savedFlights : [], answers ?? {}, now),
+    saveAnswer(connectionId, answer) {
+      playSelectionHaptic();
+      return writeConnectionAnswer(database, connectionId, answer, now).then(
+        () => refetch(),
+        handleWriteError,
+      );
+    },
+  };
+}

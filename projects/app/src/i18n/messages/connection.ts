@@ -1,0 +1,74 @@
+import { defineMessages } from "../defineMessages";
+
+export const connection = defineMessages({
+  question: { en: "Is this a connection?", tr: "Bu bir aktarma mı?" },
+  questionDetail: {
+    en: "{{arrival}}, then {{departure}}. We’ll check whether you have enough time.",
+    tr: "{{arrival}}, ardından {{departure}}. Sürenin yetip yetmediğine bakalım.",
+  },
+  one_booking: { en: "Yes, on one booking", tr: "Evet, tek rezervasyon" },
+  separate_tickets: { en: "Yes, on separate tickets", tr: "Evet, ayrı biletler" },
+  not_connecting: { en: "No, not a connection", tr: "Hayır, aktarma değil" },
+  homeQuestion: { en: "Changing planes here?", tr: "Aktarma mı yapıyorsunuz?" },
+  homeQuestionDetail: { en: "See if you have enough time", tr: "Süreniz yetiyor mu, öğrenin" },
+  change: { en: "Change", tr: "Değiştir" },
+
+  title: { en: "Your connection", tr: "Aktarmanız" },
+  sufficient: { en: "Comfortable", tr: "Rahat" },
+  marginal: { en: "Tight", tr: "Sıkışık" },
+  insufficient: { en: "At risk", tr: "Riskli" },
+
+  surplus: { en: "{{duration}} to spare", tr: "{{duration}} payınız var" },
+  possibleSurplus: { en: "Up to {{duration}} to spare", tr: "En çok {{duration}} payınız var" },
+  noSurplus: { en: "No time to spare", tr: "Hiç payınız yok" },
+  deficit: { en: "{{duration}} short", tr: "{{duration}} eksik" },
+  possibleDeficit: {
+    en: "If every step is slow, you’ll be {{duration}} short.",
+    tr: "Her adım uzun sürerse {{duration}} geç kalırsınız.",
+  },
+  deficitAdvice: {
+    en: "Tell the cabin crew, or go to your airline’s transfer desk.",
+    tr: "Kabin ekibine söyleyin veya havayolunuzun transfer bankosuna gidin.",
+  },
+  landsAfterDeparture: {
+    en: "You land after {{flightNumber}} leaves",
+    tr: "{{flightNumber}} siz inmeden kalkıyor",
+  },
+  cancelled: { en: "{{flightNumber}} is cancelled", tr: "{{flightNumber}} iptal edildi" },
+  diverted: { en: "{{flightNumber}} was diverted", tr: "{{flightNumber}} yönlendirildi" },
+  rebookingAdvice: {
+    en: "Ask your airline to rebook your journey.",
+    tr: "Yolculuğunuzun yeniden düzenlenmesi için havayolunuza başvurun.",
+  },
+  staleAdvice: {
+    en: "There’s no recent update for {{flightNumber}}, so these times may have changed.",
+    tr: "{{flightNumber}} için güncel bilgi yok; saatler değişmiş olabilir.",
+  },
+
+  landing_to_transfer: { en: "Landing to transfer point", tr: "İnişten transfer noktasına" },
+  passport_control: { en: "Passport control", tr: "Pasaport kontrolü" },
+  transfer_security: { en: "Transfer security", tr: "Transfer güvenliği" },
+  walk: { en: "Walk to gate {{gate}}", tr: "{{gate}} kapısına yürüyüş" },
+  walkToUnknownGate: { en: "Walk (gate not yet announced)", tr: "Yürüyüş (kapı belli değil)" },
+  gate_lead: { en: "At the gate by {{time}}", tr: "Kapıda olun: en geç {{time}}" },
+  required: { en: "You need about", tr: "Gereken (tahmini)" },
+  available: { en: "You have", tr: "Süreniz" },
+
+  separateTicketsTitle: { en: "Allow about {{duration}}", tr: "Yaklaşık {{duration}} ayırın" },
+  separateTicketsAdvice: {
+    en: "On separate tickets you collect your bags and check in again. Coming from abroad, you enter Türkiye to do so, so visa rules apply.",
+    tr: "Ayrı biletlerde bagajınızı alıp yeniden check-in yaparsınız. Yurt dışından geliyorsanız Türkiye’ye giriş yapacağınız için vize kuralları geçerlidir.",
+  },
+  cityTime: { en: "About {{duration}} in the city", tr: "Şehirde yaklaşık {{duration}}" },
+  longLayover: { en: "A long wait", tr: "Uzun bir bekleme" },
+  layoverTips: { en: "Read the layover tips", tr: "Aktarma ipuçlarını okuyun" },
+});
+
+export const connectionAnswer = defineMessages({
+  one_booking: { en: "On one booking", tr: "Tek rezervasyon" },
+  separate_tickets: { en: "On separate tickets", tr: "Ayrı biletler" },
+  not_connecting: {
+    en: "Not a connection: {{arrival}} and {{departure}}",
+    tr: "Aktarma değil: {{arrival}} ve {{departure}}",
+  },
+});

@@ -1,0 +1,61 @@
+import { defineMessages } from "../defineMessages";
+
+export const journey = defineMessages({
+  passportControl: { en: "Passport control", tr: "Pasaport kontrolü" },
+  domesticSecurity: { en: "Domestic security", tr: "İç hat güvenliği" },
+  routeDescription: {
+    en: "Route: {{checkpoint}} to gate {{gate}}",
+    tr: "Güzergâh: {{checkpoint}}, ardından kapı {{gate}}",
+  },
+  walk: { en: "Estimated walk", tr: "Tahmini yürüyüş" },
+  gateDeadline: { en: "Be there by", tr: "En geç" },
+  pierOnly: {
+    en: "Gate {{gate}} isn’t on this map, so the route goes to the last of the {{pier}} gates. Follow the signs.",
+    tr: "{{gate}} kapısı bu haritada yok; güzergâh {{pier}} kapılarının sonuna kadar çizildi. Tabelaları izleyin.",
+  },
+
+  nearGate: { en: "Near your gate", tr: "Kapınıza yakın" },
+  distance: { en: "About {{meters}} m", tr: "Yaklaşık {{meters}} m" },
+  nearGateSummary: {
+    en: "Nearest to gate {{gate}} first, for {{flightNumber}}",
+    tr: "{{flightNumber}} için {{gate}} kapısına en yakından başlayarak",
+  },
+
+  pickupTitle: { en: "In the arrivals hall · estimate", tr: "Karşılama salonuna çıkış · tahmini" },
+  internationalPickup: {
+    en: "Passport control and baggage usually take {{duration}} from landing.",
+    tr: "Pasaport kontrolü ve bagaj, inişten sonra genellikle {{duration}} sürer.",
+  },
+  domesticPickup: {
+    en: "The walk and baggage usually take {{duration}} from landing.",
+    tr: "Yürüyüş ve bagaj, inişten sonra genellikle {{duration}} sürer.",
+  },
+  parkingLink: { en: "Where to park and meet", tr: "Otopark ve buluşma yeri" },
+  parkingDetail: { en: "If you’re picking someone up", tr: "Yolcu karşılayacaksanız" },
+  transportDetail: { en: "Metro, coaches and taxis", tr: "Metro, otobüs ve taksi" },
+  transportLink: { en: "Transport into the city", tr: "Şehre ulaşım" },
+
+  laterFlights: { en: "Later flights to {{city}}", tr: "Sonraki {{city}} uçuşları" },
+  rebookingAdvice: {
+    en: "Only your airline can move you to another flight.",
+    tr: "Başka bir uçuşa geçişi yalnızca havayolunuz yapabilir.",
+  },
+  noLaterFlights: {
+    en: "None is listed for today or tomorrow. Your airline may offer another route.",
+    tr: "Bugün ve yarın için başka uçuş görünmüyor. Havayolunuz farklı bir güzergâh önerebilir.",
+  },
+  laterFlightsOffline: {
+    en: "Connect to the internet to see later flights.",
+    tr: "Sonraki uçuşları görmek için internete bağlanın.",
+  },
+  rightsLink: { en: "Rights that may apply", tr: "Olası yolcu haklarınız" },
+  rightsDetail: {
+    en: "Rebooking, refund, meals and compensation",
+    tr: "Uçuş değişikliği, iade, ikram ve tazminat",
+  },
+
+  estimateNotice: {
+    en: "Your boarding pass and the airport screens always override these estimates.",
+    tr: "Biniş kartınız ve havalimanı ekranları her zaman bu tahminlerden önce gelir.",
+  },
+});

@@ -1,0 +1,10 @@
+import { defineMessages } from "../defineMessages";
+
+export const timeline = defineMessages({
+  title: { en: "What changed", tr: "Değişiklikler" },
+  scheduledTime: { en: "Rescheduled to {{value}}", tr: "Yeni tarife saati {{value}}" },
+  estimatedTime: { en: "New time {{value}}", tr: "Yeni saat {{value}}" },
+  checkInCounters: { en: "Counters {{value}}", tr: "Kontuar {{value}}" },
+  gate: { en: "Gate {{value}}", tr: "Kapı {{value}}" },
+  carousel: { en: "Carousel {{value}}", tr: "Bant {{value}}" },
+});

@@ -1,0 +1,59 @@
+import {
+  type ConnectionAssessment,
+  formatDuration,
+  formatMinuteRange,
+  type MinuteRange,
+} from "@leylek/shared";
+
+import type { SavedConnection } from "../hooks/useConnections";
+import type { Localization } from "../i18n/useLocalization";
+
+/** Words a negative bound as a shortfall, so that no minus sign is shown. */
+function formatBuffer(
+  { minMinutes, maxMinutes }: MinuteRange,
+  { t, language }: Localization,
+): string {
+  if (maxMinutes < 0) {
+    const deficit = { minMinutes: -maxMinutes, maxMinutes: -minMinutes };
+    return t("connection.deficit", { duration: formatMinuteRange(deficit, language) });
+  }
+  if (maxMinutes === 0) return t("connection.noSurplus");
+  if (minMinutes < 0) {
+    return t("connection.possibleSurplus", { duration: formatDuration(maxMinutes, language) });
+  }
+  return t("connection.surplus", {
+    duration: formatMinuteRange({ minMinutes, maxMinutes }, language),
+  });
+}
+
+export function formatConnectionHeadline(
+  connection: SavedConnection,
+  { warning, layoverMinutes, bufferMinutes }: ConnectionAssessment,
+  localization: Localization,
+): string {
+  const { t } = localization;
+  if (warning && warning.kind !== "stale") {
+    return t(`connection.${warning.kind}`, { flightNumber: connection[warning.leg].savedNumber });
+  }
+  if (layoverMinutes < 0) {
+    return t("connection.landsAfterDeparture", { flightNumber: connection.departure.savedNumber });
+  }
+  return formatBuffer(bufferMinutes, localization);
+}
+
+/** Returns why the connection is not comfortable, or what to do about it. */
+export function formatConnectionAdvice(
+  connection: SavedConnection,
+  { warning, bufferMinutes }: ConnectionAssessment,
+  { t, language }: Localization,
+): string | null {
+  if (warning?.kind === "stale") {
+    return t("connection.staleAdvice", { flightNumber: connection[warning.leg].savedNumber });
+  }
+  if (warning) return t("connection.rebookingAdvice");
+  if (bufferMinutes.maxMinutes < 0) return t("connection.deficitAdvice");
+  if (bufferMinutes.minMinutes >= 0) return null;
+  return t("connection.possibleDeficit", {
+    duration: formatDuration(-bufferMinutes.minMinutes, language),
+  });
+}

@@ -19,5 +19,5 @@ const SANITIZER_OPTIONS: sanitizeHtml.IOptions = {
 
 /** Keeps ARTICLE_HTML_TAGS and links with a scheme in LINK_SCHEMES. Other links become text. */
 export function sanitizeArticleHtml(html: string): string {
-  return sanitizeHtml(html, SANITIZER_OPTIONS);
+  return sanitizeHtml(html, SANITIZER_OPTIONS).trim();
 }

@@ -84,6 +84,15 @@ export default defineConfig(
     rules: {
       "@typescript-eslint/explicit-function-return-type": "off",
       "@typescript-eslint/no-require-imports": "off",
+      // Tests have no type information, so no-floating-promises cannot find this.
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message: "fc.assert returns a promise; without await the test cannot fail.",
+        },
+      ],
     },
   },
 );

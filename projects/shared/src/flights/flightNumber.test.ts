@@ -28,14 +28,14 @@ describe("formatFlightNumber", () => {
     expect(formatFlightNumber({ carrierCode: "TK", digits: "1", suffix: "" })).toBe("TK0001");
   });
 
-  it("is the inverse of parseFlightNumber", () => {
+  it("is the inverse of parseFlightNumber", async () => {
     const partsArbitrary = fc.record({
       carrierCode: fc.constantFrom("TK", "6E", "B6", "Z0", "TBZ"),
       digits: fc.integer({ min: 1, max: 9999 }).map(String),
       suffix: fc.constantFrom("", "A"),
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(partsArbitrary, (parts) => {
         expect(parseFlightNumber(formatFlightNumber(parts))).toEqual(parts);
       }),

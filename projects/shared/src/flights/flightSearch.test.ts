@@ -79,8 +79,8 @@ describe("search matching", () => {
     expect(findIds(flights, query)).toEqual([]);
   });
 
-  it("ranks any flight first for its number in any spelling", () => {
-    fc.assert(
+  it("ranks any flight first for its number in any spelling", async () => {
+    await fc.assert(
       fc.property(
         fc.constantFrom(...Object.keys(AIRLINE_NAMES)),
         fc.integer({ min: 1, max: 9999 }).map(String),

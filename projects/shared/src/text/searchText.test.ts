@@ -14,10 +14,10 @@ describe("normalizeSearchText", () => {
     expect(normalizeSearchText(text)).toBe(expectedText);
   });
 
-  it.each(["en", "tr"])("ignores upper-casing by the rules of %s", (locale) => {
+  it.each(["en", "tr"])("ignores upper-casing by the rules of %s", async (locale) => {
     const textArbitrary = fc.string({ unit: fc.constantFrom(..."abcçgğıioösşuüâé 19-") });
 
-    fc.assert(
+    await fc.assert(
       fc.property(textArbitrary, (text) => {
         expect(normalizeSearchText(text.toLocaleUpperCase(locale))).toBe(normalizeSearchText(text));
       }),

@@ -11,8 +11,8 @@ describe("toAirportIsoTime", () => {
     },
   );
 
-  it("preserves any instant to the second", () => {
-    fc.assert(
+  it("preserves any instant to the second", async () => {
+    await fc.assert(
       fc.property(fc.integer({ min: 1_500_000_000, max: 2_100_000_000 }), (epochSeconds) => {
         const instant = new Date(epochSeconds * 1000);
 

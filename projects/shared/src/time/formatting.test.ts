@@ -41,13 +41,13 @@ describe("formatAirportDate", () => {
     expect(formatAirportDate("2027-01-09", "en", "weekday")).toBe("Saturday");
   });
 
-  it("agrees with the time zone database at any instant", () => {
+  it("agrees with the time zone database at any instant", async () => {
     const reference = new Intl.DateTimeFormat("en-GB", {
       timeZone: "Europe/Istanbul",
       dateStyle: "long",
     });
 
-    fc.assert(
+    await fc.assert(
       fc.property(instantArbitrary, (instant) => {
         expect(formatAirportDate(instant, "en", "withYear")).toBe(reference.format(instant));
       }),

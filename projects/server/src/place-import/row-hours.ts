@@ -40,12 +40,12 @@ function toDailyHours(dayHours: DayHours): DailyHours | null {
 /** Each day takes its own columns, else those for every day, else "Open 24 hours", else `stored`. */
 export function readWeeklyHours(reader: RowReader, stored: WeeklyHours): WeeklyHours {
   const previousErrorCount = reader.errors.size;
-  const open24 = reader.readCell("Open 24 hours", BOOLEAN_CELL, stored.open24);
+  const open24 = reader.readCell("Open 24 hours", BOOLEAN_CELL, undefined);
   const everyDayHours = readDayHours(reader, EVERY_DAY_COLUMNS);
   const days = WEEKDAY_COLUMNS.map(
     (columns, weekdayIndex) =>
-      selectHours([readDayHours(reader, columns), everyDayHours]) ??
-      getDayHours({ hours: stored.hours, open24 }, weekdayIndex),
+      selectHours([readDayHours(reader, columns), everyDayHours, open24 ? "all_day" : undefined]) ??
+      getDayHours({ hours: stored.hours, open24: open24 ?? stored.open24 }, weekdayIndex),
   );
 
   if (days.every((day) => day === "all_day")) return { hours: null, open24: true };

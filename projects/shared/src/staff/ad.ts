@@ -27,6 +27,7 @@ export const adInputSchema = z
   .refine(({ startsAt, endsAt }) => startsAt < endsAt, {
     path: ["endsAt"],
     error: "Choose an end that is after the start.",
+    when: ({ issues }) => issues.length === 0,
   });
 export type AdInput = z.infer<typeof adInputSchema>;
 

@@ -1,0 +1,100 @@
+import { expect, it } from "vitest";
+
+import { planFile } from "../support/place-sheets";
+import { buildStoredPlace } from "../support/stored-content";
+
+const CHAIN_NAME = { en: "Simit Sarayı", tr: "Simit Sarayı" };
+const PHARMACY = buildStoredPlace({
+  id: "pharmacy",
+  name: { en: "Pharmacy", tr: "Eczane" },
+  floor: 2,
+  nearestGate: "F7",
+  position: { x: 400, y: -300 },
+  featuredRank: 1,
+  photoKeys: ["shop-pharmacy"],
+});
+const PLACES = [
+  PHARMACY,
+  buildStoredPlace({ id: "simit-a", name: CHAIN_NAME, zone: "pier_a", nearestGate: "A1" }),
+  buildStoredPlace({ id: "simit-f1", name: CHAIN_NAME, zone: "pier_f", nearestGate: "F1" }),
+  buildStoredPlace({ id: "simit-f9", name: CHAIN_NAME, zone: "pier_f", nearestGate: "F9" }),
+];
+
+const planLines = (...lines) => planFile(lines.join("\n"), PLACES);
+
+it.each([
+  ["ID", "SIMIT-A", "simit-a"],
+  ["Name", "ECZANE", "pharmacy"],
+  ["Name,Zone", "SİMİT SARAYI,Pier A", "simit-a"],
+  ["Name,Zone,Gate", "Simit Sarayi,Pier F,F9", "simit-f9"],
+])("matches the %s %j to %s", async (headers, cells, placeId) => {
+  const { rows } = await planLines(`${headers},Floor`, `${cells},5`);
+
+  expect(rows).toMatchObject([{ outcome: "changed", placeId }]);
+});
+
+it("leaves the fields without a column as they are", async () => {
+  const { places } = await planLines("Name,Floor", "PHARMACY,5");
+
+  expect(places).toEqual([{ ...PHARMACY, floor: 5 }]);
+});
+
+it("previews a change by column, with both values", async () => {
+  const { rows } = await planLines("Name,Floor,Gate", "Pharmacy,5,F7");
+
+  expect(rows[0].changes).toEqual([{ column: "Floor", previousValue: "2", value: "5" }]);
+});
+
+it("keeps a field for an empty cell in a row without an ID", async () => {
+  expect(await planLines("Name,Gate", "Pharmacy,")).toMatchObject({ unchangedCount: 1, rows: [] });
+});
+
+it("clears a field for an empty cell in a row with an ID", async () => {
+  expect((await planLines("ID,Gate", "pharmacy,")).places).toMatchObject([{ nearestGate: null }]);
+});
+
+it("adds an outlet of a chain in another zone", async () => {
+  const plan = await planLines("Name,Category,Zone", "Simit Sarayı,bakery,Pier B");
+
+  expect(plan).toMatchObject({ addedCount: 1, changedCount: 0 });
+});
+
+it("moves the only outlet of a zone to the gate that its row gives", async () => {
+  const { places } = await planLines("Name,Zone,Gate", "Simit Sarayı,Pier A,A7");
+
+  expect(places).toMatchObject([{ id: "simit-a", nearestGate: "A7" }]);
+});
+
+it("adds a second outlet in a zone when the file also lists the first", async () => {
+  const plan = await planLines(
+    "Name,Category,Zone,Gate",
+    "Simit Sarayı,coffee,Pier A,A7",
+    "Simit Sarayı,coffee,Pier A,A1",
+  );
+
+  expect(plan).toMatchObject({ addedCount: 1, changedCount: 0, rejectedCount: 0 });
+});
+
+it("adds a place under the new ID that its row gives", async () => {
+  const { places } = await planLines("ID,Name,Category,Zone", "tea-1,Tea,coffee,plaza");
+
+  expect(places).toMatchObject([{ id: "tea-1" }]);
+});
+
+it("tells apart names in another alphabet", async () => {
+  const plan = await planLines("Name,Category,Zone", "Чай,coffee,plaza", "茶,coffee,plaza");
+
+  expect(plan.addedCount).toBe(2);
+});
+
+it.each([
+  [["Name,Zone,Floor", "Simit Sarayı,Pier F,5"], 2, "2 places have this name."],
+  [["ID,Floor", "pharmacy,3", "pharmacy,4"], 3, "Row 2 is the same place."],
+  [["Name,Category,Zone", "Tea,coffee,plaza", "TEA,bar,plaza"], 3, "Row 2 is the same place."],
+  [["ID,Name", "17,Pharmacy"], 2, "This place already has the ID pharmacy."],
+  [["ID,Name,Category,Zone", "a/b,Tea,coffee,plaza"], 2, "Use up to 64 letters"],
+])("rejects %j at row %i", async (lines, rowNumber, expectedMessage) => {
+  expect((await planLines(...lines)).errors).toMatchObject([
+    { rowNumber, message: expect.stringContaining(expectedMessage) },
+  ]);
+});

@@ -1,5 +1,7 @@
 import type { AxiosInstance } from "axios";
+import type { ComponentType } from "react";
 
+import type { MapMarker } from "./lib/mapMarkers";
 import type { NotificationPermissions, PushGateway, PushTokenSource } from "./services/push/types";
 
 export type Unsubscribe = () => void;
@@ -36,6 +38,14 @@ interface DeviceProfile {
   getFontScale: () => number;
 }
 
+export interface TileMapProps {
+  /** Not empty. */
+  markers: MapMarker[];
+  onLoad: () => void;
+  /** Can be called several times, and after `onLoad`. */
+  onError: () => void;
+}
+
 /** What needs a native build with push credentials. */
 export interface PushDependencies {
   pushGateway: PushGateway;
@@ -56,4 +66,6 @@ export interface AppDependencies extends PushDependencies {
   shareText: (text: string) => Promise<unknown>;
   openUrl: (url: string) => Promise<unknown>;
   generateUuid: () => string;
+  /** Fills its parent with a map fitted to the markers. Null in a build without a map. */
+  TileMap: ComponentType<TileMapProps> | null;
 }

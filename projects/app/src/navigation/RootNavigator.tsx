@@ -10,7 +10,12 @@ import { type ReactElement, useMemo, useState } from "react";
 
 import { useOfflinePrefetch } from "../hooks/useOfflinePrefetch";
 import AboutScreen from "../screens/AboutScreen";
+import ArticleListScreen from "../screens/ArticleListScreen";
+import ArticleScreen from "../screens/ArticleScreen";
+import CityGuideScreen from "../screens/CityGuideScreen";
 import FlightDetailScreen from "../screens/FlightDetailScreen";
+import MapScreen from "../screens/MapScreen";
+import PlaceDetailScreen from "../screens/PlaceDetailScreen";
 import SettingsScreen from "../screens/SettingsScreen";
 import { type Theme, useTheme } from "../theme/useTheme";
 import { LINKING } from "./linking";
@@ -51,6 +56,12 @@ export default function RootNavigator(): ReactElement {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="FlightDetail" component={FlightDetailScreen} />
+        <Stack.Screen name="PlaceDetail" component={PlaceDetailScreen} />
+        <Stack.Screen name="Services" component={ArticleListScreen} />
+        <Stack.Screen name="Info" component={ArticleListScreen} />
+        <Stack.Screen name="Article" component={ArticleScreen} />
+        <Stack.Screen name="CityGuide" component={CityGuideScreen} />
+        <Stack.Screen name="Map" component={MapScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>

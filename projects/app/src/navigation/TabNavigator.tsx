@@ -4,14 +4,18 @@ import {
 } from "@react-navigation/bottom-tabs";
 import type { LucideIcon } from "lucide-react-native";
 import Bookmark from "lucide-react-native/icons/bookmark";
+import Compass from "lucide-react-native/icons/compass";
 import House from "lucide-react-native/icons/house";
 import Plane from "lucide-react-native/icons/plane";
+import ShoppingBag from "lucide-react-native/icons/shopping-bag";
 import type { ReactElement } from "react";
 
 import { useLocalization } from "../i18n/useLocalization";
 import FlightsScreen from "../screens/FlightsScreen";
+import GuideScreen from "../screens/GuideScreen";
 import HomeScreen from "../screens/HomeScreen";
 import SavedScreen from "../screens/SavedScreen";
+import ShopAndDineScreen from "../screens/ShopAndDineScreen";
 import TabBar from "./TabBar";
 import type { TabParamList } from "./types";
 
@@ -42,6 +46,16 @@ export default function TabNavigator(): ReactElement {
         name="Saved"
         component={SavedScreen}
         options={createTabOptions(t("saved.tab"), Bookmark)}
+      />
+      <Tab.Screen
+        name="ShopAndDine"
+        component={ShopAndDineScreen}
+        options={createTabOptions(t("places.title"), ShoppingBag)}
+      />
+      <Tab.Screen
+        name="Guide"
+        component={GuideScreen}
+        options={createTabOptions(t("guide.title"), Compass)}
       />
     </Tab.Navigator>
   );

@@ -3,8 +3,12 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import ConnectionLink from "../components/connection/ConnectionLink";
+import AdBanner from "../components/home/AdBanner";
+import FeaturedShops from "../components/home/FeaturedShops";
 import FlightSearchButton from "../components/home/FlightSearchButton";
 import HomeFlights from "../components/home/HomeFlights";
+import Shortcuts from "../components/home/Shortcuts";
+import WeatherCard from "../components/home/WeatherCard";
 import FlightDataBanner from "../components/status/FlightDataBanner";
 import Screen from "../components/ui/Screen";
 import ScreenHeader from "../components/ui/ScreenHeader";
@@ -35,7 +39,9 @@ export default function HomeScreen(): ReactElement {
   return (
     <Screen>
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
-        <ScreenHeader title={APP_NAME} titleColor="accent" subtitle={subtitle} />
+        <ScreenHeader title={APP_NAME} titleColor="accent" subtitle={subtitle}>
+          <WeatherCard />
+        </ScreenHeader>
         <View style={styles.section}>
           <FlightSearchButton onPress={handleSearch} />
           {savedFlights.length > 0 && (
@@ -47,6 +53,9 @@ export default function HomeScreen(): ReactElement {
             onSeeAll={() => navigation.navigate("Tabs", { screen: "Saved" })}
           />
           <ConnectionLink onPress={() => navigation.navigate("Tabs", { screen: "Saved" })} />
+          <FeaturedShops />
+          <Shortcuts />
+          <AdBanner />
         </View>
       </ScrollView>
     </Screen>

@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 
 import type { AppDependencies } from "../dependencies";
+import { createTileMap } from "./createTileMap";
 import { createPushGateway } from "./push/pushGateway";
 import {
   subscribeToSystemMessages,
@@ -40,6 +41,7 @@ export function createPhoneDependencies(): AppDependencies {
   const system = createSystemDependencies(apiUrl, webUrl);
   return {
     ...system,
+    TileMap: createTileMap(process.env.EXPO_PUBLIC_MAPBOX_TOKEN),
     notificationPermissions: systemPermissions,
     pushTokens: systemPushTokens,
     pushGateway: createPushGateway({

@@ -46,5 +46,6 @@ export function createSystemDependencies(
     shareText: (message) => Share.share({ message }),
     openUrl: openURL,
     generateUuid: randomUUID,
+    TileMap: null,
   };
 }

@@ -21,3 +21,10 @@ export const HUES = {
 } as const satisfies Record<string, HueColors>;
 
 export type Hue = keyof typeof HUES;
+
+/** Gradients of black, top to bottom. From 55% (8C), white text has 4.5:1 even on a white photo. */
+export const SCRIM_COLORS = {
+  aboveText: ["#00000000", "#00000014", "#0000003D", "#0000006B", "#0000008C"],
+  behindText: ["#0000008C", "#000000C2"],
+  behindStatusBar: ["#00000099", "#0000008C", "#00000047", "#00000000"],
+} as const;

@@ -45,6 +45,7 @@ export function createTestPhone({ apiUrl, clock, languageCode = "en", utcOffsetM
       onForegroundChange: foregroundEvents.subscribe,
       onReconnect: reconnectEvents.subscribe,
     },
+    TileMap: null,
     shareText: async (text) => sharedTexts.push(text),
     openUrl: async (url) => openedUrls.push(url),
     generateUuid: randomUUID,

@@ -2,6 +2,7 @@ export * from "./colors";
 export * from "./coordinates";
 export * from "./corridors";
 export * from "./gates";
+export { getDistanceMeters } from "./geometry";
 export * from "./layout";
 export type { PierId } from "./piers";
 export * from "./placeMarker";

@@ -1,16 +1,22 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import FilterChip from "./FilterChip";
 import type { SelectionProps } from "./selection";
 
+interface FilterChipRowProps<Value extends string> extends SelectionProps<Value> {
+  /** Shown before the options, such as chips that toggle on their own. */
+  children?: ReactNode;
+}
+
 /** Scrolls from screen edge to screen edge, so its parent has no horizontal padding. */
 export default function FilterChipRow<Value extends string>({
   options,
   selectedValue,
+  children,
   onSelect,
-}: SelectionProps<Value>): ReactElement {
+}: FilterChipRowProps<Value>): ReactElement {
   return (
     <ScrollView
       horizontal
@@ -19,6 +25,7 @@ export default function FilterChipRow<Value extends string>({
       style={styles.row}
       contentContainerStyle={styles.content}
     >
+      {children}
       {options.map(({ value, label, icon }) => (
         <FilterChip
           key={value}

@@ -2,19 +2,18 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import type { CategoryStyle } from "../../theme/categoryStyles";
-import { applyOpacity } from "../../theme/colors";
+import { getTint } from "../../theme/colors";
 import { HUES } from "../../theme/hues";
 import { ICON_SIZE, RADIUS } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 
 const TILE_SIZE = 36;
-const TINT_OPACITY = 0.12;
 
 /** A decorative icon on its own tint. */
 export default function IconTile({ icon: Glyph, hue }: CategoryStyle): ReactElement {
   const color = HUES[hue][useTheme().name];
   return (
-    <View aria-hidden style={[styles.tile, { backgroundColor: applyOpacity(color, TINT_OPACITY) }]}>
+    <View aria-hidden style={[styles.tile, { backgroundColor: getTint(color) }]}>
       <Glyph size={ICON_SIZE.md} color={color} />
     </View>
   );

@@ -8,14 +8,25 @@ interface RemoteImageProps {
   url: string;
   /** Shown until the image has loaded, and for good when it fails. */
   placeholder: ReactNode;
+  /** Called when the retry has failed too. */
+  onFailure?: (url: string) => void;
 }
 
 /** Fills its parent with the image at `url`, and retries once. */
-export default function RemoteImage({ url, placeholder }: RemoteImageProps): ReactElement {
+export default function RemoteImage({
+  url,
+  placeholder,
+  onFailure,
+}: RemoteImageProps): ReactElement {
   // Both states name their URL, because a list reuses this component for other images.
   const [loadedUrl, setLoadedUrl] = useState<string | null>(null);
   const [failure, setFailure] = useState({ url, count: 0 });
   const failureCount = failure.url === url ? failure.count : 0;
+
+  function handleError(): void {
+    setFailure({ url, count: failureCount + 1 });
+    if (failureCount + 1 === MAX_ATTEMPT_COUNT) onFailure?.(url);
+  }
 
   return (
     <>
@@ -28,7 +39,7 @@ export default function RemoteImage({ url, placeholder }: RemoteImageProps): Rea
           cachePolicy="memory-disk"
           style={StyleSheet.absoluteFill}
           onLoad={() => setLoadedUrl(url)}
-          onError={() => setFailure({ url, count: failureCount + 1 })}
+          onError={handleError}
         />
       )}
     </>

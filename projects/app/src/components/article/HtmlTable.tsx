@@ -1,0 +1,87 @@
+import {
+  type CustomRendererProps,
+  type TBlock,
+  type TNode,
+  TNodeChildrenRenderer,
+  useContentWidth,
+} from "@native-html/render";
+import { Fragment, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { useServices } from "../../context/ServicesContext";
+import { getNodeText, listTableRows, measureColumns } from "../../lib/htmlTable";
+import { createThemedStyles } from "../../theme/createThemedStyles";
+import { SPACING } from "../../theme/layout";
+import AppText from "../ui/AppText";
+import Card from "../ui/Card";
+import Divider from "../ui/Divider";
+
+/** The width in points of an average character of a cell at the default text size. */
+const CHARACTER_WIDTH = 8.2;
+const CELL_SPACING = SPACING.md;
+
+/** Wraps text in every column. Where words would break, each row becomes a labelled stack. */
+export default function HtmlTable({ tnode }: CustomRendererProps<TBlock>): ReactElement {
+  const styles = useStyles();
+  const characterWidth = CHARACTER_WIDTH * useServices().device.getFontScale();
+  const rows = listTableRows(tnode);
+  const headerCells = rows[0]?.every((cell) => cell.tagName === "th") ? rows[0] : undefined;
+  const columnStyles = measureColumns(rows).map(({ minLength, maxLength }) => ({
+    width: minLength * characterWidth,
+    flexGrow: 1 + maxLength - minLength,
+  }));
+  const minWidth = columnStyles.reduce(
+    (sum, { width }) => sum + width + CELL_SPACING,
+    CELL_SPACING,
+  );
+  const isStacked = minWidth > useContentWidth();
+
+  function renderColumns(cells: TNode[]): ReactElement {
+    return (
+      <View style={[styles.row, cells === headerCells && styles.headerRow]}>
+        {columnStyles.map((columnStyle, index) => (
+          <View key={index} style={columnStyle}>
+            {cells[index] && <TNodeChildrenRenderer tnode={cells[index]} />}
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  function renderStack(cells: TNode[]): ReactElement {
+    const labels = headerCells?.map(getNodeText) ?? [];
+    return (
+      <View style={styles.stack}>
+        {cells.map((cell, index) => (
+          <View key={index}>
+            {labels[index] ? (
+              <AppText variant="chip" color="textSecondary">
+                {labels[index]}
+              </AppText>
+            ) : null}
+            <TNodeChildrenRenderer tnode={cell} />
+          </View>
+        ))}
+      </View>
+    );
+  }
+
+  const visibleRows = isStacked ? rows.filter((cells) => cells !== headerCells) : rows;
+  return (
+    <Card isPadded={false} style={styles.table}>
+      {visibleRows.map((cells, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          {isStacked ? renderStack(cells) : renderColumns(cells)}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  table: { marginBottom: SPACING.md },
+  row: { flexDirection: "row", gap: CELL_SPACING, padding: CELL_SPACING },
+  headerRow: { paddingVertical: SPACING.sm, backgroundColor: colors.surfaceVariant },
+  stack: { gap: SPACING.sm, padding: CELL_SPACING },
+}));

@@ -1,0 +1,67 @@
+import { useIsFocused } from "@react-navigation/native";
+import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { createThemedStyles } from "../../theme/createThemedStyles";
+import { SCRIM_COLORS } from "../../theme/hues";
+import { FADE_DURATION_MS, SCREEN_GUTTER, SPACING } from "../../theme/layout";
+import AppText from "../ui/AppText";
+import BackButton from "../ui/BackButton";
+
+interface HeroTopBarProps {
+  title: string;
+  hasPhoto: boolean;
+  /** True once the hero has scrolled away, when the bar takes over its title. */
+  isOpaque: boolean;
+}
+
+/** Stays over a hero page, so that Back and the status bar are always usable. */
+export default function HeroTopBar({ title, hasPhoto, isOpaque }: HeroTopBarProps): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS }),
+  }));
+
+  return (
+    <View style={[styles.bar, { paddingTop: top + SPACING.sm }]}>
+      {isFocused && !isOpaque && <StatusBar style="light" />}
+      {hasPhoto && (
+        <LinearGradient colors={SCRIM_COLORS.behindStatusBar} style={StyleSheet.absoluteFill} />
+      )}
+      <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
+      <BackButton />
+      {isOpaque && (
+        <AppText variant="heading" numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    left: 0,
+    zIndex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+    paddingHorizontal: SCREEN_GUTTER,
+    paddingBottom: SPACING.sm,
+  },
+  background: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  title: { flex: 1 },
+}));

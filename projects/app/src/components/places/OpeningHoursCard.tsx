@@ -1,0 +1,63 @@
+import { formatOpeningState, getOpeningState, isPlaceOpen, type Place } from "@leylek/shared";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import Clock from "lucide-react-native/icons/clock";
+import { type ReactElement, useState } from "react";
+
+import { useNow } from "../../context/NowContext";
+import { useTimeZoneNote } from "../../hooks/useTimeZoneNote";
+import { useLocalization } from "../../i18n/useLocalization";
+import { joinDetails, joinLabelParts } from "../../lib/joinText";
+import IconRowContent from "../content/IconRowContent";
+import Card from "../ui/Card";
+import Divider from "../ui/Divider";
+import Touchable from "../ui/Touchable";
+import WeeklyHours from "./WeeklyHours";
+
+export default function OpeningHoursCard({ place }: { place: Place }): ReactElement {
+  const { t, language } = useLocalization();
+  const now = useNow();
+  const timeZoneNote = useTimeZoneNote();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isOpen = isPlaceOpen(place, now);
+  const openingLabel = formatOpeningState(getOpeningState(place, now), language);
+
+  if (isOpen === null) {
+    return (
+      <Card isPadded={false}>
+        <IconRowContent
+          icon={Clock}
+          hue="slate"
+          title={openingLabel}
+          detail={t("places.unknownHoursHint")}
+        />
+      </Card>
+    );
+  }
+
+  const title = isOpen ? t("places.openNow") : t("places.closedNow");
+  const detail = place.open24 ? t("places.everyDay") : joinDetails(openingLabel, timeZoneNote);
+  return (
+    <Card isPadded={false}>
+      <Touchable
+        accessibilityLabel={joinLabelParts(title, detail)}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <IconRowContent
+          icon={Clock}
+          hue={isOpen ? "green" : "red"}
+          title={title}
+          detail={detail}
+          trailingIcon={isExpanded ? ChevronUp : ChevronDown}
+        />
+      </Touchable>
+      {isExpanded && (
+        <>
+          <Divider />
+          <WeeklyHours place={place} />
+        </>
+      )}
+    </Card>
+  );
+}

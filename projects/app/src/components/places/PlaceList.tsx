@@ -1,0 +1,49 @@
+import type { Place } from "@leylek/shared";
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
+import StaggeredEntry from "../ui/StaggeredEntry";
+import PlaceRow from "./PlaceRow";
+
+interface PlaceListProps {
+  places: Place[];
+  /** Fades the first rows in one after another. */
+  isStaggered: boolean;
+  onRefresh: () => Promise<unknown>;
+  onOpenPlace: (placeId: string) => void;
+}
+
+export default function PlaceList({
+  places,
+  isStaggered,
+  onRefresh,
+  onOpenPlace,
+}: PlaceListProps): ReactElement {
+  const refreshControl = usePullToRefresh(onRefresh);
+  return (
+    <FlashList
+      data={places}
+      renderItem={({ item: place, index }) => (
+        <StaggeredEntry order={isStaggered ? index : null}>
+          <View style={styles.row}>
+            <PlaceRow place={place} onPress={onOpenPlace} />
+          </View>
+        </StaggeredEntry>
+      )}
+      keyExtractor={(place) => place.id}
+      contentContainerStyle={styles.content}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: SPACING.sm },
+  row: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.xs },
+});

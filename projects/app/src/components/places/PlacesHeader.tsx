@@ -1,0 +1,88 @@
+import {
+  CATEGORY_LABELS,
+  PLACE_TYPE_LABELS,
+  type PlaceCategory,
+  type PlaceType,
+  placeTypeSchema,
+} from "@leylek/shared";
+import Clock from "lucide-react-native/icons/clock";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useTimeZoneNote } from "../../hooks/useTimeZoneNote";
+import { useLocalization } from "../../i18n/useLocalization";
+import { createThemedStyles } from "../../theme/createThemedStyles";
+import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
+import Divider from "../ui/Divider";
+import FilterChip from "../ui/FilterChip";
+import FilterChipRow from "../ui/FilterChipRow";
+import ScreenHeader from "../ui/ScreenHeader";
+import SearchField from "../ui/SearchField";
+import SegmentedControl from "../ui/SegmentedControl";
+
+export interface PlaceFilters {
+  type: PlaceType;
+  category: PlaceCategory | null;
+  query: string;
+  isOpenOnly: boolean;
+}
+
+interface PlacesHeaderProps {
+  filters: PlaceFilters;
+  /** The categories of `filters.type` that get a chip. */
+  categories: PlaceCategory[];
+  onChangeFilters: (changes: Partial<PlaceFilters>) => void;
+}
+
+export default function PlacesHeader({
+  filters,
+  categories,
+  onChangeFilters,
+}: PlacesHeaderProps): ReactElement {
+  const styles = useStyles();
+  const { t, localize } = useLocalization();
+  const timeZoneNote = useTimeZoneNote();
+  return (
+    <View>
+      <ScreenHeader title={t("places.title")} subtitle={timeZoneNote} />
+      <View style={styles.controls}>
+        <SegmentedControl
+          options={placeTypeSchema.options.map((value) => ({
+            value,
+            label: localize(PLACE_TYPE_LABELS[value]),
+          }))}
+          selectedValue={filters.type}
+          onSelect={(type) => onChangeFilters({ type, category: null })}
+        />
+        <SearchField
+          value={filters.query}
+          placeholder={t("places.searchPlaceholder")}
+          onChangeText={(query) => onChangeFilters({ query })}
+        />
+      </View>
+      <FilterChipRow<PlaceCategory | "all">
+        key={filters.type}
+        options={[
+          { value: "all", label: t("common.all") },
+          ...categories.map((value) => ({ value, label: localize(CATEGORY_LABELS[value]) })),
+        ]}
+        selectedValue={filters.category ?? "all"}
+        onSelect={(value) => onChangeFilters({ category: value === "all" ? null : value })}
+      >
+        <FilterChip
+          label={t("places.openNow")}
+          icon={Clock}
+          isSelected={filters.isOpenOnly}
+          onPress={() => onChangeFilters({ isOpenOnly: !filters.isOpenOnly })}
+        />
+        <View style={styles.separator} />
+      </FilterChipRow>
+      <Divider />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  controls: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
+  separator: { width: 1, marginVertical: SPACING.md, backgroundColor: colors.border },
+}));

@@ -1,0 +1,81 @@
+import { filterPlaces, listPlaceCategories } from "@leylek/shared";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import ThumbnailListSkeleton from "../components/content/ThumbnailListSkeleton";
+import NoPlacesFoundView from "../components/places/NoPlacesFoundView";
+import PlaceList from "../components/places/PlaceList";
+import PlacesHeader, { type PlaceFilters } from "../components/places/PlacesHeader";
+import MissingContentView from "../components/status/MissingContentView";
+import OfflineContentBanner from "../components/status/OfflineContentBanner";
+import Screen from "../components/ui/Screen";
+import { useNow } from "../context/NowContext";
+import { useResource } from "../hooks/useResource";
+import { useOpenPlace } from "../navigation/useAppNavigation";
+import { PLACES_RESOURCE } from "../services/api/contentResources";
+import { SCREEN_GUTTER, SPACING } from "../theme/layout";
+
+const INITIAL_FILTERS: PlaceFilters = {
+  type: "shop",
+  category: null,
+  query: "",
+  isOpenOnly: false,
+};
+
+export default function ShopAndDineScreen(): ReactElement {
+  const now = useNow();
+  const openPlace = useOpenPlace();
+  const state = useResource(PLACES_RESOURCE);
+  const [selectedFilters, setSelectedFilters] = useState(INITIAL_FILTERS);
+  const filters = useDeferredValue(selectedFilters);
+
+  const places = useMemo(() => state.data?.places ?? [], [state.data]);
+  const matches = useMemo(() => filterPlaces(places, filters, now), [places, filters, now]);
+
+  function renderList(): ReactElement {
+    if (!places.some((place) => place.type === filters.type)) {
+      return <MissingContentView state={state} skeleton={<ThumbnailListSkeleton />} />;
+    }
+    if (matches.length === 0) {
+      return (
+        <NoPlacesFoundView
+          places={places}
+          filters={filters}
+          onResetFilters={(keptFilters) =>
+            setSelectedFilters({ ...INITIAL_FILTERS, ...keptFilters })
+          }
+        />
+      );
+    }
+    // The key returns the list to its top when a filter changes.
+    return (
+      <PlaceList
+        key={Object.values(filters).join()}
+        places={matches}
+        isStaggered={filters === INITIAL_FILTERS}
+        onRefresh={state.refresh}
+        onOpenPlace={openPlace}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <PlacesHeader
+        filters={selectedFilters}
+        categories={listPlaceCategories(places, selectedFilters.type)}
+        onChangeFilters={(changes) => setSelectedFilters({ ...selectedFilters, ...changes })}
+      />
+      {state.isOffline && places.length > 0 && (
+        <View style={styles.banner}>
+          <OfflineContentBanner />
+        </View>
+      )}
+      {renderList()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.sm },
+});

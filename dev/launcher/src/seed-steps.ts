@@ -11,18 +11,16 @@ import { encodeAdCreative } from "@leylek/server/media/image-pipeline";
 import { storeMedia } from "@leylek/server/media/media-store";
 
 import type { Backend } from "./backend";
-import { readSettings, REPOSITORY_DIRECTORY } from "./settings";
+import { getPhotoLibraryDirectory, REPOSITORY_DIRECTORY } from "./settings";
 import { SetupError } from "./setup-error";
 import { createTestLogin } from "./test-login";
 
-const DEFAULT_PHOTO_LIBRARY_DIRECTORY = "../shared/data/photos";
 const COMMAND_RUNNER_PATH = path.join(REPOSITORY_DIRECTORY, "projects/server/run-command.js");
 
 type SeedStep = (backend: Backend, signal?: AbortSignal) => Promise<void>;
 
 async function importPhotoLibrary({ environment }: Backend, signal?: AbortSignal): Promise<void> {
-  const { PHOTO_LIBRARY_DIR = DEFAULT_PHOTO_LIBRARY_DIRECTORY } = readSettings();
-  const directory = path.resolve(REPOSITORY_DIRECTORY, PHOTO_LIBRARY_DIR);
+  const directory = getPhotoLibraryDirectory();
   if (!existsSync(directory)) {
     console.log(`No photos are imported: PHOTO_LIBRARY_DIR (${directory}) does not exist.`);
     return;

@@ -1,6 +1,6 @@
 import { concurrently, type ConcurrentlyCommandInput } from "concurrently";
 
-import { type DevAddresses, isLoopbackHost } from "./addresses";
+import { type DevAddresses, getPublicUrl, isLoopbackHost } from "./addresses";
 import { readSettings, REPOSITORY_DIRECTORY } from "./settings";
 import { SetupError } from "./setup-error";
 
@@ -22,6 +22,18 @@ export function createMetroCommand({ publicHost, ports }: DevAddresses): Concurr
       EXPO_PUBLIC_SIMULATOR_PORT: ports.feed,
       EXPO_PUBLIC_WEB_PORT: ports.web,
     },
+  };
+}
+
+export function createWebCommand(
+  addresses: DevAddresses,
+  apiUrl: string,
+): ConcurrentlyCommandInput {
+  const { listenHost, ports } = addresses;
+  return {
+    name: "web",
+    command: `npm run dev --silent --workspace @leylek/web -- --hostname ${listenHost} --port ${ports.web}`,
+    env: { API_URL: apiUrl, WEB_URL: getPublicUrl(addresses, "web") },
   };
 }
 

@@ -1,6 +1,6 @@
 import { getDevAddresses, getPublicUrl, printAddresses } from "./addresses";
 import { startBackend } from "./backend";
-import { createMetroCommand, runCommands } from "./commands";
+import { createMetroCommand, createWebCommand, runCommands } from "./commands";
 import { createDevDatabase, getDatabaseUrl } from "./database";
 import { checkPorts } from "./ports";
 import { checkPostgres } from "./postgres-check";
@@ -30,10 +30,11 @@ await runScript(async (stopSignal) => {
   try {
     stopSignal.throwIfAborted();
     printAddresses(addresses, {
+      "Staff portal": `${getPublicUrl(addresses, "web")}/portal`,
       "Staff login": `${TEST_LOGIN.email} / ${TEST_LOGIN.password}`,
       "Change a flight": `curl -X PATCH ${getPublicUrl(addresses, "feed")}/control/flights/TK0001 --json '{"gate":"F7"}'`,
     });
-    await runCommands([createMetroCommand(addresses)]);
+    await runCommands([createMetroCommand(addresses), createWebCommand(addresses, backend.url)]);
   } finally {
     await seedSteps.stop();
     await backend.stop();

@@ -10,7 +10,12 @@ import type { PushOutcomeCounter } from "../metrics/alert-metrics";
 import type { PushOutcome, PushSender } from "../push/push-sender";
 import { recordAlertCounts } from "./alert-counts";
 import type { AlertJobHandler } from "./alert-queue";
-import { applyPushOutcome, type PendingAlert, selectDeliveryAction } from "./delivery-rules";
+import {
+  applyPushOutcome,
+  buildUnconfirmedUpdate,
+  type PendingAlert,
+  selectDeliveryAction,
+} from "./delivery-rules";
 import { listTagIds, readDeliveryTags, type TagUpdate, updateTags } from "./delivery-store";
 import { deleteUnregisteredDevice } from "./device-store";
 
@@ -82,12 +87,14 @@ async function deliverBatch(context: DeliveryContext, tagIds: number[]): Promise
     if (action?.type === "update") updates.push(action.update);
   }
 
+  await updateTags(database, [...updates, ...alerts.map(buildUnconfirmedUpdate)]);
+
   const formatMessage = createMessageFormatter(now);
   const results = await Promise.all(
     alerts.map((alert) => sendAlert(context, alert, formatMessage(alert))),
   );
   const sendUpdates = results.map((result) => result.update);
-  await updateTags(database, [...updates, ...sendUpdates]);
+  await updateTags(database, sendUpdates);
   await recordAlertCounts(database, sendUpdates, now);
   reportOutcomes(context, results);
 

@@ -1,24 +1,30 @@
 import { buildFlight, buildNotifiedState } from "@leylek/fixtures/factories";
-import { expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
+import { toTransportFailure, TransportError } from "../push/push-sender";
 import { applyPushOutcome, selectDeliveryAction } from "./delivery-rules";
 
 const NOW = new Date("2027-01-09T13:52:00+03:00");
-const FLIGHT = { ...buildFlight({ gate: "F7" }), lastAssignedGate: "F7" };
+const FLIGHT = buildFlightAtGate("F7");
 const TAG = {
   id: 1,
   alertTypes: ["gate"],
   lastNotifiedState: buildNotifiedState({ gate: "A11" }),
+  unconfirmedState: null,
   failure: null,
   retryAt: null,
 };
+
+function buildFlightAtGate(gate) {
+  return { ...buildFlight({ gate }), lastAssignedGate: gate };
+}
 
 function buildRetryableOutcome(backoff) {
   return { type: "retryable", minDelayMs: 1000, backoff };
 }
 
-function failDelivery(tag, outcome, now) {
-  const { alert } = selectDeliveryAction(tag, FLIGHT, now);
+function failDelivery(tag, outcome, now, flight = FLIGHT) {
+  const { alert } = selectDeliveryAction(tag, flight, now);
   return { ...tag, ...applyPushOutcome(alert, outcome, now) };
 }
 
@@ -66,7 +72,7 @@ it("shortens a backoff to the delay that the service demands when the flight cha
   const outcome = buildRetryableOutcome({ initialDelayMs: 60_000, maxDelayMs: 60_000 });
   const tag = failDelivery(TAG, outcome, NOW);
 
-  const action = selectDeliveryAction(tag, { ...FLIGHT, gate: "B5", lastAssignedGate: "B5" }, NOW);
+  const action = selectDeliveryAction(tag, buildFlightAtGate("B5"), NOW);
 
   expect(action.update.retryAt).toEqual(new Date("2027-01-09T13:52:01+03:00"));
 });
@@ -75,4 +81,37 @@ it("reports a gate that was assigned and emptied since the last message", () => 
   const { alert } = selectDeliveryAction(TAG, { ...FLIGHT, gate: null }, NOW);
 
   expect(alert.changes).toEqual([{ type: "gate", previousValue: "A11", value: "F7" }]);
+});
+
+describe("after a message for gate F7 got no reply", () => {
+  const TIMEOUT = toTransportFailure(new TransportError("no reply"));
+  const REFUSAL = { ...buildRetryableOutcome(TIMEOUT.backoff), minDelayMs: 0 };
+
+  function listRetryChanges(tag, gate) {
+    const dueTag = { ...tag, retryAt: null };
+    return selectDeliveryAction(dueTag, buildFlightAtGate(gate), NOW).alert?.changes;
+  }
+
+  it.each([
+    ["F7", "A11"],
+    ["B5", "A11"],
+    ["A11", "F7"],
+  ])("reports gate %s as a change from %s", (value, previousValue) => {
+    const tag = failDelivery(TAG, TIMEOUT, NOW);
+
+    expect(listRetryChanges(tag, value)).toEqual([{ type: "gate", previousValue, value }]);
+  });
+
+  it.each([
+    ["A11", "times out", TIMEOUT],
+    ["F7", "times out", TIMEOUT],
+    ["A11", "is refused", REFUSAL],
+    ["F7", "is refused", REFUSAL],
+  ])("still reports gate %s when the correction to A11 %s", (value, _description, outcome) => {
+    const timedOutTag = failDelivery(TAG, TIMEOUT, NOW);
+
+    const tag = failDelivery(timedOutTag, outcome, NOW, buildFlightAtGate("A11"));
+
+    expect(listRetryChanges(tag, value)).toMatchObject([{ type: "gate", value }]);
+  });
 });

@@ -47,23 +47,47 @@ export function toAlertFlight(flight: StoredFlight, lastState: NotifiedState): A
 }
 
 function buildSettledUpdate(tag: DeliveryTag, lastNotifiedState: NotifiedState): TagUpdate {
-  return { id: tag.id, lastNotifiedState, failure: null, retryAt: null };
+  return { id: tag.id, lastNotifiedState, unconfirmedState: null, failure: null, retryAt: null };
 }
 
 function buildFailedUpdate(
-  { id, lastNotifiedState }: DeliveryTag,
+  { id, lastNotifiedState, unconfirmedState }: DeliveryTag,
   failure: Omit<DeliveryFailure, "isRetryable">,
   retryAt: Date | null,
 ): TagUpdate {
-  return { id, lastNotifiedState, failure: { ...failure, isRetryable: retryAt !== null }, retryAt };
+  return {
+    id,
+    lastNotifiedState,
+    unconfirmedState,
+    failure: { ...failure, isRetryable: retryAt !== null },
+    retryAt,
+  };
+}
+
+/**
+ * After an unconfirmed message, the phone shows either of the tag's two states. When only the
+ * unconfirmed one is outdated, as after A11 → F7 → A11, the two swap so that a correction is sent.
+ */
+function selectBaseline(tag: DeliveryTag, flight: StoredFlight): DeliveryTag {
+  function isOutdated(state: NotifiedState): boolean {
+    const plan = planAlert(state, toAlertFlight(flight, state), tag.alertTypes);
+    return plan !== null && plan.changes.length > 0;
+  }
+
+  const { lastNotifiedState, unconfirmedState } = tag;
+  if (unconfirmedState && isOutdated(unconfirmedState) && !isOutdated(lastNotifiedState)) {
+    return { ...tag, lastNotifiedState: unconfirmedState, unconfirmedState: lastNotifiedState };
+  }
+  return tag;
 }
 
 /** A failed message waits for its backoff. A newer one waits only as long as the service demands. */
 export function selectDeliveryAction(
-  tag: DeliveryTag,
+  storedTag: DeliveryTag,
   storedFlight: StoredFlight,
   now: Date,
 ): DeliveryAction {
+  const tag = selectBaseline(storedTag, storedFlight);
   const { lastNotifiedState, failure } = tag;
   const flight = toAlertFlight(storedFlight, lastNotifiedState);
   const plan = planAlert(lastNotifiedState, flight, tag.alertTypes);
@@ -102,6 +126,17 @@ function getRetryTime(
   return retryAtMs - failure.firstAttemptAtMs > maxDurationMs ? null : new Date(retryAtMs);
 }
 
+/** To be stored before the message is sent, since a crash would leave its reply unrecorded. */
+export function buildUnconfirmedUpdate(alert: PendingAlert): TagUpdate {
+  return {
+    id: alert.tag.id,
+    lastNotifiedState: alert.tag.lastNotifiedState,
+    unconfirmedState: alert.nextState,
+    failure: alert.previousFailure,
+    retryAt: null,
+  };
+}
+
 /** The notified state advances only for an accepted message, so no failure loses a change. */
 export function applyPushOutcome(alert: PendingAlert, outcome: PushOutcome, now: Date): TagUpdate {
   const { tag, nextState, previousFailure } = alert;
@@ -113,5 +148,7 @@ export function applyPushOutcome(alert: PendingAlert, outcome: PushOutcome, now:
     firstAttemptAtMs: previousFailure?.firstAttemptAtMs ?? now.getTime(),
     blockedUntilMs: now.getTime() + (outcome.type === "retryable" ? outcome.minDelayMs : 0),
   };
-  return buildFailedUpdate(tag, failure, getRetryTime(outcome, failure, now));
+  const update = buildFailedUpdate(tag, failure, getRetryTime(outcome, failure, now));
+  const isDeliveryUnknown = outcome.type === "retryable" && outcome.isDeliveryUnknown;
+  return isDeliveryUnknown ? { ...update, unconfirmedState: nextState } : update;
 }

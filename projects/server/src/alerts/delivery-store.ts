@@ -8,7 +8,10 @@ import type { TagTable } from "../db/tables/alerts";
 export type DeliveryTag = Omit<Selectable<TagTable>, "deviceId"> &
   Omit<DeviceRegistration, "platform">;
 
-export type TagUpdate = Pick<DeliveryTag, "id" | "lastNotifiedState" | "failure" | "retryAt">;
+export type TagUpdate = Pick<
+  DeliveryTag,
+  "id" | "lastNotifiedState" | "unconfirmedState" | "failure" | "retryAt"
+>;
 
 /** The ids are grouped by flight. */
 export async function listTagIds(
@@ -31,8 +34,8 @@ export function readDeliveryTags(database: Database, tagIds: number[]): Promise<
   return database
     .selectFrom("tags")
     .innerJoin("devices", "devices.id", "tags.deviceId")
-    .select(["tags.id", "flightId", "savedNumber", "lastNotifiedState", "failure", "retryAt"])
-    .select(["token", "language", "alertTypes"])
+    .select(["tags.id", "flightId", "savedNumber", "token", "language", "alertTypes"])
+    .select(["lastNotifiedState", "unconfirmedState", "failure", "retryAt"])
     .where("tags.id", "=", sql<number>`any(${tagIds})`)
     .execute();
 }
@@ -42,10 +45,13 @@ export async function updateTags(database: Database, updates: TagUpdate[]): Prom
   await sql`
     update tags
     set last_notified_state = updates."lastNotifiedState",
+        unconfirmed_state = updates."unconfirmedState",
         failure = updates.failure,
         retry_at = updates."retryAt"
-    from jsonb_to_recordset(${JSON.stringify(updates)})
-      as updates (id bigint, "lastNotifiedState" jsonb, failure jsonb, "retryAt" timestamptz)
+    from jsonb_to_recordset(${JSON.stringify(updates)}) as updates (
+      id bigint, "lastNotifiedState" jsonb, "unconfirmedState" jsonb, failure jsonb,
+      "retryAt" timestamptz
+    )
     where tags.id = updates.id
   `.execute(database);
 }

@@ -26,6 +26,8 @@ export type PushFailure =
       /** How long the service demands that the device gets no message, not even a newer one. */
       minDelayMs: number;
       backoff: Backoff;
+      /** Set when there was no reply, so the service may have accepted the message. */
+      isDeliveryUnknown?: true;
     };
 
 export type PushOutcome = { type: "accepted" } | PushFailure;
@@ -46,5 +48,11 @@ const TRANSPORT_BACKOFF: Backoff = { initialDelayMs: 2000, maxDelayMs: milliseco
 /** @throws `error`, unless it is a TransportError. */
 export function toTransportFailure(error: unknown): PushFailure {
   if (!(error instanceof TransportError)) throw error;
-  return { type: "retryable", reason: error.message, minDelayMs: 0, backoff: TRANSPORT_BACKOFF };
+  return {
+    type: "retryable",
+    reason: error.message,
+    minDelayMs: 0,
+    backoff: TRANSPORT_BACKOFF,
+    isDeliveryUnknown: true,
+  };
 }

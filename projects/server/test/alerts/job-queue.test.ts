@@ -28,6 +28,19 @@ async function failGateChangeJob(flight, onFailure) {
   await stack.queryDatabase("alter table devices rename renamed_language to language");
 }
 
+/** Delivers the push for gate F7, and makes every write to tags fail before its reply arrives. */
+async function deliverUnrecordedGateChange(flight, device) {
+  const failureCount = countJobFailures();
+  pauseReplies("ios");
+  await flight.publishChange({ gate: "F7" });
+  await expect.poll(device.countAttempts).toBe(1);
+  await stack.queryDatabase(
+    "alter table tags add constraint write_failure check (false) not valid",
+  );
+  stack.push.ios.resumeReplies();
+  await expect.poll(countJobFailures).toBeGreaterThan(failureCount);
+}
+
 it.each([
   ["ios", "android"],
   ["android", "ios"],
@@ -93,4 +106,16 @@ it("delivers the next change of a flight whose job has failed permanently", asyn
   await flight.applyReads({ gate: "B5" });
 
   expect(device.listLeadingChanges()).toEqual(["New gate B5 (was A11)"]);
+});
+
+it("corrects a delivered push that was not recorded when the gate changes back", async () => {
+  const flight = await stack.addFlight();
+  const device = await stack.saveFlight(flight);
+  await deliverUnrecordedGateChange(flight, device);
+
+  await flight.publishChange({ gate: "A11" });
+  await stack.queryDatabase("alter table tags drop constraint write_failure");
+  await stack.waitForIdleQueue();
+
+  expect(device.listLeadingChanges()).toEqual(["New gate F7 (was A11)", "New gate A11 (was F7)"]);
 });

@@ -19,6 +19,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       flight_id text not null references flights on delete cascade,
       saved_number text not null,
       last_notified_state jsonb not null,
+      unconfirmed_state jsonb,
       failure jsonb,
       retry_at timestamptz,
       unique (device_id, flight_id)

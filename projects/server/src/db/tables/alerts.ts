@@ -25,6 +25,8 @@ export interface TagTable {
   flightId: string;
   savedNumber: string;
   lastNotifiedState: NotifiedState;
+  /** The state in a message that may have reached the phone, but has no recorded reply. */
+  unconfirmedState: NotifiedState | null;
   failure: DeliveryFailure | null;
   /** When a job must retry `failure`. Cleared in the transaction that enqueues that job. */
   retryAt: Date | null;

@@ -1,4 +1,4 @@
-import { getAirportDate, isFlightPending } from "@leylek/shared";
+import { getAirportDate, getEffectiveTime, isFlightFinished } from "@leylek/shared";
 import { sql } from "kysely";
 
 import type { ServerContext } from "../context";
@@ -19,6 +19,8 @@ import {
 
 /** Limits the time for which one slow board delays the other three. */
 const READ_TIMEOUT_MS = 120_000;
+/** The number of upcoming flights that a working board may stop listing without a remark. */
+const MAX_DROPPED_FLIGHT_COUNT = 2;
 
 export interface ReadRequest {
   board: Board;
@@ -39,7 +41,10 @@ export interface BoardRead {
   error: Error | null;
 }
 
-/** An empty answer is credible only when no stored flight is still expected in `emptyRange`. */
+/**
+ * @throws IncompleteBoardError when the stored flights show that `emptyRange` should have rows.
+ * A flight whose time has passed is not counted: the feed can drop it without a final status.
+ */
 async function verifyEmptyRange(
   database: Database,
   { board, rows, startedAt }: BoardRead,
@@ -51,11 +56,11 @@ async function verifyEmptyRange(
       and least(scheduled_time, estimated_time) >= ${emptyRange.start}
       and latest_time < ${emptyRange.end}`,
   );
-  const isFlightMissing = flights.some(
-    (flight) =>
-      isFlightPending(flight, startedAt) && !rows.some((row) => isPossibleRetiming(row, flight)),
-  );
-  if (isFlightMissing) {
+  const missingFlights = flights
+    .filter((flight) => !isFlightFinished(flight) && new Date(getEffectiveTime(flight)) > startedAt)
+    .filter((flight) => !rows.some((row) => isPossibleRetiming(row, flight)));
+  const maxMissingCount = rows.length === 0 ? 0 : MAX_DROPPED_FLIGHT_COUNT;
+  if (missingFlights.length > maxMissingCount) {
     const date = getAirportDate(emptyRange.start);
     throw new IncompleteBoardError(`Feed has no valid row for ${date}, but flights are pending`);
   }

@@ -122,3 +122,31 @@ it("does not back off from an empty board", async () => {
 
   expect(await listRequestingPolls(2)).toEqual([1, 2]);
 });
+
+describe("a board that lists tomorrow but no longer any flight of today", () => {
+  const TOMORROW_ROW = buildFeedRow({ scheduledDatetime: "2027-01-10T06:00:00" });
+
+  async function dropLastFlights(flightCount, readTime) {
+    await pollFeed([...buildFeedRows(flightCount, "2027-01-09T23:45:00"), TOMORROW_ROW]);
+    clock.setNow(readTime);
+    await pollFeed([TOMORROW_ROW]);
+  }
+
+  it("is current when those flights have passed without a final status", async () => {
+    await dropLastFlights(10, "2027-01-10T00:15:00+03:00");
+
+    expect(await api.getFeedCheckedAt()).toBe("2027-01-10T00:15:00+03:00");
+  });
+
+  it("is current when it lacks 2 upcoming flights", async () => {
+    await dropLastFlights(2, "2027-01-09T21:00:00+03:00");
+
+    expect(await api.getFeedCheckedAt()).toBe("2027-01-09T21:00:00+03:00");
+  });
+
+  it("is outdated when it lacks 3 upcoming flights", async () => {
+    await dropLastFlights(3, "2027-01-09T21:00:00+03:00");
+
+    expect(await api.getFeedCheckedAt()).toBe(FIRST_READ_TIME);
+  });
+});

@@ -17,12 +17,38 @@ function computeChecksum(content: object): string {
   return hash("sha256", JSON.stringify(content));
 }
 
+async function deleteRemovedRecords<Content extends { id: string }>(
+  transaction: Database,
+  store: RecordStore<Content>,
+  contents: Content[],
+  now: Date,
+): Promise<void> {
+  const removedRows = await transaction
+    .selectFrom("seededRecords")
+    .select(["recordId", "version"])
+    .where("tableName", "=", store.tableName)
+    .where("recordId", "!=", sql<string>`all(${contents.map(({ id }) => id)})`)
+    .execute();
+  for (const { recordId, version } of removedRows) {
+    if (version === null) continue;
+    const deletedRecord = await store.deleteRecord(transaction, recordId, version, now);
+    if (!deletedRecord) continue;
+    // Without its row, the record is inserted again when it returns to the content.
+    await transaction
+      .deleteFrom("seededRecords")
+      .where("tableName", "=", store.tableName)
+      .where("recordId", "=", recordId)
+      .execute();
+  }
+}
+
 async function seedRecords<Content extends { id: string }>(
   transaction: Database,
   store: RecordStore<Content>,
   contents: Content[],
   now: Date,
 ): Promise<void> {
+  await deleteRemovedRecords(transaction, store, contents, now);
   const seededRows = await transaction
     .selectFrom("seededRecords")
     .selectAll()
@@ -64,7 +90,7 @@ async function seedRecords<Content extends { id: string }>(
 }
 
 /**
- * Inserts each record of `content` once. A later change in `content` is applied only while the
+ * Inserts each record of `content` once. A later change or removal is applied only while the
  * record has the version that seeding wrote, so whatever staff edited, hid or deleted stays so.
  */
 export async function seedContent(
@@ -75,7 +101,7 @@ export async function seedContent(
   const attribution = { id: CITY_GUIDE_ATTRIBUTION_ID, text: content.cityGuideAttribution };
   await database.transaction().execute(async (transaction) => {
     // A server that starts at the same time waits here and then finds no change.
-    await sql`lock table seeded_records in exclusive mode`.execute(transaction);
+    await sql`select pg_advisory_xact_lock(hashtext('content seeding'))`.execute(transaction);
     await seedRecords(transaction, placeStore, content.places, now);
     await seedRecords(transaction, articleStore, content.articles, now);
     await seedRecords(transaction, cityGuideSectionStore, content.cityGuideSections, now);

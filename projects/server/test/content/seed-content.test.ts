@@ -1,7 +1,9 @@
+import { sql } from "kysely";
 import { afterAll, beforeAll, expect, it } from "vitest";
 
 import { placeStore } from "../../src/content/content-stores";
 import { seedContent } from "../../src/content/seed-content";
+import { incrementDatasetRevision } from "../../src/db/dataset-revisions";
 import { createMigratedDatabase } from "../support/migrated-database";
 import { buildStoredPlace } from "../support/stored-content";
 
@@ -14,9 +16,9 @@ beforeAll(async () => {
 });
 afterAll(() => drop());
 
-function seedPlace(overrides) {
+function seedPlaces(places) {
   const content = {
-    places: [buildStoredPlace(overrides)],
+    places,
     articles: [],
     cityGuideSections: [],
     cityGuideAttribution: { en: "", tr: "" },
@@ -24,8 +26,19 @@ function seedPlace(overrides) {
   return seedContent(database, content, NOW);
 }
 
+function seedPlace(overrides) {
+  return seedPlaces([buildStoredPlace(overrides)]);
+}
+
 async function findPlace(id) {
   return (await placeStore.findRecord(database, id))?.content;
+}
+
+async function countBlockedConnections() {
+  const { rows } = await sql`
+    select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'
+  `.execute(database);
+  return rows.length;
 }
 
 it("writes nothing when the content is unchanged", async () => {
@@ -88,4 +101,45 @@ it("applies each change once when two servers seed concurrently", async () => {
   }
 
   expect(await placeStore.findRecord(database, "concurrent")).toMatchObject({ version: 3 });
+});
+
+it("deletes an unedited record that the content no longer has", async () => {
+  await seedPlace({ id: "removed" });
+
+  await seedPlaces([]);
+
+  expect(await findPlace("removed")).toBeUndefined();
+});
+
+it("keeps an edited record that the content no longer has", async () => {
+  await seedPlace({ id: "removed-edited" });
+  const editedPlace = buildStoredPlace({ id: "removed-edited", floor: 3 });
+  await placeStore.updateRecord(database, editedPlace, 1, NOW);
+
+  await seedPlaces([]);
+
+  expect(await findPlace("removed-edited")).toMatchObject({ floor: 3 });
+});
+
+it("restores a record that returns to the content", async () => {
+  await seedPlace({ id: "restored" });
+  await seedPlaces([]);
+
+  await seedPlace({ id: "restored" });
+
+  expect(await findPlace("restored")).toMatchObject({ id: "restored" });
+});
+
+it("does not deadlock with a staff deletion in progress", async () => {
+  await seedPlace({ id: "locked", floor: 0 });
+  let seeding;
+
+  await database.transaction().execute(async (transaction) => {
+    await incrementDatasetRevision(transaction, "content", NOW);
+    seeding = seedPlace({ id: "locked", floor: 1 });
+    await expect.poll(countBlockedConnections).toBe(1);
+    await placeStore.deleteRecord(transaction, "locked", 1, NOW);
+  });
+
+  await expect(seeding).resolves.toBeUndefined();
 });

@@ -15,6 +15,5 @@ export async function createConflictError(
   const cause = entry
     ? `${entry.staffName} saved a newer version of this ${noun} on ${formatAirportDate(entry.occurredAt, "en")} at ${formatAirportTime(entry.occurredAt)}.`
     : `This ${noun} was updated automatically after you opened it.`;
-  const advice = "Your changes were not saved. Copy what you need, then reload the page.";
-  return new HttpError(409, "edit_conflict", `${cause} ${advice}`);
+  return new HttpError(409, "edit_conflict", `${cause} Your changes were not saved.`);
 }

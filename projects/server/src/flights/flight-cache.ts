@@ -1,3 +1,5 @@
+import { hash } from "node:crypto";
+
 import { type FlightDetail, type FlightList, sortFlights, toAirportIsoTime } from "@leylek/shared";
 import { chunk } from "es-toolkit";
 
@@ -9,6 +11,8 @@ import { type FeedCheckTimes, readFeedCheckTimes } from "../feed/feed-status";
 import { getListKeys } from "./flight-lists";
 import { FLIGHT_BATCH_SIZE, matchAny, readStoredFlights } from "./flight-store";
 import { toFlight } from "./stored-flight";
+
+const PUBLIC_URL_HASH_LENGTH = 4;
 
 interface CachedFlight {
   detail: FlightDetail;
@@ -31,7 +35,10 @@ interface FlightData {
   feedCheckTimes: FeedCheckTimes;
 }
 
-export type FlightCache = DatasetCache<FlightData>;
+export interface FlightCache extends DatasetCache<FlightData> {
+  /** Starts the ETag of each list, and identifies the PUBLIC_URL in its logo URLs. */
+  listEtagPrefix: string;
+}
 
 // Revisions are compared for equality, not order, so the cache also follows a restored database.
 async function loadFlights(
@@ -97,8 +104,11 @@ async function loadLists(
 }
 
 /** A flight or list that did not change keeps its object identity across reloads. */
-export function watchFlights({ config, datasetWatcher }: ServerContext): Promise<FlightCache> {
-  return datasetWatcher.watchDataset<FlightData>(
+export async function watchFlights({
+  config,
+  datasetWatcher,
+}: ServerContext): Promise<FlightCache> {
+  const cache = await datasetWatcher.watchDataset<FlightData>(
     "flights",
     async (transaction, _revision, previous) => {
       const flightsById = await loadFlights(transaction, config.PUBLIC_URL, previous?.flightsById);
@@ -110,4 +120,6 @@ export function watchFlights({ config, datasetWatcher }: ServerContext): Promise
       return { flightsById, listsByKey, feedCheckTimes: await readFeedCheckTimes(transaction) };
     },
   );
+  const publicUrlHash = hash("sha256", config.PUBLIC_URL, "base64url");
+  return { ...cache, listEtagPrefix: publicUrlHash.slice(0, PUBLIC_URL_HASH_LENGTH) };
 }

@@ -28,7 +28,7 @@ export interface FlightResponse {
 
 interface FlightResponses {
   /** `query.day` must be a date. Gives a delta when the list once had `query.sinceRevision`. */
-  getList: (query: FlightListQuery) => Promise<FlightResponse>;
+  getList: (query: FlightListQuery, clientEtag?: string) => Promise<FlightResponse>;
   findDetail: (flightId: string) => Promise<FlightResponse | undefined>;
 }
 
@@ -54,7 +54,7 @@ export function createFlightResponses(flightCache: FlightCache): FlightResponses
   function getListSnapshot(list: CachedList): Promise<Snapshot> {
     let snapshot = listSnapshots.get(list);
     if (!snapshot) {
-      snapshot = createSnapshot(list.content);
+      snapshot = createSnapshot(list.content, flightCache.listEtagPrefix);
       listSnapshots.set(list, snapshot);
     }
     return snapshot;
@@ -75,7 +75,7 @@ export function createFlightResponses(flightCache: FlightCache): FlightResponses
     return snapshot;
   }
 
-  async function getList(query: FlightListQuery): Promise<FlightResponse> {
+  async function getList(query: FlightListQuery, clientEtag?: string): Promise<FlightResponse> {
     const { listsByKey, feedCheckTimes } = flightCache.getValue();
     const { direction, scope, sinceRevision } = query;
     const feedCheckedAt = feedCheckTimes[direction][scope];
@@ -83,7 +83,9 @@ export function createFlightResponses(flightCache: FlightCache): FlightResponses
     const list = listsByKey.get(listKey) ?? EMPTY_LIST;
 
     const snapshot = await getListSnapshot(list);
-    if (sinceRevision === undefined || !list.knownRevisions.has(sinceRevision)) {
+    // A delta would leave the logo URLs of another PUBLIC_URL on the unchanged flights.
+    const hasOtherUrls = clientEtag && !clientEtag.includes(`"${flightCache.listEtagPrefix}`);
+    if (sinceRevision === undefined || !list.knownRevisions.has(sinceRevision) || hasOtherUrls) {
       return { snapshot, feedCheckedAt };
     }
     // A delta has the ETag of the list that results from it, so the next request gets a 304.

@@ -21,7 +21,7 @@ export interface Snapshot {
   bodies: Record<ContentEncoding, Buffer>;
 }
 
-export async function createSnapshot(content: object): Promise<Snapshot> {
+export async function createSnapshot(content: object, etagPrefix = ""): Promise<Snapshot> {
   const identity = Buffer.from(JSON.stringify(content));
   const [br, gzip] = await Promise.all([
     compressBrotli(identity, BROTLI_OPTIONS),
@@ -30,7 +30,7 @@ export async function createSnapshot(content: object): Promise<Snapshot> {
   const digest = hash("sha256", identity, "base64url").slice(0, ETAG_LENGTH);
   // A small result of zlib is a view of its 16 KB work buffer; a copy does not retain that buffer.
   const bodies = { br: Buffer.from(br), gzip: Buffer.from(gzip), identity };
-  return { etag: `W/"${digest}"`, bodies };
+  return { etag: `W/"${etagPrefix}${digest}"`, bodies };
 }
 
 // Asked for both at once, Express picks the one that the client lists first, which is gzip.

@@ -28,7 +28,8 @@ export function createFlightsRouter(flightCache: FlightCache, clock: Clock): Rou
   return Router()
     .get("/", async (request, response) => {
       const query = parseInput(flightListQuerySchema, request.query);
-      const list = await flightResponses.getList({ ...query, day: resolveDay(query.day, clock) });
+      const day = resolveDay(query.day, clock);
+      const list = await flightResponses.getList({ ...query, day }, request.get("if-none-match"));
       sendFlightResponse(request, response, list);
     })
     .get("/:flightId", async (request, response) => {

@@ -120,3 +120,18 @@ it("sends the full list for a revision that a restored backup lacks", async () =
 
   expect(await api.getList({ sinceRevision: lostRevision })).toEqual(await api.getList());
 });
+
+it("sends every flight with its new logo URL after PUBLIC_URL changes", async () => {
+  const etag = (await api.requestList()).headers.get("etag");
+  const movedApi = await startFlightApi(database, clock, "https://new.leylek.example");
+  onTestFinished(movedApi.stop);
+
+  const response = await movedApi.requestList(
+    { sinceRevision: initialList.revision },
+    { "If-None-Match": etag },
+  );
+
+  const { flights } = await response.json();
+  const logoHosts = flights.map(({ logoUrl }) => new URL(logoUrl).host);
+  expect(logoHosts).toEqual(["new.leylek.example", "new.leylek.example"]);
+});

@@ -10,9 +10,9 @@ import { createAirlinesRouter } from "../../src/routes/airlines";
 import { createFlightsRouter } from "../../src/routes/flights";
 
 /** Serves the flight and airline routes from caches that reload only at `refreshCaches`. */
-export async function startFlightApi(database, clock) {
+export async function startFlightApi(database, clock, publicUrl = "https://api.leylek.example") {
   const datasetWatcher = createDatasetWatcher(database);
-  const context = { config: { PUBLIC_URL: "https://api.leylek.example" }, datasetWatcher };
+  const context = { config: { PUBLIC_URL: publicUrl }, datasetWatcher };
   const app = express()
     .use("/flights", createFlightsRouter(await watchFlights(context), clock))
     .use("/airlines", createAirlinesRouter(await watchAirlines(context)))

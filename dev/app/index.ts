@@ -1,3 +1,5 @@
+import "./src/browserSwitch.css";
+
 import { registerRootComponent } from "expo";
 
 import DevApp from "./src/DevApp";

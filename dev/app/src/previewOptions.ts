@@ -7,6 +7,8 @@ import type { PushFault } from "./fakePushGateway";
 /** What a browser test or screenshot sets on `globalThis` before the app loads. */
 interface PreviewOptions {
   apiUrl?: string;
+  /** The origin of the feed simulator. */
+  feedUrl?: string;
   /** An ISO time at which the clock stands still. */
   now?: string;
   fontScale?: number;

@@ -55,8 +55,9 @@ export async function renderApp({
     server,
     phone,
     clock,
-    async restart() {
+    async restart(whileClosed) {
       await screen.unmount();
+      await whileClosed?.();
       await launchApp();
     },
     moveToBackground: () => act(() => phone.foregroundEvents.emit(false)),

@@ -1,14 +1,15 @@
 import type { FixtureData } from "@leylek/fixtures/server";
-import { renderIcon, renderMonogram } from "@leylek/server/airlines/airline-logo";
+import { drawLogo } from "@leylek/server/airlines/airline-logo";
 import airlineTable from "@leylek/server/content/airlines.json" with { type: "json" };
 import { parseFeedRow } from "@leylek/server/feed/feed-row";
 import { mergeFeedRow } from "@leylek/server/flights/flight-merge";
 import { type StoredFlight, toFlight } from "@leylek/server/flights/stored-flight";
+import { renderPng } from "@leylek/server/media/image-task";
 import { getMediaUrl } from "@leylek/server/media/media-store";
 import { type Airline, getAirportDate } from "@leylek/shared";
 import { type FeedRow, getRowDirection, getRowScope } from "@leylek/simulators/feed";
 
-const FICTIONAL_AIRLINE = { iata: "XX", icao: null, en: "Example Air", tr: null, icon: null };
+const FICTIONAL_AIRLINE = { iata: "XX", icao: null, en: "Example Air", tr: null, icon: undefined };
 
 const AIRLINES = [...airlineTable, FICTIONAL_AIRLINE].map(({ iata, icao, en, tr, icon }) => ({
   code: iata,
@@ -27,7 +28,7 @@ export const LOGO_MEDIA: FixtureData["media"] = Object.fromEntries(
     logoFileName,
     async () => ({
       contentType: "image/png",
-      content: await (icon ? renderIcon(icon) : renderMonogram(code)),
+      content: await renderPng(await drawLogo(code, icon)),
     }),
   ]),
 );

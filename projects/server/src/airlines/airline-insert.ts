@@ -2,7 +2,8 @@ import airlineTable from "../../content/airlines.json" with { type: "json" };
 import type { Database } from "../db/database";
 import { incrementDatasetRevision } from "../db/dataset-revisions";
 import type { AirlineTable } from "../db/tables/flights";
-import { renderIcon, renderMonogram, storeLogo } from "./airline-logo";
+import { storeDrawing } from "../media/media-store";
+import { drawLogo, LOGO_SIZE } from "./airline-logo";
 import { readAirlinesByCode } from "./airline-store";
 
 interface NewAirline extends Omit<AirlineTable, "logoFileName" | "isMonogram" | "version"> {
@@ -20,16 +21,11 @@ export async function insertAirlines(
   // This comes first because its row lock makes concurrent callers insert one after another.
   await incrementDatasetRevision(transaction, "airlines", now);
 
-  const renderedAirlines = await Promise.all(
-    airlines.map(async ({ iconName, ...airline }) => ({
-      ...airline,
-      isMonogram: iconName === undefined,
-      logo: await (iconName === undefined ? renderMonogram(airline.code) : renderIcon(iconName)),
-    })),
-  );
   const rows: AirlineTable[] = [];
-  for (const { logo, ...airline } of renderedAirlines) {
-    rows.push({ ...airline, logoFileName: await storeLogo(transaction, logo), version: 1 });
+  for (const { iconName, ...airline } of airlines) {
+    const content = await drawLogo(airline.code, iconName);
+    const logoFileName = await storeDrawing(transaction, { width: LOGO_SIZE, content });
+    rows.push({ ...airline, logoFileName, isMonogram: iconName === undefined, version: 1 });
   }
   await transaction
     .insertInto("airlines")

@@ -53,10 +53,17 @@ export function renderLogo(image: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
-/** `iconName` is the name of an airline's directory in soaring-symbols. */
-export async function renderIcon(iconName: string): Promise<Buffer> {
+function drawTile(color: string, content: string): Buffer {
+  return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${LOGO_SIZE}" height="${LOGO_SIZE}">
+    <rect width="100%" height="100%" fill="${color}"/>
+    ${content}
+  </svg>`);
+}
+
+async function drawIcon(iconName: string): Promise<Buffer> {
   const iconPath = require.resolve(`soaring-symbols/assets/${iconName}/icon.svg`);
-  return renderLogo(await readFile(iconPath));
+  const bounds = `x="${ICON_PADDING}" y="${ICON_PADDING}" width="${ICON_SIZE}" height="${ICON_SIZE}"`;
+  return drawTile("white", `<svg ${bounds}>${await readFile(iconPath, "utf8")}</svg>`);
 }
 
 // The letters are outlines, because SVG text would be drawn in the fonts of the host.
@@ -76,18 +83,17 @@ function drawMonogramText(text: string): string {
 }
 
 /** Draws `carrierCode` in white on a color that the code determines. */
-export function renderMonogram(carrierCode: string): Promise<Buffer> {
+function drawMonogram(carrierCode: string): Buffer {
   const colorIndex = hash("sha256", carrierCode, "buffer").readUInt8() % MONOGRAM_COLORS.length;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${LOGO_SIZE}" height="${LOGO_SIZE}">
-    ${drawMonogramText(carrierCode)}
-  </svg>`;
-  return sharp(Buffer.from(svg))
-    .flatten({ background: MONOGRAM_COLORS[colorIndex] })
-    .png()
-    .toBuffer();
+  return drawTile(MONOGRAM_COLORS[colorIndex] ?? "black", drawMonogramText(carrierCode));
 }
 
-/** Stores the result of a render function of this module and returns its file name. */
+/** Returns an SVG tile: the icon in the directory `iconName` of soaring-symbols, else a monogram. */
+export async function drawLogo(carrierCode: string, iconName?: string): Promise<Buffer> {
+  return iconName === undefined ? drawMonogram(carrierCode) : await drawIcon(iconName);
+}
+
+/** Stores a result of `renderLogo` and returns its file name. */
 export function storeLogo(database: Database, logo: Buffer): Promise<string> {
   return storeMedia(database, "png", [{ width: LOGO_SIZE, content: logo }]);
 }

@@ -1,8 +1,7 @@
 import { type CodeshareRef, type Flight, getLocalizedText, toAirportIsoTime } from "@leylek/shared";
 import type { Selectable } from "kysely";
 
-import type { AirlinesByCode } from "../airlines/airline-store";
-import type { FlightTable } from "../db/tables/flights";
+import type { AirlineTable, FlightTable } from "../db/tables/flights";
 import { getMediaUrl } from "../media/media-store";
 
 /** The airport has one terminal. */
@@ -33,7 +32,7 @@ export function toStoredFlight({ latestTime, ...row }: Selectable<FlightTable>):
 
 export function toFlight(
   stored: StoredFlight,
-  airlines: AirlinesByCode,
+  airlines: ReadonlyMap<string, Pick<AirlineTable, "name" | "logoFileName">>,
   publicUrl: string,
 ): Flight {
   function describeCarrier(carrierCode: string): Pick<CodeshareRef, "airlineName" | "logoUrl"> {

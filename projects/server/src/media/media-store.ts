@@ -1,8 +1,10 @@
 import { hash } from "node:crypto";
 
 import type { Database } from "../db/database";
+import { renderPng } from "./image-task";
 
 const FILE_NAME_HASH_LENGTH = 16;
+const SVG_CONTENT_TYPE = "image/svg+xml";
 
 /** One width of an image. */
 export interface Rendition {
@@ -15,15 +17,14 @@ export interface MediaFile {
   content: Buffer;
 }
 
-/** Stores the renditions of one image and returns its file name, which the content determines. */
-export async function storeMedia(
+async function insertRenditions(
   database: Database,
-  format: "png" | "webp",
+  extension: string,
+  contentType: string,
   renditions: Rendition[],
 ): Promise<string> {
   const digest = hash("sha256", Buffer.concat(renditions.map(({ content }) => content)));
-  const fileName = `${digest.slice(0, FILE_NAME_HASH_LENGTH)}.${format}`;
-  const contentType = `image/${format}`;
+  const fileName = `${digest.slice(0, FILE_NAME_HASH_LENGTH)}.${extension}`;
   await database
     .insertInto("media")
     .values(renditions.map((rendition) => ({ ...rendition, fileName, contentType })))
@@ -32,8 +33,22 @@ export async function storeMedia(
   return fileName;
 }
 
+/** Stores the renditions of one image and returns its file name, which the content determines. */
+export function storeMedia(
+  database: Database,
+  format: "png" | "webp",
+  renditions: Rendition[],
+): Promise<string> {
+  return insertRenditions(database, format, `image/${format}`, renditions);
+}
+
+/** Stores an SVG that `findMedia` returns as a PNG, so that only a requested one is rendered. */
+export function storeDrawing(database: Database, drawing: Rendition): Promise<string> {
+  return insertRenditions(database, "png", SVG_CONTENT_TYPE, [drawing]);
+}
+
 /** Returns the rendition of `width` pixels, or the widest one when `width` is undefined. */
-export function findMedia(
+export async function findMedia(
   database: Database,
   fileName: string,
   width?: number,
@@ -44,7 +59,10 @@ export function findMedia(
     .where("fileName", "=", fileName)
     .orderBy("width", "desc")
     .limit(1);
-  return (width === undefined ? query : query.where("width", "=", width)).executeTakeFirst();
+  const widthQuery = width === undefined ? query : query.where("width", "=", width);
+  const file = await widthQuery.executeTakeFirst();
+  if (file?.contentType !== SVG_CONTENT_TYPE) return file;
+  return { contentType: "image/png", content: await renderPng(file.content) };
 }
 
 export function getMediaUrl(publicUrl: string, fileName: string): string {

@@ -9,7 +9,7 @@ const SETTING_ADVICE = "DATABASE_URL in .env, as postgres://user:password@host:5
 /** PostgreSQL's invalid_authorization_specification, which a missing role gives. */
 const UNKNOWN_ROLE_CODE = "28000";
 
-interface ServerFacts {
+interface ServerInfo {
   majorVersion: number;
   roleName: string;
   canCreateDatabase: boolean;
@@ -26,13 +26,13 @@ function describeConnectionError(error: NodeJS.ErrnoException): string {
   return `PostgreSQL cannot be reached at ${host}: ${reason}\n${advice}, or set ${SETTING_ADVICE}`;
 }
 
-async function readServerFacts(): Promise<ServerFacts> {
+async function readServerInfo(): Promise<ServerInfo> {
   try {
-    const { rows } = await runMaintenanceQuery<ServerFacts>(`
+    const { rows } = await runMaintenanceQuery<ServerInfo>(`
       select current_setting('server_version_num')::integer / 10000 as "majorVersion",
         quote_ident(rolname) as "roleName", rolsuper or rolcreatedb as "canCreateDatabase"
       from pg_roles where rolname = current_user`);
-    return rows[0] as ServerFacts;
+    return rows[0] as ServerInfo;
   } catch (error) {
     throw new SetupError(describeConnectionError(error as NodeJS.ErrnoException));
   }
@@ -45,7 +45,7 @@ export async function checkPostgres(): Promise<void> {
     throw new SetupError(`DATABASE_URL is not the URL of a database. Set ${SETTING_ADVICE}`);
   }
 
-  const { majorVersion, roleName, canCreateDatabase } = await readServerFacts();
+  const { majorVersion, roleName, canCreateDatabase } = await readServerInfo();
   if (majorVersion < MIN_MAJOR_VERSION) {
     throw new SetupError(
       `DATABASE_URL must lead to PostgreSQL ${MIN_MAJOR_VERSION} or newer, found ${majorVersion}`,

@@ -1,9 +1,9 @@
+import { createTestDatabase } from "@leylek/launcher/database";
 import { findFreePort } from "@leylek/launcher/ports";
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
 
 import { startAlertStack } from "./support/alert-stack";
 import { startDatabaseProxy } from "./support/database-proxy";
-import { createTestDatabase } from "./support/test-database";
 import { startTestServer } from "./support/test-server";
 
 const FEED_AGE_SERIES = 'leylek_feed_age_seconds{direction="departure",scope="international"}';

@@ -10,7 +10,7 @@ const { NGHTTP2_INTERNAL_ERROR, NGHTTP2_REFUSED_STREAM } = http2.constants;
 interface ReplyScope {
   /** Defaults to every device. */
   token?: string;
-  /** The number of requests that get the reply. Defaults to all until `clearReplies`. */
+  /** The number of requests that get the reply. Defaults to all. */
   count?: number;
 }
 
@@ -21,7 +21,6 @@ export interface PushService {
   attempts: ReceivedPush[];
   /** Answers valid requests with `reply` instead of accepting them. Earlier scripts apply first. */
   scriptReply: (reply: ScriptedReply, scope?: ReplyScope) => void;
-  clearReplies: () => void;
   setLatency: (latencyMs: number) => void;
   /** Leaves requests unanswered until `resumeReplies`. */
   pauseReplies: () => void;
@@ -41,7 +40,7 @@ export async function startPushService(
   const sessions: http2.Http2Session[] = [];
   const authenticatedSessions = new WeakSet<http2.Http2Session>();
   const attempts: ReceivedPush[] = [];
-  let scripts: { reply: ScriptedReply; token?: string; remainingCount: number }[] = [];
+  const scripts: { reply: ScriptedReply; token?: string; remainingCount: number }[] = [];
   let replyLatencyMs = 0;
   let pause: PromiseWithResolvers<void> | undefined;
 
@@ -107,9 +106,6 @@ export async function startPushService(
     attempts,
     scriptReply(reply, { token, count = Infinity } = {}) {
       scripts.push({ reply, token, remainingCount: count });
-    },
-    clearReplies() {
-      scripts = [];
     },
     setLatency(latencyMs) {
       replyLatencyMs = latencyMs;

@@ -8,10 +8,10 @@ import type { TimeRange } from "./read-range";
 /** For one board and date. The busiest board has about 15 pages. */
 const MAX_PAGE_COUNT = 250;
 
-/** The feed answered every request, but withheld rows. This is no reason to back off. */
+/** The feed answered every request, but omitted rows. The poller does not back off. */
 export class IncompleteBoardError extends Error {}
 
-/** The feed offered more pages than a real board has, so its rows are not credible. */
+/** The feed offered more pages than a real board has, so its rows are discarded. */
 export class PageLimitError extends Error {}
 
 function formatCursor(time: Date): string {

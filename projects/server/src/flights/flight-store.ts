@@ -1,11 +1,9 @@
-import type { Flight } from "@leylek/shared";
 import { mapValues } from "es-toolkit";
 import { type Expression, type Insertable, sql, type SqlBool } from "kysely";
 
-import { readAirlinesByCode } from "../airlines/airline-store";
 import type { Database } from "../db/database";
 import type { FlightTable } from "../db/tables/flights";
-import { type StoredFlight, toFlight, toStoredFlight } from "./stored-flight";
+import { type StoredFlight, toStoredFlight } from "./stored-flight";
 
 /** The number of flights to process between two queries, so that the event loop stays free. */
 export const FLIGHT_BATCH_SIZE = 250;
@@ -31,17 +29,6 @@ export async function readStoredFlights(
 ): Promise<StoredFlight[]> {
   const rows = await database.selectFrom("flights").selectAll().where(filter).execute();
   return rows.map(toStoredFlight);
-}
-
-/** Returns the flights of `flightIds` that exist, in no particular order. */
-export async function findFlights(
-  database: Database,
-  publicUrl: string,
-  flightIds: string[],
-): Promise<Flight[]> {
-  const storedFlights = await readStoredFlights(database, matchAny("id", flightIds));
-  const airlines = await readAirlinesByCode(database);
-  return storedFlights.map((stored) => toFlight(stored, airlines, publicUrl));
 }
 
 function toFlightRow({ actualTime, ...flight }: StoredFlight): Insertable<FlightTable> {

@@ -1,9 +1,9 @@
+import { createTestDatabase } from "@leylek/launcher/database";
 import { afterAll, expect, it, onTestFinished } from "vitest";
 
 import { startExclusiveTask } from "../../src/db/exclusive-task";
 import { createLogger } from "../../src/lib/logger";
 import { startDatabaseProxy } from "../support/database-proxy";
-import { createTestDatabase } from "../support/test-database";
 
 const database = await createTestDatabase();
 afterAll(database.drop);

@@ -4,11 +4,11 @@ import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 
 import { createTestClock } from "@leylek/fixtures/factories";
+import { createTestDatabase } from "@leylek/launcher/database";
 import { startFeedSimulator } from "@leylek/simulators/feed";
 import { expect, it, onTestFinished } from "vitest";
 
 import { startListener } from "../../src/http/listener";
-import { createTestDatabase } from "../support/test-database";
 
 const ENTRY_PATH = fileURLToPath(new URL("../../src/index.ts", import.meta.url));
 

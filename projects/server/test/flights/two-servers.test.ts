@@ -1,10 +1,10 @@
 import { createTestClock } from "@leylek/fixtures/factories";
+import { createTestDatabase } from "@leylek/launcher/database";
 import { buildFeedRow } from "@leylek/simulators/feed";
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from "vitest";
 
 import { startDatabaseProxy } from "../support/database-proxy";
 import { startFeedTestServer } from "../support/feed-test-server";
-import { createTestDatabase } from "../support/test-database";
 
 const LIST_PATH = "/flights?direction=departure&day=today";
 

@@ -1,5 +1,4 @@
-import { toAirportIsoTime } from "@leylek/shared";
-import { buildFeedRow } from "@leylek/simulators/feed";
+import { buildFeedRow, toFeedTime } from "@leylek/simulators/feed";
 import { addMinutes } from "date-fns/addMinutes";
 
 /** Departures TK1000, TK1001 and so on, one minute apart from the local time `firstTime`. */
@@ -7,7 +6,7 @@ export function buildFeedRows(rowCount, firstTime) {
   return Array.from({ length: rowCount }, (_, index) =>
     buildFeedRow({
       flightNumber: `TK${1000 + index}`,
-      scheduledDatetime: toAirportIsoTime(addMinutes(`${firstTime}+03:00`, index)).slice(0, 19),
+      scheduledDatetime: toFeedTime(addMinutes(`${firstTime}+03:00`, index)),
     }),
   );
 }

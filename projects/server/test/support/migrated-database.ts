@@ -1,7 +1,8 @@
+import { createTestDatabase } from "@leylek/launcher/database";
+
 import { createDatabase } from "../../src/db/database";
 import { migrateDatabase } from "../../src/db/migrate";
 import { createLogger } from "../../src/lib/logger";
-import { createTestDatabase } from "./test-database";
 
 /** Connects to a temporary database with empty tables, which `drop` removes. */
 export async function createMigratedDatabase() {

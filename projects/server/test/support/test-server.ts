@@ -1,10 +1,10 @@
 import { createTestClock } from "@leylek/fixtures/factories";
+import { createTestDatabase } from "@leylek/launcher/database";
 import { findFreePort } from "@leylek/launcher/ports";
 
 import { parseConfig } from "../../src/config";
 import { createLogger } from "../../src/lib/logger";
 import { startServer } from "../../src/server";
-import { createTestDatabase } from "./test-database";
 
 export const WEB_URL = "http://portal.leylek.test";
 

@@ -25,7 +25,7 @@ function getStateAfterMessage(lastState: NotifiedState, flight: AlertFlight): No
 }
 
 /**
- * Records a change that is switched off, so that switching it on later does not send old news.
+ * Records a change that is switched off, so that switching it on later sends no outdated alert.
  * The other fields keep their baseline, since the traveller was told nothing.
  */
 function applyMutedChange(

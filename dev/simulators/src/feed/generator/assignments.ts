@@ -25,7 +25,7 @@ export interface AssignedFlight extends ScheduledFlight {
   alternateAssignment: string;
 }
 
-/** Hands out gates and carousels in rotation, so flights close in time get different ones. */
+/** Assigns gates and carousels in rotation, so flights close in time get different ones. */
 export function assignGatesAndCarousels(
   flights: ScheduledFlight[],
   random: Random,

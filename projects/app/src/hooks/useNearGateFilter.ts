@@ -1,16 +1,11 @@
-import {
-  groupSavedFlights,
-  isBeforeBoarding,
-  type NearbyPlace,
-  type SavedFlight,
-} from "@leylek/shared";
+import { type Flight, groupSavedFlights, isBeforeBoarding, type NearbyPlace } from "@leylek/shared";
 
 import { useNow } from "../context/NowContext";
 import { useSavedFlights } from "../context/SavedFlightsContext";
 import { usePlacesNearGate } from "./usePlacesNearGate";
 
 export interface NearGateFilter {
-  departure: SavedFlight;
+  flight: Flight;
   nearbyPlaces: NearbyPlace[];
   isSelected: boolean;
 }
@@ -28,5 +23,5 @@ export function useNearGateFilter(selectedFlightId: string | undefined): NearGat
   const departure = selectedDeparture ?? departures[0];
   const nearbyPlaces = usePlacesNearGate(departure?.flight);
   if (!departure || nearbyPlaces.length === 0) return null;
-  return { departure, nearbyPlaces, isSelected: departure === selectedDeparture };
+  return { flight: departure.flight, nearbyPlaces, isSelected: departure === selectedDeparture };
 }

@@ -10,7 +10,6 @@ import {
   getEffectiveTime,
   getFlightAssignment,
   isFlightLate,
-  type NearbyPlace,
   type PickupWindow,
 } from "@leylek/shared";
 
@@ -82,12 +81,4 @@ export function formatChangeNotice(
   const { kind, value, previousValue } = getFlightAssignment(flight);
   if (kind === "gate" || previousValue === null) return null;
   return `${t("flight.newCarousel", { value })} ${t("flight.previousValue", { value: previousValue })}`;
-}
-
-/** Returns "About 150 m", or undefined when only the zone of the place is known. */
-export function formatGateDistance(
-  { distanceMeters }: NearbyPlace,
-  { t }: Localization,
-): string | undefined {
-  return distanceMeters === null ? undefined : t("journey.distance", { meters: distanceMeters });
 }

@@ -8,7 +8,8 @@ export type TabParamList = {
   /** `shouldStartSearch` empties the search field and raises the keyboard. */
   Flights: { shouldStartSearch?: boolean } | undefined;
   Saved: undefined;
-  ShopAndDine: undefined;
+  /** `nearFlightId` is the saved departure whose gate orders the list. */
+  ShopAndDine: { nearFlightId?: string } | undefined;
   Guide: undefined;
 };
 

@@ -10,7 +10,9 @@ import MissingContentView from "../components/status/MissingContentView";
 import OfflineContentBanner from "../components/status/OfflineContentBanner";
 import Screen from "../components/ui/Screen";
 import { useNow } from "../context/NowContext";
+import { useNearGateFilter } from "../hooks/useNearGateFilter";
 import { useResource } from "../hooks/useResource";
+import type { TabScreenProps } from "../navigation/types";
 import { useOpenPlace } from "../navigation/useAppNavigation";
 import { PLACES_RESOURCE } from "../services/api/contentResources";
 import { SCREEN_GUTTER, SPACING } from "../theme/layout";
@@ -22,7 +24,10 @@ const INITIAL_FILTERS: PlaceFilters = {
   isOpenOnly: false,
 };
 
-export default function ShopAndDineScreen(): ReactElement {
+export default function ShopAndDineScreen({
+  route,
+  navigation,
+}: TabScreenProps<"ShopAndDine">): ReactElement {
   const now = useNow();
   const openPlace = useOpenPlace();
   const state = useResource(PLACES_RESOURCE);
@@ -30,7 +35,21 @@ export default function ShopAndDineScreen(): ReactElement {
   const filters = useDeferredValue(selectedFilters);
 
   const places = useMemo(() => state.data?.places ?? [], [state.data]);
-  const matches = useMemo(() => filterPlaces(places, filters, now), [places, filters, now]);
+  const nearGateFilter = useNearGateFilter(route.params?.nearFlightId);
+  const nearbyPlaces = nearGateFilter?.isSelected ? nearGateFilter.nearbyPlaces : undefined;
+  const matches = useMemo(
+    () => filterPlaces(nearbyPlaces?.map(({ place }) => place) ?? places, filters, now),
+    [nearbyPlaces, places, filters, now],
+  );
+
+  function handleSelectNearFlight(nearFlightId: string | undefined): void {
+    navigation.setParams({ nearFlightId });
+  }
+
+  function handleResetFilters(keptFilters: Partial<PlaceFilters>): void {
+    setSelectedFilters({ ...INITIAL_FILTERS, ...keptFilters });
+    handleSelectNearFlight(undefined);
+  }
 
   function renderList(): ReactElement {
     if (!places.some((place) => place.type === filters.type)) {
@@ -38,21 +57,16 @@ export default function ShopAndDineScreen(): ReactElement {
     }
     if (matches.length === 0) {
       return (
-        <NoPlacesFoundView
-          places={places}
-          filters={filters}
-          onResetFilters={(keptFilters) =>
-            setSelectedFilters({ ...INITIAL_FILTERS, ...keptFilters })
-          }
-        />
+        <NoPlacesFoundView places={places} filters={filters} onResetFilters={handleResetFilters} />
       );
     }
     // The key returns the list to its top when a filter changes.
     return (
       <PlaceList
-        key={Object.values(filters).join()}
+        key={[...Object.values(filters), route.params?.nearFlightId].join()}
         places={matches}
-        isStaggered={filters === INITIAL_FILTERS}
+        nearbyPlaces={nearbyPlaces}
+        isStaggered={filters === INITIAL_FILTERS && !route.params}
         onRefresh={state.refresh}
         onOpenPlace={openPlace}
       />
@@ -64,6 +78,8 @@ export default function ShopAndDineScreen(): ReactElement {
       <PlacesHeader
         filters={selectedFilters}
         categories={listPlaceCategories(places, selectedFilters.type)}
+        nearGateFilter={nearGateFilter}
+        onSelectNearFlight={handleSelectNearFlight}
         onChangeFilters={(changes) => setSelectedFilters({ ...selectedFilters, ...changes })}
       />
       {state.isOffline && places.length > 0 && (

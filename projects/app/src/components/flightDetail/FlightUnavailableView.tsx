@@ -1,13 +1,10 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { useLocalization } from "../../i18n/useLocalization";
-import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import NoConnectionView from "../status/NoConnectionView";
-import Skeleton from "../ui/Skeleton";
-import SkeletonBlock from "../ui/SkeletonBlock";
 import StateView from "../ui/StateView";
+import FlightDetailSkeleton from "./FlightDetailSkeleton";
 
 interface FlightUnavailableViewProps {
   isOffline: boolean;
@@ -35,14 +32,5 @@ export default function FlightUnavailableView({
       />
     );
   }
-  return (
-    <Skeleton style={styles.skeleton}>
-      <SkeletonBlock height={300} radius="card" />
-      <SkeletonBlock height={280} radius="card" />
-    </Skeleton>
-  );
+  return <FlightDetailSkeleton />;
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER },
-});

@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 
 import { usePlacesNearGate } from "../../hooks/usePlacesNearGate";
 import { useLocalization } from "../../i18n/useLocalization";
-import { formatGateDistance } from "../../lib/journeyText";
 import PlaceRow from "../places/PlaceRow";
 import SectionHeader from "../ui/SectionHeader";
 
@@ -21,18 +20,18 @@ export default function NearGateSection({
   onOpenPlace,
   onSeeAll,
 }: NearGateSectionProps): ReactElement | null {
-  const localization = useLocalization();
+  const { t } = useLocalization();
   const nearbyPlaces = usePlacesNearGate(flight);
   if (nearbyPlaces.length === 0) return null;
 
   return (
     <>
-      <SectionHeader title={localization.t("journey.nearGate")} onSeeAll={onSeeAll} />
-      {nearbyPlaces.slice(0, MAX_PLACE_COUNT).map((nearbyPlace) => (
+      <SectionHeader title={t("journey.nearGate")} onSeeAll={onSeeAll} />
+      {nearbyPlaces.slice(0, MAX_PLACE_COUNT).map(({ place, distanceMeters }) => (
         <PlaceRow
-          key={nearbyPlace.place.id}
-          place={nearbyPlace.place}
-          proximity={formatGateDistance(nearbyPlace, localization)}
+          key={place.id}
+          place={place}
+          distanceMeters={distanceMeters}
           onPress={onOpenPlace}
         />
       ))}

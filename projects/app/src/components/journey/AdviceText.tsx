@@ -4,16 +4,16 @@ import { StyleSheet, Text } from "react-native";
 import { FONTS } from "../../theme/typography";
 import AppText from "../ui/AppText";
 
-// The capture group makes `split` keep the times.
-const TIME_PATTERN = /(\d\d:\d\d)/;
+// A time or a gate. The capture group makes `split` keep the matches.
+const EMPHASIS_PATTERN = /(\d\d:\d\d|\b[A-G]\d{1,2}[A-Z]?\b)/;
 
-/** A sentence whose times are bold. */
+/** A sentence whose times and gates are bold. */
 export default function AdviceText({ children }: { children: string }): ReactElement {
   return (
     <AppText variant="detail" style={styles.text}>
-      {children.split(TIME_PATTERN).map((part, index) =>
-        TIME_PATTERN.test(part) ? (
-          <Text key={index} style={styles.time}>
+      {children.split(EMPHASIS_PATTERN).map((part, index) =>
+        EMPHASIS_PATTERN.test(part) ? (
+          <Text key={index} style={styles.emphasis}>
             {part}
           </Text>
         ) : (
@@ -26,5 +26,5 @@ export default function AdviceText({ children }: { children: string }): ReactEle
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
-  time: { fontFamily: FONTS.extraBold },
+  emphasis: { fontFamily: FONTS.extraBold },
 });

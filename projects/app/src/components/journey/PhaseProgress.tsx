@@ -37,7 +37,11 @@ export default function PhaseProgress({ flight, phase }: PhaseProps): ReactEleme
   const { t } = useLocalization();
   const labelVariant = useLayoutMode() === "regular" ? "chip" : "micro";
   const steps = STEPS[flight.direction];
-  const currentIndex = steps.findIndex((step) => step.phaseKinds.includes(phase.kind));
+  // A gate can be announced while check-in is still open.
+  const isCheckInOpen =
+    phase.checkInDeadline !== null && flight.passengerInstruction === "check_in_open";
+  const phaseKind = isCheckInOpen ? "check_in" : phase.kind;
+  const currentIndex = steps.findIndex((step) => step.phaseKinds.includes(phaseKind));
   const currentStep = steps[currentIndex];
   if (!currentStep && phase.kind !== "upcoming") return null;
 

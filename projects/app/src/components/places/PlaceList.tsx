@@ -1,4 +1,4 @@
-import type { Place } from "@leylek/shared";
+import type { NearbyPlace, Place } from "@leylek/shared";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +10,8 @@ import PlaceRow from "./PlaceRow";
 
 interface PlaceListProps {
   places: Place[];
+  /** Gives the rows their distance from the gate. */
+  nearbyPlaces?: NearbyPlace[];
   /** Fades the first rows in one after another. */
   isStaggered: boolean;
   onRefresh: () => Promise<unknown>;
@@ -18,6 +20,7 @@ interface PlaceListProps {
 
 export default function PlaceList({
   places,
+  nearbyPlaces,
   isStaggered,
   onRefresh,
   onOpenPlace,
@@ -29,7 +32,13 @@ export default function PlaceList({
       renderItem={({ item: place, index }) => (
         <StaggeredEntry order={isStaggered ? index : null}>
           <View style={styles.row}>
-            <PlaceRow place={place} onPress={onOpenPlace} />
+            <PlaceRow
+              place={place}
+              distanceMeters={
+                nearbyPlaces?.find((nearby) => nearby.place === place)?.distanceMeters
+              }
+              onPress={onOpenPlace}
+            />
           </View>
         </StaggeredEntry>
       )}

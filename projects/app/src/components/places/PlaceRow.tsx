@@ -20,19 +20,21 @@ import StatusChip from "../ui/StatusChip";
 
 interface PlaceRowProps {
   place: Place;
-  /** Follows the zone, such as a walking distance. Defaults to the nearest gate. */
-  proximity?: string;
+  /** The distance from the traveller's gate. It replaces the nearest gate. */
+  distanceMeters?: number | null;
   onPress: (placeId: string) => void;
 }
 
-function PlaceRow({ place, proximity, onPress }: PlaceRowProps): ReactElement {
+function PlaceRow({ place, distanceMeters, onPress }: PlaceRowProps): ReactElement {
   const { t, language, localize } = useLocalization();
   const now = useNow();
   const name = localize(place.name);
   const details = [
     localize(CATEGORY_LABELS[place.category]),
     localize(ZONE_LABELS[place.zone]),
-    proximity ?? (place.nearestGate && t("places.nearGate", { gate: place.nearestGate })),
+    distanceMeters
+      ? t("journey.distance", { meters: distanceMeters })
+      : place.nearestGate && t("places.nearGate", { gate: place.nearestGate }),
   ];
   const openingLabel = formatOpeningState(getOpeningState(place, now), language);
   const areaLabel = t(`placeAreas.${ZONES[place.zone].area}`);

@@ -6,9 +6,11 @@ import {
   placeTypeSchema,
 } from "@leylek/shared";
 import Clock from "lucide-react-native/icons/clock";
+import Footprints from "lucide-react-native/icons/footprints";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import type { NearGateFilter } from "../../hooks/useNearGateFilter";
 import { useTimeZoneNote } from "../../hooks/useTimeZoneNote";
 import { useLocalization } from "../../i18n/useLocalization";
 import { createThemedStyles } from "../../theme/createThemedStyles";
@@ -31,12 +33,16 @@ interface PlacesHeaderProps {
   filters: PlaceFilters;
   /** The categories of `filters.type` that get a chip. */
   categories: PlaceCategory[];
+  nearGateFilter: NearGateFilter | null;
+  onSelectNearFlight: (flightId: string | undefined) => void;
   onChangeFilters: (changes: Partial<PlaceFilters>) => void;
 }
 
 export default function PlacesHeader({
   filters,
   categories,
+  nearGateFilter,
+  onSelectNearFlight,
   onChangeFilters,
 }: PlacesHeaderProps): ReactElement {
   const styles = useStyles();
@@ -69,6 +75,16 @@ export default function PlacesHeader({
         selectedValue={filters.category ?? "all"}
         onSelect={(value) => onChangeFilters({ category: value === "all" ? null : value })}
       >
+        {nearGateFilter && (
+          <FilterChip
+            label={t("journey.nearGateFilter", { gate: nearGateFilter.flight.gate })}
+            icon={Footprints}
+            isSelected={nearGateFilter.isSelected}
+            onPress={() =>
+              onSelectNearFlight(nearGateFilter.isSelected ? undefined : nearGateFilter.flight.id)
+            }
+          />
+        )}
         <FilterChip
           label={t("places.openNow")}
           icon={Clock}

@@ -35,6 +35,7 @@ export default function GateRouteDiagram({ gate, route }: GateRouteDiagramProps)
     <TerminalDiagram
       accessibilityLabel={t("journey.routeDescription", { checkpoint, gate })}
       points={[...route.points, labelPosition]}
+      unlabelledPier={route.gate.pier}
     >
       <DiagramLayer>
         <Path d={formatSvgPath(route.points)} fill="none" {...strokeProps} />

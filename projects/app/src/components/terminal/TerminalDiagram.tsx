@@ -1,6 +1,7 @@
 import {
   fitViewBox,
   getTerminalViewBox,
+  type PierId,
   TERMINAL_ATTRIBUTION,
   TERMINAL_COLORS,
   type TerminalPoint,
@@ -8,7 +9,7 @@ import {
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { RADIUS, SPACING } from "../../theme/layout";
+import { SPACING } from "../../theme/layout";
 import { FONTS } from "../../theme/typography";
 import { useTheme } from "../../theme/useTheme";
 import AppText from "../ui/AppText";
@@ -27,6 +28,8 @@ interface TerminalDiagramProps {
   isZoomed?: boolean;
   /** Adds the car parks and the metro station. */
   hasTransport?: boolean;
+  /** The pier whose letter an overlay replaces. */
+  unlabelledPier?: PierId;
   /** Width divided by height. The diagram takes the width of its parent. */
   aspectRatio?: number;
   /** Overlays: DiagramLayer, DiagramMarker and DiagramLabel elements. */
@@ -38,6 +41,7 @@ export default function TerminalDiagram({
   points,
   isZoomed = false,
   hasTransport = false,
+  unlabelledPier,
   aspectRatio = DEFAULT_ASPECT_RATIO,
   children,
 }: TerminalDiagramProps): ReactElement {
@@ -59,7 +63,7 @@ export default function TerminalDiagram({
           accessibilityLabel={accessibilityLabel}
           style={StyleSheet.absoluteFill}
         >
-          <TerminalPlan hasTransport={hasTransport} />
+          <TerminalPlan hasTransport={hasTransport} unlabelledPier={unlabelledPier} />
         </View>
         {children}
         <View style={[styles.credit, { backgroundColor: colors.ground }]}>
@@ -78,8 +82,9 @@ const styles = StyleSheet.create({
     position: "absolute",
     right: 0,
     bottom: 0,
+    left: 0,
+    alignItems: "flex-end",
     paddingHorizontal: SPACING.sm,
-    borderTopLeftRadius: RADIUS.badge,
   },
   creditText: { fontFamily: FONTS.regular },
 });

@@ -1,4 +1,4 @@
-import { TERMINAL_LAYOUT, type TerminalShape } from "@leylek/shared";
+import { type PierId, TERMINAL_LAYOUT, type TerminalShape } from "@leylek/shared";
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
 
@@ -8,6 +8,11 @@ import DiagramLayer from "./DiagramLayer";
 
 const METRO_RADIUS_METERS = 55;
 
+interface TerminalPlanProps {
+  hasTransport: boolean;
+  unlabelledPier?: PierId;
+}
+
 function renderShapes(shapes: TerminalShape[], color: string): ReactElement[] {
   return shapes.map(({ path, strokeWidth }) => (
     <Path key={path} d={path} fill={color} stroke={color} strokeWidth={strokeWidth} />
@@ -15,7 +20,10 @@ function renderShapes(shapes: TerminalShape[], color: string): ReactElement[] {
 }
 
 /** The buildings and their letters. */
-export default function TerminalPlan({ hasTransport }: { hasTransport: boolean }): ReactElement {
+export default function TerminalPlan({
+  hasTransport,
+  unlabelledPier,
+}: TerminalPlanProps): ReactElement {
   const { colors } = useDiagram();
   const { carParks, carParkCenter, metroStation, landsideHall, mainBuilding, piers, pierLabels } =
     TERMINAL_LAYOUT;
@@ -25,11 +33,13 @@ export default function TerminalPlan({ hasTransport }: { hasTransport: boolean }
         {renderShapes([landsideHall], colors.hall)}
         {renderShapes([mainBuilding, ...piers], colors.building)}
       </DiagramLayer>
-      {pierLabels.map(({ pier, position }) => (
-        <DiagramLabel key={pier} position={position}>
-          {pier}
-        </DiagramLabel>
-      ))}
+      {pierLabels
+        .filter(({ pier }) => pier !== unlabelledPier)
+        .map(({ pier, position }) => (
+          <DiagramLabel key={pier} position={position}>
+            {pier}
+          </DiagramLabel>
+        ))}
       {hasTransport && (
         <>
           <DiagramLayer>

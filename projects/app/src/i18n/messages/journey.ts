@@ -16,10 +16,7 @@ export const journey = defineMessages({
 
   nearGate: { en: "Near your gate", tr: "Kapınıza yakın" },
   distance: { en: "About {{meters}} m", tr: "Yaklaşık {{meters}} m" },
-  nearGateSummary: {
-    en: "Nearest to gate {{gate}} first, for {{flightNumber}}",
-    tr: "{{flightNumber}} için {{gate}} kapısına en yakından başlayarak",
-  },
+  nearGateFilter: { en: "Near your gate · {{gate}}", tr: "Kapınıza yakın · {{gate}}" },
 
   pickupTitle: { en: "In the arrivals hall · estimate", tr: "Karşılama salonuna çıkış · tahmini" },
   internationalPickup: {

@@ -1,16 +1,148 @@
 import { buildCodeshare, buildFlight } from "@leylek/fixtures/factories";
 
+import { PHASE_FLIGHTS, toIsoTime } from "./phase-flights";
 import { test } from "./screenshot-test";
 
-test("changed gate", async ({ page, launchApp, captureScreen }) => {
-  const flight = buildFlight({
+const FOOTER = /Main terminal|Ana terminal/;
+
+const LATER_FLIGHTS = [
+  buildFlight({
+    id: "tk0011",
+    operatingFlightNumber: "TK0011",
+    scheduledTime: toIsoTime("18:45"),
     status: "on_time",
-    passengerInstruction: "go_to_gate",
-    checkInCounters: "F-H",
-    gate: "F7",
-    previousGate: "A11",
-    codeshares: [buildCodeshare(), buildCodeshare({ carrierCode: "6E", flightNumber: "6E4015" })],
+  }),
+  buildFlight({
+    id: "tk0029",
+    operatingFlightNumber: "TK0029",
+    airportCode: "EWR",
+    scheduledTime: toIsoTime("19:30"),
+  }),
+  buildFlight({
+    id: "tk0003",
+    operatingFlightNumber: "TK0003",
+    scheduledTime: toIsoTime("07:45", "2027-01-10"),
+  }),
+];
+
+const LONG_NAME_FLIGHT = buildFlight({
+  id: "long-names",
+  airportCode: "SGN",
+  cityName: { en: "Ho Chi Minh City (Tan Son Nhat)", tr: "Ho Chi Minh Kenti (Tan Son Nhat)" },
+  scheduledTime: toIsoTime("16:05"),
+  estimatedTime: toIsoTime("17:50"),
+  status: "delayed",
+  passengerInstruction: "check_in_open",
+  checkInCounters: "E-F-G-H",
+  gate: "B18A",
+  previousGate: "B10B",
+  codeshares: ["PK", "ET", "AT", "NZ", "TP"].map((carrierCode) =>
+    buildCodeshare({ carrierCode, flightNumber: `${carrierCode}8842` }),
+  ),
+});
+
+const CHANGE_EVENTS = [
+  ["10:50", "passengerInstruction", null, "check_in_open"],
+  ["10:50", "checkInCounters", null, "F-H"],
+  ["12:31", "gate", null, "A11"],
+  ["13:44", "gate", "A11", "F7"],
+  ["13:50", "passengerInstruction", "check_in_open", "go_to_gate"],
+].map(([time, field, previousValue, value]) => ({
+  field,
+  previousValue,
+  value,
+  changedAt: toIsoTime(time),
+}));
+
+const DATA = {
+  flights: [...PHASE_FLIGHTS, LONG_NAME_FLIGHT],
+  changeEventsByFlightId: { "gate-changed": CHANGE_EVENTS },
+};
+
+/** Follows a link inside the running app, which is much quicker than a page load. */
+async function openFlight(page, flightId) {
+  const path = `/flights/${flightId}`;
+  const response = page.waitForResponse(`**${path}`);
+  await page.evaluate((url) => {
+    history.pushState(null, "", url);
+    dispatchEvent(new PopStateEvent("popstate"));
+  }, path);
+  await response;
+}
+
+function scrollToTop(locator) {
+  return locator.evaluate((element) => element.scrollIntoView());
+}
+
+test("every phase", async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ path: "/flights/long-names", data: DATA });
+  await captureScreen("flight-detail-long-names", page.getByText(FOOTER));
+
+  for (const { id } of PHASE_FLIGHTS) {
+    await openFlight(page, id);
+    await captureScreen(`flight-detail-${id}`, page.getByText(FOOTER));
+  }
+});
+
+test("codeshare number and lower sections", async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ path: "/flights/gate-changed?flightNumber=6E4015", data: DATA });
+  const nearGateHeading = page.getByRole("heading", { name: /Near your gate|Kapınıza yakın/ });
+  await captureScreen("flight-detail-codeshare", nearGateHeading);
+
+  await scrollToTop(page.getByRole("img", { name: /^(Route|Güzergâh)/ }));
+  await captureScreen("flight-detail-route", nearGateHeading);
+
+  await scrollToTop(nearGateHeading);
+  await captureScreen("flight-detail-near-gate", nearGateHeading);
+
+  await scrollToTop(page.getByRole("heading", { name: /What changed|Değişiklikler/ }));
+  await captureScreen("flight-detail-timeline", page.getByText(FOOTER));
+});
+
+test("disruption help and pickup", async ({ page, launchApp, captureScreen }) => {
+  const flights = PHASE_FLIGHTS.filter(({ id }) => id === "cancelled" || id === "expected");
+  await launchApp({
+    path: "/flights/cancelled",
+    data: { flights: [...flights, ...LATER_FLIGHTS] },
   });
-  await launchApp({ path: "/flights/tk0001", data: { flights: [flight] } });
-  await captureScreen("flight-detail-gate-changed", page.getByText("IndiGo"));
+  await page.getByText(/^TK0003 · /).waitFor();
+  await scrollToTop(page.getByRole("button", { name: /^(Rights|Olası)/ }));
+  await captureScreen("flight-detail-later-flights", page.getByText(FOOTER));
+
+  await openFlight(page, "expected");
+  await page
+    .getByRole("button", { name: /^(Transport into|Şehre ulaşım)/ })
+    .scrollIntoViewIfNeeded();
+  await captureScreen("flight-detail-pickup", page.getByText(FOOTER));
+});
+
+test.describe("on a phone in another time zone", () => {
+  test.use({ timezoneId: "America/New_York" });
+
+  test("stale and offline", async ({ page, launchApp, captureScreen }) => {
+    const data = { ...DATA, feedCheckedAt: toIsoTime("13:31") };
+    const server = await launchApp({ path: "/flights/gate-changed", data });
+    await captureScreen("flight-detail-stale", page.getByText(FOOTER));
+
+    server.setScenario({ isUnavailable: true });
+    await page.reload();
+    await captureScreen("flight-detail-offline", page.getByText(/offline|Çevrimdışı/));
+  });
+});
+
+test("loading, no connection and not found", async ({ page, launchApp, captureScreen }) => {
+  const server = await launchApp({
+    path: "/flights/expired",
+    data: { flights: [] },
+    scenario: { delayMs: 60_000 },
+  });
+  await captureScreen("flight-detail-loading", page.getByRole("progressbar"));
+
+  server.setScenario({ isUnavailable: true });
+  await page.reload();
+  await captureScreen("flight-detail-no-connection", page.getByText(/Wi-Fi/));
+
+  server.setScenario({});
+  await page.reload();
+  await captureScreen("flight-detail-not-found", page.getByText(/not found|bulunamadı/));
 });

@@ -18,7 +18,7 @@ function generateFlights(mediaUrl, now) {
   return createFlightMapper(mediaUrl)(rows, now).flights;
 }
 
-function assignLogos(flight, airlines) {
+export function assignLogos(flight, airlines) {
   const getLogoUrl = (carrierCode) => findAirline(airlines, carrierCode).logoUrl;
   return {
     ...flight,

@@ -1,0 +1,119 @@
+import { buildArrival, buildFlight } from "@leylek/fixtures/factories";
+import { expect } from "@playwright/test";
+
+import { PHASE_FLIGHTS, toIsoTime } from "./phase-flights";
+import { assignLogos, test } from "./screenshot-test";
+
+const ARRIVAL = buildArrival({
+  id: "tk0333",
+  operatingCarrierCode: "TK",
+  operatingFlightNumber: "TK0333",
+  airportCode: "GYD",
+  cityName: { en: "Baku", tr: "Bakü" },
+  scheduledTime: toIsoTime("12:40"),
+  estimatedTime: toIsoTime("13:05"),
+  status: "delayed",
+});
+const DEPARTURE = buildFlight({ status: "on_time", gate: "F7" });
+
+const CONNECTION_STATES = [
+  { name: "comfortable", departure: { scheduledTime: toIsoTime("15:30") }, text: /^42–78 / },
+  {
+    name: "long-layover",
+    departure: { scheduledTime: toIsoTime("23:30"), gate: null },
+    text: /in the city|Şehirde/,
+  },
+  {
+    name: "possible-deficit",
+    arrival: { estimatedTime: toIsoTime("13:20") },
+    text: /^(Up to|En çok) 23/,
+  },
+  { name: "at-risk", arrival: { estimatedTime: toIsoTime("13:50") }, text: /^7–43 / },
+  {
+    name: "missed",
+    arrival: { estimatedTime: toIsoTime("15:05") },
+    text: /You land after|siz inmeden/,
+  },
+  { name: "cancelled", departure: { status: "cancelled" }, text: /^TK0001 (is cancelled|iptal)/ },
+  {
+    name: "diverted",
+    arrival: { status: "diverted" },
+    text: /^TK0333 (was diverted|yönlendirildi)/,
+  },
+  {
+    name: "stale",
+    arrival: { scheduledTime: toIsoTime("10:40"), estimatedTime: null },
+    text: /may have changed|değişmiş olabilir/,
+  },
+];
+
+/** Serves `flights` and returns to the app, which then refreshes without a page load. */
+async function updateFlights({ page, sample }, server, flights) {
+  const responses = flights.map(({ id }) => page.waitForResponse(`**/flights/${id}`));
+  server.setData({ flights: flights.map((flight) => assignLogos(flight, sample.data.airlines)) });
+  await page.evaluate(() => {
+    for (const visibilityState of ["hidden", "visible"]) {
+      Object.defineProperty(document, "visibilityState", {
+        value: visibilityState,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event("visibilitychange"));
+    }
+  });
+  await Promise.all(responses);
+}
+
+test("every connection state", async ({ page, sample, launchApp, captureScreen }) => {
+  const server = await launchApp({
+    path: "/saved",
+    now: toIsoTime("12:40"),
+    data: { flights: [ARRIVAL, DEPARTURE] },
+    savedFlightIds: [ARRIVAL.id, DEPARTURE.id],
+  });
+  const getButton = (name) => page.getByRole("button", { name });
+  const changeButton = getButton(/^(Change|Değiştir), /);
+  await captureScreen("connection-question", getButton(/^(No|Hayır), /));
+
+  await getButton(/^(No|Hayır), /).dispatchEvent("click");
+  await captureScreen("connection-declined", changeButton);
+
+  await changeButton.dispatchEvent("click");
+  await getButton(/separate tickets|ayrı biletler/).dispatchEvent("click");
+  await captureScreen("connection-separate-tickets", changeButton);
+
+  await changeButton.dispatchEvent("click");
+  await getButton(/one booking|tek rezervasyon/).dispatchEvent("click");
+  await captureScreen("connection-tight", changeButton);
+
+  for (const { name, arrival, departure, text } of CONNECTION_STATES) {
+    await updateFlights({ page, sample }, server, [
+      { ...ARRIVAL, ...arrival },
+      { ...DEPARTURE, ...departure },
+    ]);
+    await captureScreen(`connection-${name}`, page.getByText(text));
+  }
+
+  await updateFlights({ page, sample }, server, [ARRIVAL, DEPARTURE]);
+  await page.getByRole("tab", { name: /Home|Ana sayfa/ }).click();
+  await captureScreen("home-connection", getButton(/2–38/));
+
+  await page.getByRole("tab", { name: /Shop & Dine|Mağaza & Yemek/ }).click();
+  await getButton(/ · F7$/).click();
+  await captureScreen("places-near-gate", page.getByText(/(About|Yaklaşık) \d+ m$/));
+});
+
+test("every phase on Home", async ({ page, sample, launchApp, captureScreen }) => {
+  const server = await launchApp({
+    data: { flights: [DEPARTURE] },
+    savedFlightIds: [DEPARTURE.id],
+  });
+  await page.waitForResponse(`**/flights/${DEPARTURE.id}`);
+  const card = page.getByRole("button", { name: /^[A-Z]{2}\d{4} / });
+
+  for (const flight of PHASE_FLIGHTS) {
+    const previousText = await card.textContent();
+    await updateFlights({ page, sample }, server, [{ ...flight, id: DEPARTURE.id }]);
+    await expect(card).not.toHaveText(previousText);
+    await captureScreen(`home-phase-${flight.id}`, card);
+  }
+});

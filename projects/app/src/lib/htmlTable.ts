@@ -1,5 +1,8 @@
 import type { TNode } from "@native-html/render";
 
+/** A cell this short, such as "27 min", counts as one word. */
+const MAX_UNWRAPPED_LENGTH = 8;
+
 interface ColumnSize {
   /** The length of the longest word, under which words would break. */
   minLength: number;
@@ -22,7 +25,9 @@ export function measureColumns(rows: TNode[][]): ColumnSize[] {
   const textRows = rows.map((cells) => cells.map(getNodeText));
   return Array.from({ length: columnCount }, (_item, columnIndex) => {
     const texts = textRows.map((cells) => cells[columnIndex] ?? "");
-    const words = texts.flatMap((text) => text.split(" "));
+    const words = texts.flatMap((text) =>
+      text.length <= MAX_UNWRAPPED_LENGTH ? text : text.split(" "),
+    );
     return {
       minLength: Math.max(...words.map((word) => word.length)),
       maxLength: Math.max(...texts.map((text) => text.length)),

@@ -30,7 +30,7 @@ export default function HtmlTable({ tnode }: CustomRendererProps<TBlock>): React
     width: minLength * characterWidth,
     flexGrow: 1 + maxLength - minLength,
   }));
-  const minWidth = columnStyles.reduce(
+  const minWidth = columnStyles.reduce<number>(
     (sum, { width }) => sum + width + CELL_SPACING,
     CELL_SPACING,
   );

@@ -28,6 +28,8 @@ export interface HeroContent {
 
 interface HeroProps extends HeroContent {
   photoIndex: number;
+  /** The last value of `onChangeHeight`, or 0 before the first layout. */
+  measuredHeight: number;
   onChangePhotoIndex: (photoIndex: number) => void;
   onChangeHeight: (height: number) => void;
 }
@@ -39,24 +41,28 @@ export default function Hero({
   photos,
   categoryStyle,
   photoIndex,
+  measuredHeight,
   onChangePhotoIndex,
   onChangeHeight,
 }: HeroProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const hasPhoto = photos.length > 0;
-  const minHeight = top + width * (hasPhoto ? PHOTO_HEIGHT_RATIO : PLACEHOLDER_HEIGHT_RATIO);
+  const minHeight = Math.round(
+    top + width * (hasPhoto ? PHOTO_HEIGHT_RATIO : PLACEHOLDER_HEIGHT_RATIO),
+  );
   const iconTop = top + SPACING.lg;
   const backgroundColor = hasPhoto ? FIXED_COLORS.black : HUES[categoryStyle.hue].gradient[0];
 
   return (
     <View
-      style={{ minHeight: Math.round(minHeight), paddingTop: iconTop + ICON_SIZE }}
+      style={{ minHeight, paddingTop: iconTop + ICON_SIZE }}
       onLayout={({ nativeEvent }) => onChangeHeight(nativeEvent.layout.height)}
     >
       <View style={[styles.overscroll, { top: -height, height, backgroundColor }]} />
       <PhotoGallery
         photos={photos}
+        height={Math.max(minHeight, measuredHeight)}
         categoryStyle={categoryStyle}
         iconSize={ICON_SIZE}
         iconTop={iconTop}

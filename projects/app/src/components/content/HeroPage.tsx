@@ -35,7 +35,7 @@ export default function HeroPage({
   const [photoIndex, setPhotoIndex] = useState(0);
   const [heroHeight, setHeroHeight] = useState(0);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
-  const maxHeroOffset = heroHeight - insets.top - MIN_VISIBLE_HERO_HEIGHT;
+  const maxHeroOffset = Math.max(0, heroHeight - insets.top - MIN_VISIBLE_HERO_HEIGHT);
   const photoUrl = hero.photos[photoIndex];
   const credit = photoUrl === undefined ? undefined : photoCredits[photoUrl];
 
@@ -50,6 +50,7 @@ export default function HeroPage({
         <Hero
           {...hero}
           photoIndex={photoIndex}
+          measuredHeight={heroHeight}
           onChangePhotoIndex={setPhotoIndex}
           onChangeHeight={setHeroHeight}
         />

@@ -10,12 +10,14 @@ const LOADED_PHOTO_COUNT = 3;
 
 interface PhotoGalleryProps extends CategoryPlaceholderProps {
   photos: string[];
+  height: number;
   onChangeIndex: (photoIndex: number) => void;
 }
 
 /** Fills a parent as wide as the screen with photos that page sideways. */
 export default function PhotoGallery({
   photos,
+  height,
   onChangeIndex,
   ...placeholderProps
 }: PhotoGalleryProps): ReactElement {
@@ -41,7 +43,7 @@ export default function PhotoGallery({
             number: index + 1,
             total: photos.length,
           })}
-          style={{ width }}
+          style={{ width, height }}
         >
           <ContentPhoto url={url} size="hero" {...placeholderProps} />
         </View>

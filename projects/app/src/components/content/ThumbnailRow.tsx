@@ -14,6 +14,8 @@ const ICON_SIZE = 30;
 
 interface ThumbnailRowProps {
   title: string;
+  /** Shown at the end of the title's line, or under a title that leaves no room. */
+  note?: string | null;
   detail: string;
   photoUrl: string | undefined;
   categoryStyle: CategoryStyle;
@@ -25,6 +27,7 @@ interface ThumbnailRowProps {
 
 export default function ThumbnailRow({
   title,
+  note,
   detail,
   photoUrl,
   categoryStyle,
@@ -45,9 +48,20 @@ export default function ThumbnailRow({
           />
         </View>
         <View style={styles.content}>
-          <AppText variant="rowTitle" numberOfLines={layoutMode === "stacked" ? 3 : 2}>
-            {title}
-          </AppText>
+          <View style={styles.titleLine}>
+            <AppText
+              variant="rowTitle"
+              style={styles.title}
+              numberOfLines={layoutMode === "stacked" ? 3 : 2}
+            >
+              {title}
+            </AppText>
+            {note ? (
+              <AppText variant="chip" color="textSecondary">
+                {note}
+              </AppText>
+            ) : null}
+          </View>
           <AppText variant="detail" color="textSecondary">
             {detail}
           </AppText>
@@ -61,4 +75,12 @@ export default function ThumbnailRow({
 const styles = StyleSheet.create({
   row: { minHeight: 84, flexDirection: "row" },
   content: { flex: 1, justifyContent: "center", padding: SPACING.md },
+  titleLine: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
+  title: { flexShrink: 1 },
 });

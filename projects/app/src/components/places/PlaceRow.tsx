@@ -42,10 +42,11 @@ function PlaceRow({ place, distanceMeters, onPress }: PlaceRowProps): ReactEleme
   return (
     <ThumbnailRow
       title={name}
+      note={note}
       detail={joinDetails(...details)}
       photoUrl={place.photos[0]}
       categoryStyle={PLACE_CATEGORY_STYLES[place.category]}
-      accessibilityLabel={joinLabelParts(name, ...details, openingLabel, areaLabel)}
+      accessibilityLabel={joinLabelParts(name, ...details, note, openingLabel, areaLabel)}
       onPress={() => onPress(place.id)}
     >
       <View style={styles.chips}>

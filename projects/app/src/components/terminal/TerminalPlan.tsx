@@ -7,6 +7,8 @@ import DiagramLabel from "./DiagramLabel";
 import DiagramLayer from "./DiagramLayer";
 
 const METRO_RADIUS_METERS = 55;
+/** South of the centre, where a pin on the middle block would cover it. */
+const CAR_PARK_LABEL_OFFSET_METERS = 45;
 
 interface TerminalPlanProps {
   hasTransport: boolean;
@@ -51,7 +53,11 @@ export default function TerminalPlan({
               fill={colors.hall}
             />
           </DiagramLayer>
-          <DiagramLabel position={carParkCenter}>P</DiagramLabel>
+          <DiagramLabel
+            position={{ ...carParkCenter, y: carParkCenter.y + CAR_PARK_LABEL_OFFSET_METERS }}
+          >
+            P
+          </DiagramLabel>
           <DiagramLabel position={metroStation}>M</DiagramLabel>
         </>
       )}

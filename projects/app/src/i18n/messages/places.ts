@@ -3,7 +3,7 @@ import { defineMessages } from "../defineMessages";
 export const places = defineMessages({
   title: { en: "Shop & Dine", tr: "Mağaza & Yemek" },
   searchPlaceholder: { en: "Search by name", tr: "İsme göre ara" },
-  nearGate: { en: "Near\u00A0{{gate}}", tr: "{{gate}}\u00A0yakını" },
+  nearGate: { en: "Near {{gate}}", tr: "{{gate}} yakını" },
   openNow: { en: "Open now", tr: "Şu an açık" },
   closedNow: { en: "Closed now", tr: "Şu an kapalı" },
   closed: { en: "Closed", tr: "Kapalı" },

@@ -14,6 +14,7 @@ import type { Clock, ServerContext } from "./context";
 import { createDatabase } from "./db/database";
 import { createDatasetWatcher } from "./db/dataset-watcher";
 import { migrateDatabase } from "./db/migrate";
+import { STALL_TIMEOUT_OPTIONS } from "./db/stall-timeouts";
 import { startFeedPoller } from "./feed/feed-poller";
 import { watchFlights } from "./flights/flight-cache";
 import { startListener } from "./http/listener";
@@ -26,13 +27,26 @@ import { startWeatherPoller } from "./weather/weather-poller";
 const CACHE_REFRESH_INTERVAL_MS = 250;
 const CACHE_RETRY_INTERVAL_MS = 2000;
 
+/** Has a pool of its own without stall timeouts, because a migration may take minutes. */
+async function prepareDatabase(config: Config, logger: Logger, clock: Clock): Promise<void> {
+  const database = createDatabase(config.DATABASE_URL, logger);
+  try {
+    await migrateDatabase(database);
+    await seedAirlines(database, clock.getNow());
+    await seedContent(database, await loadInitialContent(), clock.getNow());
+  } finally {
+    await database.destroy();
+  }
+}
+
 /** Migrates the database, starts the background tasks and listens on `config.PORT`. */
 export async function startServer(
   config: Config,
   logger: Logger,
   clock: Clock,
 ): Promise<BackgroundTask> {
-  const database = createDatabase(config.DATABASE_URL, logger);
+  await prepareDatabase(config, logger, clock);
+  const database = createDatabase(config.DATABASE_URL, logger, STALL_TIMEOUT_OPTIONS);
   const datasetWatcher = createDatasetWatcher(database);
   const context: ServerContext = {
     config,
@@ -42,10 +56,6 @@ export async function startServer(
     datasetWatcher,
     metricsRegistry: new Registry(),
   };
-
-  await migrateDatabase(database);
-  await seedAirlines(database, clock.getNow());
-  await seedContent(database, await loadInitialContent(), clock.getNow());
 
   const flightCache = await watchFlights(context);
   const airlineCache = await watchAirlines(context);

@@ -18,6 +18,7 @@ const AIRLINES = [...airlineTable, FICTIONAL_AIRLINE].map(({ iata, icao, en, tr,
   name: { en, tr: tr ?? en },
   logoFileName: `logo-${iata}.png`,
   isMonogram: !icon,
+  version: 1,
   icon,
 }));
 

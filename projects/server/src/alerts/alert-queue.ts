@@ -4,6 +4,7 @@ import { fromKysely, PgBoss, type Queue, type WorkOptions } from "pg-boss";
 import type { Logger } from "pino";
 
 import type { Database } from "../db/database";
+import { STALL_TIMEOUT_OPTIONS } from "../db/stall-timeouts";
 import type { BackgroundTask } from "../lib/periodic-task";
 
 const QUEUE_OPTIONS = {
@@ -52,6 +53,7 @@ function getQueueName(platform: PushPlatform): string {
 export async function openAlertQueue(databaseUrl: string, logger: Logger): Promise<AlertQueue> {
   const stopController = new AbortController();
   const boss = new PgBoss({
+    ...STALL_TIMEOUT_OPTIONS,
     connectionString: databaseUrl,
     max: 3,
     useListenNotify: true,

@@ -10,7 +10,11 @@ const KEEP_ALIVE_DELAY_MS = 10_000;
 /** The connection pool or a transaction. Names are camelCase here and snake_case in SQL. */
 export type Database = Kysely<Tables>;
 
-export function createDatabase(databaseUrl: string, logger: Logger): Database {
+export function createDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  poolOptions: pg.PoolConfig = {},
+): Database {
   // Revisions and counts are bigint in SQL, and stay below Number.MAX_SAFE_INTEGER.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -21,6 +25,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types,
+    ...poolOptions,
   });
 
   // An "error" event without a listener ends the process. The pool listens only to idle clients.

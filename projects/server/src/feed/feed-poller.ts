@@ -1,5 +1,4 @@
 import { millisecondsInSecond } from "date-fns/constants";
-import { sql } from "kysely";
 
 import type { ServerContext } from "../context";
 import { startExclusiveTask } from "../db/exclusive-task";
@@ -39,8 +38,6 @@ export function createFeedPoll(
       coversFlight: (flight: StoredFlight) => reads.some((read) => isFlightCovered(read, flight)),
     };
     return database.transaction().execute(async (transaction) => {
-      // A process that stalls here would otherwise keep the next poller waiting on its row locks.
-      await sql`set local idle_in_transaction_session_timeout = '30s'`.execute(transaction);
       const result = await ingestFeedRead(transaction, feedRead, now, onFlightsChanged);
       await applyFlightRetention(transaction, now);
       for (const read of reads) await recordBoardRead(transaction, logger, read);

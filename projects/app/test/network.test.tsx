@@ -116,6 +116,20 @@ describe("delta refresh", () => {
     expect(listFlightNumbers()).toEqual(["TK0001", "TK0003"]);
   });
 
+  it("renders only the row that changed", async () => {
+    const { server } = await renderLoadedFlights([FLIGHT, OTHER_FLIGHT]);
+    // Each render of a row gives its texts a new style array.
+    const listRowStyles = () => screen.getAllByText("New York").map((text) => text.props.style);
+    const previousStyles = listRowStyles();
+    server.setData({ flights: [CHANGED_FLIGHT, OTHER_FLIGHT] });
+
+    await advancePolling();
+    await screen.findByText("F7");
+
+    const renderFlags = listRowStyles().map((style, index) => style !== previousStyles[index]);
+    expect(renderFlags).toEqual([true, false]);
+  });
+
   it("asks only for changes after a restart", async () => {
     const app = await renderLoadedFlights();
 

@@ -3,11 +3,12 @@ import type { TNode } from "@native-html/render";
 /** A cell this short, such as "27 min", counts as one word. */
 const MAX_UNWRAPPED_LENGTH = 8;
 
+/** Widths in em. */
 interface ColumnSize {
-  /** The length of the longest word, under which words would break. */
-  minLength: number;
-  /** The length of the longest cell, over which nothing wraps. */
-  maxLength: number;
+  /** The width of the longest word, under which words would break. */
+  minWidth: number;
+  /** The width of the longest cell, over which nothing wraps. */
+  maxWidth: number;
 }
 
 export function getNodeText(node: TNode): string {
@@ -20,6 +21,18 @@ export function listTableRows(node: TNode): TNode[][] {
   return [node.children.filter(({ tagName }) => tagName === "th" || tagName === "td")];
 }
 
+/** In em of Inter Bold. React Native cannot measure text before it is laid out. */
+function estimateCharacterWidth(character: string): number {
+  if ("ijlıIİ.,:' ".includes(character)) return 0.3;
+  if ("frt()".includes(character)) return 0.42;
+  if ("mwMW%".includes(character)) return 1;
+  return character === character.toLowerCase() ? 0.64 : 0.74;
+}
+
+function estimateTextWidth(text: string): number {
+  return Array.from(text, estimateCharacterWidth).reduce((sum, width) => sum + width, 0);
+}
+
 export function measureColumns(rows: TNode[][]): ColumnSize[] {
   const columnCount = Math.max(0, ...rows.map((cells) => cells.length));
   const textRows = rows.map((cells) => cells.map(getNodeText));
@@ -29,8 +42,8 @@ export function measureColumns(rows: TNode[][]): ColumnSize[] {
       text.length <= MAX_UNWRAPPED_LENGTH ? text : text.split(" "),
     );
     return {
-      minLength: Math.max(...words.map((word) => word.length)),
-      maxLength: Math.max(...texts.map((text) => text.length)),
+      minWidth: Math.max(...words.map(estimateTextWidth)),
+      maxWidth: Math.max(...texts.map(estimateTextWidth)),
     };
   });
 }

@@ -12,29 +12,28 @@ import { useServices } from "../../context/ServicesContext";
 import { getNodeText, listTableRows, measureColumns } from "../../lib/htmlTable";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { SPACING } from "../../theme/layout";
+import { TEXT_STYLES } from "../../theme/typography";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Divider from "../ui/Divider";
 
-/** The width in points of an average character of a cell at the default text size. */
-const CHARACTER_WIDTH = 8.2;
 const CELL_SPACING = SPACING.md;
 
 /** Wraps text in every column. Where words would break, each row becomes a labelled stack. */
 export default function HtmlTable({ tnode }: CustomRendererProps<TBlock>): ReactElement {
   const styles = useStyles();
-  const characterWidth = CHARACTER_WIDTH * useServices().device.getFontScale();
+  const fontSize = TEXT_STYLES.bodyMedium.fontSize * useServices().device.getFontScale();
   const rows = listTableRows(tnode);
   const headerCells = rows[0]?.every((cell) => cell.tagName === "th") ? rows[0] : undefined;
-  const columnStyles = measureColumns(rows).map(({ minLength, maxLength }) => ({
-    width: minLength * characterWidth,
-    flexGrow: 1 + maxLength - minLength,
+  const columnStyles = measureColumns(rows).map(({ minWidth, maxWidth }) => ({
+    width: minWidth * fontSize,
+    flexGrow: 1 + maxWidth - minWidth,
   }));
-  const minWidth = columnStyles.reduce<number>(
+  const minTableWidth = columnStyles.reduce<number>(
     (sum, { width }) => sum + width + CELL_SPACING,
     CELL_SPACING,
   );
-  const isStacked = minWidth > useContentWidth();
+  const isStacked = minTableWidth > useContentWidth();
 
   function renderColumns(cells: TNode[]): ReactElement {
     return (

@@ -29,13 +29,10 @@ function PlaceRow({ place, distanceMeters, onPress }: PlaceRowProps): ReactEleme
   const { t, language, localize } = useLocalization();
   const now = useNow();
   const name = localize(place.name);
-  const details = [
-    localize(CATEGORY_LABELS[place.category]),
-    localize(ZONE_LABELS[place.zone]),
-    distanceMeters
-      ? t("journey.distance", { meters: distanceMeters })
-      : place.nearestGate && t("places.nearGate", { gate: place.nearestGate }),
-  ];
+  const details = [localize(CATEGORY_LABELS[place.category]), localize(ZONE_LABELS[place.zone])];
+  const note = distanceMeters
+    ? t("journey.distance", { meters: distanceMeters })
+    : place.nearestGate && t("places.nearGate", { gate: place.nearestGate });
   const openingLabel = formatOpeningState(getOpeningState(place, now), language);
   const areaLabel = t(`placeAreas.${ZONES[place.zone].area}`);
 

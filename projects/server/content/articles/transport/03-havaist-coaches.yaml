@@ -101,6 +101,4 @@ mapPoints:
     label:
       en: Terminal
       tr: Terminal
-photoKeys:
-  - city-istiklal-tram
 updatedAt: "2027-01-09T12:00:00+03:00"

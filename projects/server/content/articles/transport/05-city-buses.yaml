@@ -58,6 +58,4 @@ mapPoints:
     label:
       en: Terminal
       tr: Terminal
-photoKeys:
-  - city-balat-houses
 updatedAt: "2027-01-09T12:00:00+03:00"

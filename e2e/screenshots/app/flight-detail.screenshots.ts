@@ -1,29 +1,17 @@
 import { buildCodeshare, buildFlight } from "@leylek/fixtures/factories";
 
-import { PHASE_FLIGHTS, toIsoTime } from "./phase-flights";
+import { PHASE_FLIGHTS, TO_LONDON, toIsoTime } from "./phase-flights";
 import { test } from "./screenshot-test";
 
 const FOOTER = /Main terminal|Ana terminal/;
 
 const LATER_FLIGHTS = [
-  buildFlight({
-    id: "tk0011",
-    operatingFlightNumber: "TK0011",
-    scheduledTime: toIsoTime("18:45"),
-    status: "on_time",
-  }),
-  buildFlight({
-    id: "tk0029",
-    operatingFlightNumber: "TK0029",
-    airportCode: "EWR",
-    scheduledTime: toIsoTime("19:30"),
-  }),
-  buildFlight({
-    id: "tk0003",
-    operatingFlightNumber: "TK0003",
-    scheduledTime: toIsoTime("07:45", "2027-01-10"),
-  }),
-];
+  ["TK1971", "LHR", toIsoTime("18:45")],
+  ["TK1997", "LGW", toIsoTime("19:30")],
+  ["TK1979", "LHR", toIsoTime("07:45", "2027-01-10")],
+].map(([id, airportCode, scheduledTime]) =>
+  buildFlight({ ...TO_LONDON, id, operatingFlightNumber: id, airportCode, scheduledTime }),
+);
 
 const LONG_NAME_FLIGHT = buildFlight({
   id: "long-names",
@@ -55,7 +43,7 @@ const CHANGE_EVENTS = [
 }));
 
 const DATA = {
-  flights: [...PHASE_FLIGHTS, LONG_NAME_FLIGHT],
+  flights: [...PHASE_FLIGHTS, ...LATER_FLIGHTS, LONG_NAME_FLIGHT],
   changeEventsByFlightId: { "gate-changed": CHANGE_EVENTS },
 };
 
@@ -97,15 +85,9 @@ test("codeshare number and lower sections", async ({ page, launchApp, captureScr
 
   await scrollToTop(page.getByRole("heading", { name: /What changed|Değişiklikler/ }));
   await captureScreen("flight-detail-timeline", page.getByText(FOOTER));
-});
 
-test("disruption help and pickup", async ({ page, launchApp, captureScreen }) => {
-  const flights = PHASE_FLIGHTS.filter(({ id }) => id === "cancelled" || id === "expected");
-  await launchApp({
-    path: "/flights/cancelled",
-    data: { flights: [...flights, ...LATER_FLIGHTS] },
-  });
-  await page.getByText(/^TK0003 · /).waitFor();
+  await openFlight(page, "cancelled");
+  await page.getByText(/^TK1979 · /).waitFor();
   await scrollToTop(page.getByRole("button", { name: /^(Rights|Olası)/ }));
   await captureScreen("flight-detail-later-flights", page.getByText(FOOTER));
 

@@ -4,6 +4,13 @@ export function toIsoTime(clockTime, date = "2027-01-09") {
   return `${date}T${clockTime}:00+03:00`;
 }
 
+export const TO_LONDON = {
+  operatingFlightNumber: "TK1985",
+  airportCode: "LHR",
+  cityName: { en: "London", tr: "Londra" },
+  countryCode: "GB",
+};
+
 const AT_GATE = { status: "on_time", checkInCounters: "F-H", gate: "F7" };
 const LANDED = { scheduledTime: toIsoTime("13:05"), estimatedTime: toIsoTime("13:27") };
 
@@ -52,8 +59,9 @@ const FLIGHTS_BY_ID = {
     status: "gate_closed",
   }),
   departed: buildFlight({ ...AT_GATE, scheduledTime: toIsoTime("13:30"), status: "departed" }),
-  cancelled: buildFlight({ status: "cancelled" }),
+  cancelled: buildFlight({ ...TO_LONDON, status: "cancelled" }),
   "long-delay": buildFlight({
+    ...TO_LONDON,
     scheduledTime: toIsoTime("22:50"),
     estimatedTime: toIsoTime("01:20", "2027-01-10"),
     status: "delayed",

@@ -2,6 +2,7 @@ import {
   type Flight,
   type FlightPhase,
   formatAirportDate,
+  getAirportDate,
   getEffectiveTime,
   getPickupWindow,
   STATUS_LABELS,
@@ -39,13 +40,14 @@ const FIXED_ADVICE_KEYS = {
 /** Returns the one fact that matters in the phase. */
 export function formatPhaseTitle(
   flight: Flight,
-  { kind }: FlightPhase,
+  { kind, departureNight }: FlightPhase,
   now: Date,
   { t, language }: Localization,
 ): string {
   const { gate, carousel, passengerInstruction } = flight;
   switch (kind) {
     case "upcoming": {
+      if (departureNight?.eveningDate === getAirportDate(now)) return t("phase.tonightTitle");
       const time = getEffectiveTime(flight);
       return joinLabelParts(getRelativeDayName(time, now, t), formatAirportDate(time, language));
     }

@@ -12,6 +12,7 @@ import FlightAlertsCard from "../components/alerts/FlightAlertsCard";
 import CodeshareCard from "../components/flightDetail/CodeshareCard";
 import FlightDetailFooter from "../components/flightDetail/FlightDetailFooter";
 import FlightDetailHeader from "../components/flightDetail/FlightDetailHeader";
+import DepartureTips from "../components/flightDetail/DepartureTips";
 import DisruptionHelp from "../components/flightDetail/DisruptionHelp";
 import FlightPhaseCard from "../components/flightDetail/FlightPhaseCard";
 import FlightTimeline from "../components/flightDetail/FlightTimeline";
@@ -71,6 +72,10 @@ export default function FlightDetailScreen({
   const carrier = getCarrierByNumber(flight, route.params.flightNumber);
   const phase = getFlightPhase(flight, now, feedCheckedAt);
 
+  function openArticle(articleId: string): void {
+    navigation.navigate("Article", { articleId });
+  }
+
   function handleSeeAllPlaces(): void {
     navigation.popTo("Tabs", { screen: "ShopAndDine", params: { nearFlightId: flight.id } });
   }
@@ -90,18 +95,19 @@ export default function FlightDetailScreen({
         <PickupCard
           flight={flight}
           phase={phase}
-          onOpenParking={() => navigation.navigate("Article", { articleId: MEETING_ARTICLE_ID })}
+          onOpenParking={() => openArticle(MEETING_ARTICLE_ID)}
           onOpenTransport={() => navigation.navigate("Services", { section: "transport" })}
         />
         {isDepartureDisrupted(flight) && (
           <DisruptionHelp
             flight={flight}
             onOpenFlight={(flightId) => navigation.push("FlightDetail", { flightId })}
-            onOpenRights={() => navigation.navigate("Article", { articleId: RIGHTS_ARTICLE_ID })}
+            onOpenRights={() => openArticle(RIGHTS_ARTICLE_ID)}
           />
         )}
         {savedFlight && <FlightAlertsCard savedFlight={savedFlight} />}
         <CodeshareCard flight={flight} leadingNumber={carrier.flightNumber} />
+        <DepartureTips flight={flight} phase={phase} onOpenArticle={openArticle} />
         <NearGateSection
           flight={flight}
           onOpenPlace={openPlace}

@@ -76,7 +76,7 @@ export default function ConnectionBreakdown({
 
 const useStyles = createThemedStyles((colors) => ({
   breakdown: { gap: SPACING.sm },
-  bar: { flexDirection: "row", gap: SPACING.xs, marginBottom: SPACING.xs },
+  bar: { flexDirection: "row", gap: SPACING.xs, marginVertical: SPACING.xs },
   segment: {
     minWidth: SPACING.sm,
     height: SPACING.sm,

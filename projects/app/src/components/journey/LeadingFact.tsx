@@ -1,6 +1,7 @@
-import { formatAirportDate, getEffectiveTime } from "@leylek/shared";
+import { formatAirportDate, getAirportDate, getEffectiveTime } from "@leylek/shared";
 import type { ReactElement } from "react";
 
+import { useNow } from "../../context/NowContext";
 import { useLocalization } from "../../i18n/useLocalization";
 import AppText from "../ui/AppText";
 import AssignmentFact from "./AssignmentFact";
@@ -8,14 +9,16 @@ import CheckInFact from "./CheckInFact";
 import Fact from "./Fact";
 import type { PhaseProps } from "./phaseAppearance";
 
-/** The one fact beside the time on Home: the date, the counters, the gate or the carousel. */
+/** The one fact beside the time on Home: a later date, the counters, the gate or the carousel. */
 export default function LeadingFact({ flight, phase }: PhaseProps): ReactElement {
   const { language } = useLocalization();
+  const time = getEffectiveTime(flight);
+  const isToday = getAirportDate(time) === getAirportDate(useNow());
+
   if (phase.kind === "check_in") return <CheckInFact flight={flight} phase={phase} isTrailing />;
-  if (phase.kind !== "upcoming" || flight.carousel !== null) {
+  if (phase.kind !== "upcoming" || isToday) {
     return <AssignmentFact flight={flight} phase={phase} hasPreviousValue />;
   }
-  const time = getEffectiveTime(flight);
   return (
     <Fact caption={formatAirportDate(time, language, "weekday")} isTrailing>
       <AppText variant="title">{formatAirportDate(time, language, "dayMonth")}</AppText>

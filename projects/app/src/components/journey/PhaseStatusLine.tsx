@@ -40,7 +40,9 @@ export default function PhaseStatusLine({
   const isInstructionShown = displayStatus === flight.passengerInstruction;
   const details = joinDetails(
     countdownMinutes !== null &&
-      t("phase.countdown", { duration: formatDuration(countdownMinutes, language) }),
+      t(`phase.${flight.direction}Countdown`, {
+        duration: formatDuration(countdownMinutes, language),
+      }),
     isOnAnotherDate && formatAirportDate(time, language),
     timeZoneNote,
   );

@@ -1,7 +1,7 @@
 import type { Flight, FlightPhase, FlightPhaseKind, Tone } from "@leylek/shared";
 import type { LucideIcon } from "lucide-react-native";
 import BaggageClaim from "lucide-react-native/icons/baggage-claim";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import CircleX from "lucide-react-native/icons/circle-x";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
 import DoorClosed from "lucide-react-native/icons/door-closed";
@@ -22,7 +22,7 @@ export interface PhaseProps {
 }
 
 export const PHASE_APPEARANCES: Record<FlightPhaseKind, { icon: LucideIcon; tone: Tone }> = {
-  upcoming: { icon: CalendarDays, tone: "neutral" },
+  upcoming: { icon: CalendarClock, tone: "neutral" },
   check_in: { icon: Luggage, tone: "success" },
   awaiting_gate: { icon: Hourglass, tone: "neutral" },
   gate: { icon: Footprints, tone: "info" },

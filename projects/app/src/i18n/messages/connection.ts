@@ -3,7 +3,7 @@ import { defineMessages } from "../defineMessages";
 export const connection = defineMessages({
   question: { en: "Is this a connection?", tr: "Bu bir aktarma mı?" },
   questionDetail: {
-    en: "{{arrival}}, then {{departure}}. We’ll check whether you have enough time.",
+    en: "{{arrival}}, then {{departure}}. We’ll check your time in between.",
     tr: "{{arrival}}, ardından {{departure}}. Sürenin yetip yetmediğine bakalım.",
   },
   one_booking: { en: "Yes, on one booking", tr: "Evet, tek rezervasyon" },
@@ -56,7 +56,7 @@ export const connection = defineMessages({
 
   separateTicketsTitle: { en: "Allow about {{duration}}", tr: "Yaklaşık {{duration}} ayırın" },
   separateTicketsAdvice: {
-    en: "On separate tickets you collect your bags and check in again. Coming from abroad, you enter Türkiye to do so, so visa rules apply.",
+    en: "On separate tickets you collect your bags and check in again. From abroad, that means entering Türkiye: check whether you need a visa.",
     tr: "Ayrı biletlerde bagajınızı alıp yeniden check-in yaparsınız. Yurt dışından geliyorsanız Türkiye’ye giriş yapacağınız için vize kuralları geçerlidir.",
   },
   cityTime: { en: "About {{duration}} in the city", tr: "Şehirde yaklaşık {{duration}}" },

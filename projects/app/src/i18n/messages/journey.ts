@@ -1,6 +1,8 @@
 import { defineMessages } from "../defineMessages";
 
 export const journey = defineMessages({
+  departureTips: { en: "Before you fly", tr: "Uçuştan önce" },
+
   passportControl: { en: "Passport control", tr: "Pasaport kontrolü" },
   domesticSecurity: { en: "Domestic security", tr: "İç hat güvenliği" },
   routeDescription: {
@@ -20,11 +22,11 @@ export const journey = defineMessages({
 
   pickupTitle: { en: "In the arrivals hall · estimate", tr: "Karşılama salonuna çıkış · tahmini" },
   internationalPickup: {
-    en: "Passport control and baggage usually take {{duration}} from landing.",
+    en: "Usually {{duration}} after landing, with passport control and baggage.",
     tr: "Pasaport kontrolü ve bagaj, inişten sonra genellikle {{duration}} sürer.",
   },
   domesticPickup: {
-    en: "The walk and baggage usually take {{duration}} from landing.",
+    en: "Usually {{duration}} after landing, with baggage.",
     tr: "Yürüyüş ve bagaj, inişten sonra genellikle {{duration}} sürer.",
   },
   parkingLink: { en: "Where to park and meet", tr: "Otopark ve buluşma yeri" },
@@ -47,7 +49,7 @@ export const journey = defineMessages({
   },
   rightsLink: { en: "Rights that may apply", tr: "Olası yolcu haklarınız" },
   rightsDetail: {
-    en: "Rebooking, refund, meals and compensation",
+    en: "Refunds, meals and compensation",
     tr: "Uçuş değişikliği, iade, ikram ve tazminat",
   },
 

@@ -1,6 +1,7 @@
 import { defineMessages } from "../defineMessages";
 
 export const phase = defineMessages({
+  tonightTitle: { en: "Tonight, after midnight", tr: "Bu gece, gece yarısından sonra" },
   checkInTitle: { en: "Check-in counters {{counters}}", tr: "Check-in kontuarı {{counters}}" },
   checkInOpenTitle: { en: "Check-in has opened", tr: "Check-in başladı" },
   awaitingGateTitle: { en: "Waiting for the gate", tr: "Kapı bilgisi bekleniyor" },
@@ -42,7 +43,7 @@ export const phase = defineMessages({
     tr: "Uçağı kaçırdıysanız havayolunuzun bankosuna gidin.",
   },
   cancelledAdvice: {
-    en: "Ask the airline about another flight or a refund.",
+    en: "Ask the airline to rebook or refund it.",
     tr: "Başka bir uçuş veya iade için havayoluna başvurun.",
   },
   divertedAdvice: {
@@ -64,7 +65,6 @@ export const phase = defineMessages({
 
   departureCountdown: { en: "Departs in {{duration}}", tr: "Kalkışa {{duration}}" },
   arrivalCountdown: { en: "Lands in {{duration}}", tr: "İnişe {{duration}}" },
-  countdown: { en: "in {{duration}}", tr: "{{duration}} kaldı" },
   previousValue: { en: "was {{value}}", tr: "önceki {{value}}" },
 
   progress: {

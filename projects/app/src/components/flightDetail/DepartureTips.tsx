@@ -1,0 +1,57 @@
+import type { FlightPhaseKind, Scope } from "@leylek/shared";
+import { Fragment, type ReactElement } from "react";
+
+import { useResource } from "../../hooks/useResource";
+import { useLocalization } from "../../i18n/useLocalization";
+import { ARTICLES_RESOURCE } from "../../services/api/contentResources";
+import { ARTICLE_SECTION_STYLES } from "../../theme/categoryStyles";
+import type { PhaseProps } from "../journey/phaseAppearance";
+import Card from "../ui/Card";
+import Divider from "../ui/Divider";
+import LinkRow from "../ui/LinkRow";
+import SectionHeader from "../ui/SectionHeader";
+
+const TIP_PHASE_KINDS = new Set<FlightPhaseKind>(["upcoming", "check_in", "awaiting_gate"]);
+
+const ARTICLE_IDS: Record<Scope, string[]> = {
+  international: ["check-in-and-security", "finding-your-gate", "duty-stamp"],
+  domestic: ["check-in-and-security", "finding-your-gate"],
+};
+
+interface DepartureTipsProps extends PhaseProps {
+  onOpenArticle: (articleId: string) => void;
+}
+
+/** Articles for a departure that has no gate yet, and therefore no route. */
+export default function DepartureTips({
+  flight,
+  phase,
+  onOpenArticle,
+}: DepartureTipsProps): ReactElement | null {
+  const { t, localize } = useLocalization();
+  const articles = useResource(ARTICLES_RESOURCE).data?.articles ?? [];
+  const tips = ARTICLE_IDS[flight.scope].flatMap((articleId) =>
+    articles.filter(({ id }) => id === articleId),
+  );
+  if (flight.direction === "arrival" || !TIP_PHASE_KINDS.has(phase.kind) || tips.length === 0)
+    return null;
+
+  return (
+    <>
+      <SectionHeader title={t("journey.departureTips")} />
+      <Card isPadded={false}>
+        {tips.map(({ id, section, title, summary }, index) => (
+          <Fragment key={id}>
+            {index > 0 && <Divider />}
+            <LinkRow
+              {...ARTICLE_SECTION_STYLES[section]}
+              title={localize(title)}
+              detail={localize(summary)}
+              onPress={() => onOpenArticle(id)}
+            />
+          </Fragment>
+        ))}
+      </Card>
+    </>
+  );
+}

@@ -68,17 +68,18 @@ export function planImport(sheet: PlaceSheet, places: StoredPlace[]): ImportPlan
 
   for (const [row, match] of matchRows(sheet.rows, places)) {
     const place = match.kind === "stored" ? match.place : undefined;
-    const name = place ? getLocalizedText(place.name, "en") : (getRowName(row) ?? "");
-    const summary = { rowNumber: row.rowNumber, placeId: place?.id ?? null, name };
+    const summary = { rowNumber: row.rowNumber, placeId: place?.id ?? null };
     const result = planWrite(row, match);
     if (result instanceof Map) {
+      const name = place ? getLocalizedText(place.name, "en") : (getRowName(row) ?? "");
       const errors = listErrors(sheet, row, result);
-      rows.push({ ...summary, outcome: "rejected", changes: [], errors });
+      rows.push({ ...summary, name, outcome: "rejected", changes: [], errors });
       continue;
     }
     const changes = listChanges(result);
     if (changes.length === 0) continue;
-    rows.push({ ...summary, outcome: place ? "changed" : "added", changes, errors: [] });
+    const name = getLocalizedText(result.current.name, "en");
+    rows.push({ ...summary, name, outcome: place ? "changed" : "added", changes, errors: [] });
     writes.push(result);
   }
 

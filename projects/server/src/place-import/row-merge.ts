@@ -17,7 +17,7 @@ import type { SheetRow } from "./sheet-reader";
 
 const sheetFieldsSchema = placeInputSchema.omit({ photos: true });
 /** The fields of a place that a sheet holds. */
-export type SheetFields = z.infer<typeof sheetFieldsSchema>;
+type SheetFields = z.infer<typeof sheetFieldsSchema>;
 
 type MergeResult = { fields: SheetFields; errors?: never } | { fields?: never; errors: RowErrors };
 

@@ -68,7 +68,8 @@ export function createAuthRouter(
   router.post("/sign-in/email", async (request, response) => {
     const credentials = parseStaffInput(signInInputSchema, request.body);
     const accountKey = hash("sha256", credentials.email);
-    const isKnownBrowser = request.signedCookies[knownBrowserCookieName] === accountKey;
+    const signedCookies = request.signedCookies as Record<string, unknown>;
+    const isKnownBrowser = signedCookies[knownBrowserCookieName] === accountKey;
     const source = { accountKey, isKnownBrowser };
 
     if (isKnownBrowser) {

@@ -3,8 +3,8 @@ import type { SavedFlight } from "@leylek/shared";
 import { useAlerts } from "../context/AlertsContext";
 import { useSettings } from "../context/SettingsContext";
 
-/** `blocked`: the flight's switch is on, but the app's switch or the system's permission is off. */
-export type AlertStatus = "on" | "off" | "blocked" | "pending" | "unavailable";
+/** `disabled` comes from Settings, and `blocked` from the system's permission. */
+export type AlertStatus = "on" | "off" | "disabled" | "blocked" | "pending" | "unavailable";
 
 const STATUSES_BY_TAG_STATUS = {
   confirmed: "on",
@@ -14,9 +14,10 @@ const STATUSES_BY_TAG_STATUS = {
 
 export function useAlertStatus({ flight, alertsOn }: SavedFlight): AlertStatus {
   const { isPermissionMissing, tags } = useAlerts();
-  const { pushEnabled } = useSettings().settings;
+  const { pushEnabled, alertTypes } = useSettings().settings;
   if (!alertsOn) return "off";
-  if (!pushEnabled || isPermissionMissing) return "blocked";
+  if (!pushEnabled || alertTypes.length === 0) return "disabled";
+  if (isPermissionMissing) return "blocked";
   const tag = tags.find(({ flightId }) => flightId === flight.id);
   return STATUSES_BY_TAG_STATUS[tag?.status ?? "pending"];
 }

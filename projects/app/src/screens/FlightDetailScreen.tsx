@@ -91,6 +91,7 @@ export default function FlightDetailScreen({
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
         <FlightPhaseCard flight={flight} phase={phase} />
+        {savedFlight && <FlightAlertsCard savedFlight={savedFlight} />}
         <GateRouteCard flight={flight} phase={phase} />
         <PickupCard
           flight={flight}
@@ -105,7 +106,6 @@ export default function FlightDetailScreen({
             onOpenRights={() => openArticle(RIGHTS_ARTICLE_ID)}
           />
         )}
-        {savedFlight && <FlightAlertsCard savedFlight={savedFlight} />}
         <CodeshareCard flight={flight} leadingNumber={carrier.flightNumber} />
         <DepartureTips flight={flight} phase={phase} onOpenArticle={openArticle} />
         <NearGateSection

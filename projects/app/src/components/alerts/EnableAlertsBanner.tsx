@@ -4,14 +4,13 @@ import { type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 
 import { useAlerts } from "../../context/AlertsContext";
 import { useSettings } from "../../context/SettingsContext";
-import { useSettingsChange } from "../../hooks/useSettingsChange";
 import { useLocalization } from "../../i18n/useLocalization";
 import { SPACING } from "../../theme/layout";
 import AppText from "../ui/AppText";
 import Banner from "../ui/Banner";
 import Touchable from "../ui/Touchable";
 
-/** Shown while the app's switch or the system's permission is off. A tap turns them on. */
+/** Shown while notifications are on in Settings but the system does not permit them. */
 export default function EnableAlertsBanner({
   style,
 }: {
@@ -20,24 +19,18 @@ export default function EnableAlertsBanner({
   const { t } = useLocalization();
   const { permission, isPermissionMissing, requestPermission } = useAlerts();
   const { pushEnabled } = useSettings().settings;
-  const changeSettings = useSettingsChange();
-  if (pushEnabled && !isPermissionMissing) return null;
+  if (!pushEnabled || !isPermissionMissing) return null;
 
   const isDenied = permission === "denied";
   const title = t("alerts.bannerTitle");
   const message = t(isDenied ? "alerts.bannerDeniedMessage" : "alerts.bannerMessage");
   const action = t(isDenied ? "alerts.openSettings" : "alerts.enable");
 
-  function handlePress(): void {
-    if (!pushEnabled) changeSettings({ pushEnabled: true });
-    if (isPermissionMissing) requestPermission();
-  }
-
   return (
     <Touchable
       accessibilityLabel={`${title} ${message} ${action}`}
       style={style}
-      onPress={handlePress}
+      onPress={requestPermission}
     >
       <Banner tone="info" icon={BellOff} title={title} message={message}>
         <AppText variant="detailStrong" color="info" style={styles.action}>

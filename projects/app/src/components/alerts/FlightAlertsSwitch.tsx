@@ -1,11 +1,11 @@
 import type { SavedFlight } from "@leylek/shared";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { useAlertStatus } from "../../hooks/useAlertStatus";
 import { useSavedFlightActions } from "../../hooks/useSavedFlightActions";
 import { useLocalization } from "../../i18n/useLocalization";
 import { joinLabelParts } from "../../lib/joinText";
+import { createThemedStyles } from "../../theme/createThemedStyles";
 import { SPACING } from "../../theme/layout";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
@@ -18,6 +18,7 @@ export default function FlightAlertsSwitch({
 }: {
   savedFlight: SavedFlight;
 }): ReactElement {
+  const styles = useStyles();
   const { t } = useLocalization();
   const { setAlertsOn } = useSavedFlightActions();
   const status = useAlertStatus(savedFlight);
@@ -39,7 +40,13 @@ export default function FlightAlertsSwitch({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { gap: SPACING.sm, paddingTop: 0, paddingBottom: SPACING.sm },
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.surfaceVariant,
+  },
   label: { flex: 1 },
-});
+}));

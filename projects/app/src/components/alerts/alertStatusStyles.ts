@@ -17,6 +17,7 @@ interface AlertStatusStyle {
 export const ALERT_STATUS_STYLES: Record<AlertStatus, AlertStatusStyle> = {
   on: { icon: BellRing, hue: "green", textColor: "textSecondary" },
   off: { icon: BellOff, hue: "slate", textColor: "textSecondary" },
+  disabled: { icon: BellOff, hue: "orange", textColor: "warning" },
   blocked: { icon: BellOff, hue: "orange", textColor: "warning" },
   pending: { icon: Hourglass, hue: "orange", textColor: "warning" },
   unavailable: { icon: TriangleAlert, hue: "red", textColor: "danger" },

@@ -1,6 +1,7 @@
 import type { SavedFlight } from "@leylek/shared";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { useSavedFlightActions } from "../../hooks/useSavedFlightActions";
@@ -47,17 +48,23 @@ export default function SwipeableFlightRow({
       overshootRight={false}
       childrenContainerStyle={styles.content}
       renderRightActions={renderDeleteButton}
-      onSwipeableWillOpen={() => setIsOpen(true)}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
     >
-      <SavedFlightRow savedFlight={savedFlight} onDelete={handleDelete} />
-      {savedFlight.flight.status !== "departed" && <FlightAlertsSwitch savedFlight={savedFlight} />}
+      <View style={isOpen && styles.inert}>
+        <SavedFlightRow savedFlight={savedFlight} onDelete={handleDelete} />
+        {savedFlight.flight.status !== "departed" && (
+          <FlightAlertsSwitch savedFlight={savedFlight} />
+        )}
+      </View>
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   content: { backgroundColor: colors.surface },
+  // The release that ends a swipe must not count as a tap.
+  inert: { pointerEvents: "none" },
   deleteButton: {
     width: DELETE_BUTTON_WIDTH,
     alignItems: "center",

@@ -4,29 +4,16 @@ export const alerts = defineMessages({
   channelName: { en: "Flight alerts", tr: "Uçuş bildirimleri" },
   on: { en: "Alerts on", tr: "Bildirimler açık" },
   off: { en: "Alerts off", tr: "Bildirimler kapalı" },
-  blocked: { en: "Alerts paused", tr: "Bildirimler duraklatıldı" },
+  disabled: { en: "Alerts off in Settings", tr: "Bildirimler Ayarlar’da kapalı" },
+  blocked: { en: "Alerts need permission", tr: "Bildirim izni gerekli" },
   pending: { en: "Alerts pending", tr: "Bildirimler beklemede" },
   unavailable: { en: "Alerts unavailable", tr: "Bildirimler kullanılamıyor" },
-  onHint: {
-    en: "You’ll hear about changes, even with the app closed.",
-    tr: "Uygulama kapalıyken de değişiklikleri haber veririz.",
-  },
-  offHint: {
-    en: "You won’t hear about changes to this flight.",
-    tr: "Bu uçuştaki değişiklikler bildirilmez.",
-  },
-  blockedHint: {
-    en: "They start when notifications are turned on.",
-    tr: "Bildirimleri açtığınızda başlar.",
-  },
-  pendingHint: {
-    en: "Not active yet. They start when the app is open and online.",
-    tr: "Henüz etkin değil. Uygulama açıkken bağlantı kurulunca başlar.",
-  },
-  unavailableHint: {
-    en: "We can’t send alerts for this flight. Check the airport screens.",
-    tr: "Bu uçuş için bildirim gönderemiyoruz. Havalimanı ekranlarını kontrol edin.",
-  },
+  onHint: { en: "Even when the app is closed", tr: "Uygulama kapalıyken de gelir" },
+  offHint: { en: "You won’t hear about changes", tr: "Değişiklikler bildirilmez" },
+  disabledHint: { en: "Turn on notifications in Settings", tr: "Ayarlar’dan bildirimleri açın" },
+  blockedHint: { en: "Allow notifications to get them", tr: "Almak için bildirimlere izin verin" },
+  pendingHint: { en: "Not active until the app is online", tr: "Uygulama bağlanınca başlar" },
+  unavailableHint: { en: "Check the airport screens", tr: "Havalimanı ekranlarını izleyin" },
   bannerTitle: { en: "Notifications are off.", tr: "Bildirimler kapalı." },
   bannerMessage: {
     en: "Turn them on to hear about gate changes and delays.",

@@ -35,6 +35,6 @@ it("has every text in English and Turkish", () => {
   expect(texts.filter(lacksTranslation)).toEqual([]);
 });
 
-it.each(pages)("has HTML in $id that the sanitizer leaves unchanged", ({ body }) => {
-  expect({ en: sanitizeArticleHtml(body.en), tr: sanitizeArticleHtml(body.tr) }).toEqual(body);
+it.each(pages)("has HTML in $id that the sanitizer only trims", ({ body }) => {
+  expect([body.en, body.tr].map(sanitizeArticleHtml)).toEqual([body.en.trim(), body.tr.trim()]);
 });

@@ -42,7 +42,7 @@ function selectEncoding(request: Request): ContentEncoding {
 export function sendSnapshot(request: Request, response: Response, snapshot: Snapshot): void {
   response.setHeader("ETag", snapshot.etag);
   response.setHeader("Cache-Control", "no-cache");
-  response.setHeader("Vary", "Accept-Encoding");
+  response.vary("Accept-Encoding");
 
   if (hasMatchingEtag(request, snapshot.etag)) {
     response.status(304).end();

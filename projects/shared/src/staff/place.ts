@@ -20,7 +20,7 @@ import {
 import { photoListInputSchema, staffPhotoSchema } from "./image";
 
 export const MAX_FEATURED_PLACE_COUNT = 12;
-export const FLOOR_RANGE = { min: -5, max: 9 } as const;
+const FLOOR_RANGE = { min: -5, max: 9 } as const;
 const MAX_COORDINATE_METERS = 999;
 
 const TIME_MESSAGE = "Enter a time such as 06:00.";

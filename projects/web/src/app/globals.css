@@ -37,7 +37,7 @@
   --text-title: 1.75rem;
   --text-title--line-height: 1.2;
   --text-title--font-weight: 900;
-  --text-title--letter-spacing: -0.03em;
+  --text-title--letter-spacing: -0.02em;
   --text-heading: 1.125rem;
   --text-heading--line-height: 1.3;
   --text-heading--font-weight: 800;
@@ -53,7 +53,6 @@
     color-scheme: light dark;
     /* Keeps a focused field clear of the sticky save bar. */
     scroll-padding-block: 4rem 11rem;
-    scrollbar-gutter: stable;
 
     @variant dark {
       --color-background: #0a0a0f;

@@ -2,7 +2,13 @@ import "./rich-text.css";
 
 import { EditorContent, useEditor } from "@tiptap/react";
 import { clsx } from "clsx";
-import { type ReactElement, useEffect, useImperativeHandle, useRef } from "react";
+import {
+  type KeyboardEvent,
+  type ReactElement,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from "react";
 import { type ControllerRenderProps, useController } from "react-hook-form";
 
 import { type ControlAttributes, Field } from "@/components/form/field";
@@ -24,6 +30,7 @@ function RichTextEditor({
   onChange,
   ref,
 }: RichTextEditorProps): ReactElement {
+  const containerRef = useRef<HTMLDivElement>(null);
   const shownValueRef = useRef(value);
   const editor = useEditor({
     extensions: EDITOR_EXTENSIONS,
@@ -54,15 +61,25 @@ function RichTextEditor({
     editor.commands.setContent(toEditorHtml(value), { emitUpdate: false });
   }, [editor, value]);
 
+  // Tab moves between the cells of a table, so the keyboard needs another way to the toolbar.
+  function handleKeyDown({ key }: KeyboardEvent): void {
+    if (key === "Escape") containerRef.current?.querySelector("button")?.focus();
+  }
+
   return (
     <div
+      ref={containerRef}
       className={clsx(
         "flex h-144 flex-col overflow-hidden rounded-xl border -outline-offset-1 has-[.rich-text:focus]:outline-2",
         attributes["aria-invalid"] ? "border-danger" : "border-control-border",
       )}
     >
       {editor && <EditorToolbar editor={editor} label={label} />}
-      <EditorContent editor={editor} className="min-h-0 flex-1 overflow-y-auto" />
+      <EditorContent
+        editor={editor}
+        onKeyDown={handleKeyDown}
+        className="min-h-0 flex-1 overflow-y-auto"
+      />
     </div>
   );
 }
@@ -71,7 +88,11 @@ function RichTextEditor({
 export function RichTextField({ name, ...props }: NamedFieldProps): ReactElement {
   const { field, fieldState } = useController<Record<string, string>>({ name });
   return (
-    <Field {...props} error={fieldState.error?.message}>
+    <Field
+      {...props}
+      hint="Esc moves from the text to the toolbar."
+      error={fieldState.error?.message}
+    >
       {(attributes) => <RichTextEditor {...field} label={props.label} attributes={attributes} />}
     </Field>
   );

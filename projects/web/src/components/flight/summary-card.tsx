@@ -81,12 +81,14 @@ export function SummaryCard({ flight, phase, now, language }: SummaryCardProps):
           </div>
         )}
       </dl>
-      <p className="flex flex-wrap items-center gap-2 text-detail font-bold">
+      <p className="flex flex-wrap items-center justify-between gap-2 text-detail font-bold">
         <span aria-live="polite">
           <Chip tone={STATUS_TONES[status]}>{formatFlightStatus(flight, now, language)}</Chip>
         </span>
         {phase.countdownMinutes !== null &&
-          messages.formatCountdown(formatDuration(phase.countdownMinutes, language))}
+          messages.formatCountdown[flight.direction](
+            formatDuration(phase.countdownMinutes, language),
+          )}
       </p>
       <FlightProgress status={status} language={language} />
     </section>

@@ -1,8 +1,10 @@
+import type { Language } from "@leylek/shared";
 import { CircleAlert } from "lucide-react";
 import { type ReactElement, type ReactNode, useId } from "react";
 
 export interface ControlAttributes {
   id: string;
+  lang: Language;
   "aria-invalid": boolean;
   "aria-describedby": string;
 }
@@ -21,12 +23,21 @@ interface FieldProps {
   label: string;
   isLabelHidden?: boolean;
   hint?: string;
+  /** The language of the typed text. */
+  language?: Language;
   error: string | undefined;
   children: (attributes: ControlAttributes) => ReactNode;
 }
 
 /** Ties a label, a hint and an error to the control that `children` renders. */
-export function Field({ label, isLabelHidden, hint, error, children }: FieldProps): ReactElement {
+export function Field({
+  label,
+  isLabelHidden,
+  hint,
+  language = "en",
+  error,
+  children,
+}: FieldProps): ReactElement {
   const id = useId();
   const descriptionId = useId();
   return (
@@ -34,7 +45,12 @@ export function Field({ label, isLabelHidden, hint, error, children }: FieldProp
       <label htmlFor={id} className={isLabelHidden ? "sr-only" : "text-detail font-bold"}>
         {label}
       </label>
-      {children({ id, "aria-invalid": error !== undefined, "aria-describedby": descriptionId })}
+      {children({
+        id,
+        lang: language,
+        "aria-invalid": error !== undefined,
+        "aria-describedby": descriptionId,
+      })}
       <div id={descriptionId} className="text-detail text-secondary empty:hidden">
         {error ? <FieldError message={error} /> : hint}
       </div>

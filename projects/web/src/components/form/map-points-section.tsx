@@ -1,70 +1,22 @@
-import {
-  type MapPoint,
-  TERMINAL_LAYOUT,
-  type TerminalPoint,
-  toLatLng,
-  toTerminalPoint,
-} from "@leylek/shared";
+import { TERMINAL_LAYOUT } from "@leylek/shared";
 import type { PageInput } from "@leylek/shared/staff";
-import { clsx } from "clsx";
-import { mapValues, round } from "es-toolkit";
-import { Crosshair, Plus, Trash2 } from "lucide-react";
+import { Crosshair, Plus, X } from "lucide-react";
 import { type ReactElement, useState } from "react";
-import { useFieldArray, useFormContext, useFormState, useWatch } from "react-hook-form";
+import { useFieldArray, useFormState } from "react-hook-form";
 
 import { SectionCard } from "@/components/portal/section-card";
 import { Button, IconButton } from "@/components/ui/button";
 
 import { FieldError } from "./field";
-import { PositionPicker } from "./position-picker";
+import { MapPointDiagram, toCoordinates } from "./map-point-diagram";
 import { LocalizedFields, NumberField } from "./text-fields";
 
-/** About one metre. */
-const COORDINATE_DECIMAL_COUNT = 5;
-
-function toCoordinates(position: TerminalPoint): Pick<MapPoint, "lat" | "lng"> {
-  return mapValues(toLatLng(position), (degrees) => round(degrees, COORDINATE_DECIMAL_COUNT));
-}
-
-function MapPointPicker({ selectedIndex }: { selectedIndex: number }): ReactElement {
-  const { setValue } = useFormContext<PageInput>();
-  const positions = useWatch<PageInput, "mapPoints">({ name: "mapPoints" }).map(toTerminalPoint);
-
-  function moveSelectedPoint(position: TerminalPoint): void {
-    const { lat, lng } = toCoordinates(position);
-    const options = { shouldDirty: true, shouldValidate: true };
-    setValue(`mapPoints.${selectedIndex}.lat`, lat, options);
-    setValue(`mapPoints.${selectedIndex}.lng`, lng, options);
-  }
-
-  return (
-    <PositionPicker
-      label={`Position of point ${selectedIndex + 1}`}
-      position={positions[selectedIndex] ?? null}
-      onChange={moveSelectedPoint}
-    >
-      {positions.map(({ x, y }, index) => (
-        <g key={index} transform={`translate(${x} ${y})`}>
-          <circle r={34} className="fill-primary" />
-          <text dy="0.35em" fontSize={42} className="fill-surface">
-            {index + 1}
-          </text>
-        </g>
-      ))}
-    </PositionPicker>
-  );
-}
+const NEW_POINT = { label: { en: "", tr: "" }, ...toCoordinates(TERMINAL_LAYOUT.passportControl) };
 
 export function MapPointsSection(): ReactElement {
   const { fields, append, remove } = useFieldArray<PageInput, "mapPoints">({ name: "mapPoints" });
   const listError = useFormState<PageInput>().errors.mapPoints;
-  const [chosenIndex, setChosenIndex] = useState(0);
-  const selectedIndex = Math.min(chosenIndex, fields.length - 1);
-
-  function addPoint(): void {
-    append({ label: { en: "", tr: "" }, ...toCoordinates(TERMINAL_LAYOUT.passportControl) });
-    setChosenIndex(fields.length);
-  }
+  const [selectedId, setSelectedId] = useState<string | null>(null);
 
   return (
     <SectionCard
@@ -79,21 +31,18 @@ export function MapPointsSection(): ReactElement {
                 key={id}
                 role="group"
                 aria-label={`Point ${index + 1}`}
-                className={clsx(
-                  "space-y-2 rounded-xl border px-4 pt-2 pb-4",
-                  index === selectedIndex && "border-accent",
-                )}
+                className="space-y-2 rounded-xl border px-4 pt-2 pb-4 has-aria-pressed:bg-surface-variant"
               >
                 <div className="flex items-center">
                   <h3 className="mr-auto font-extrabold">Point {index + 1}</h3>
                   <IconButton
                     icon={Crosshair}
                     label={`Move point ${index + 1} on the diagram`}
-                    aria-pressed={index === selectedIndex}
-                    onClick={() => setChosenIndex(index)}
+                    aria-pressed={id === selectedId}
+                    onClick={() => setSelectedId(id === selectedId ? null : id)}
                   />
                   <IconButton
-                    icon={Trash2}
+                    icon={X}
                     label={`Remove point ${index + 1}`}
                     onClick={() => remove(index)}
                   />
@@ -107,12 +56,12 @@ export function MapPointsSection(): ReactElement {
             ))}
           </div>
           <div className="sticky top-4">
-            <MapPointPicker selectedIndex={selectedIndex} />
+            <MapPointDiagram selectedIndex={fields.findIndex(({ id }) => id === selectedId)} />
           </div>
         </div>
       )}
       <FieldError message={listError?.root?.message ?? listError?.message} />
-      <Button icon={Plus} onClick={addPoint} className="self-start">
+      <Button icon={Plus} onClick={() => append(NEW_POINT)} className="self-start">
         Add a map point
       </Button>
     </SectionCard>

@@ -1,4 +1,4 @@
-import { ArrowDown, ArrowUp, Trash2 } from "lucide-react";
+import { ArrowDown, ArrowUp, X } from "lucide-react";
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/ui/button";
@@ -30,7 +30,7 @@ export function OrderButtons(props: OrderButtonsProps): ReactElement {
         aria-disabled={isLast}
         onClick={isLast ? undefined : () => onMove(index, index + 1)}
       />
-      <IconButton icon={Trash2} label={`Remove ${itemLabel}`} onClick={() => onRemove(index)} />
+      <IconButton icon={X} label={`Remove ${itemLabel}`} onClick={() => onRemove(index)} />
     </div>
   );
 }

@@ -10,7 +10,7 @@ import {
 
 import { TerminalDiagram } from "@/components/terminal-diagram";
 
-const VIEW_BOX = getTerminalViewBox([TERMINAL_LAYOUT.metroStation], 5 / 4);
+export const PICKER_VIEW_BOX = getTerminalViewBox([TERMINAL_LAYOUT.metroStation], 5 / 4);
 const STEP_METERS = 10;
 const LARGE_STEP_METERS = 50;
 
@@ -23,8 +23,8 @@ const DIRECTIONS_BY_KEY: Record<string, TerminalPoint> = {
 
 function clampToViewBox({ x, y }: TerminalPoint): TerminalPoint {
   return {
-    x: Math.round(clamp(x, VIEW_BOX.x, VIEW_BOX.x + VIEW_BOX.width)),
-    y: Math.round(clamp(y, VIEW_BOX.y, VIEW_BOX.y + VIEW_BOX.height)),
+    x: Math.round(clamp(x, PICKER_VIEW_BOX.x, PICKER_VIEW_BOX.x + PICKER_VIEW_BOX.width)),
+    y: Math.round(clamp(y, PICKER_VIEW_BOX.y, PICKER_VIEW_BOX.y + PICKER_VIEW_BOX.height)),
   };
 }
 
@@ -71,7 +71,7 @@ export function PositionPicker({
         aria-label={label}
         aria-describedby={descriptionId}
         tabIndex={0}
-        viewBox={VIEW_BOX}
+        viewBox={PICKER_VIEW_BOX}
         hasCarParks
         onClick={handleClick}
         onKeyDown={handleKeyDown}

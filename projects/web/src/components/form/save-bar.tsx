@@ -22,7 +22,7 @@ export function SaveBar(props: SaveBarProps): ReactElement {
   const isConflict = saveError?.code === "edit_conflict";
 
   return (
-    <div className="card sticky bottom-4 z-10 space-y-3 p-3 shadow-[0_4px_24px_rgb(0_0_0/10%)]">
+    <div className="card sticky bottom-4 z-10 space-y-3 border-control-border p-3 shadow-[0_4px_24px_rgb(0_0_0/10%)]">
       {isConflict && (
         <Notice
           tone="warning"

@@ -36,6 +36,7 @@ export function StaffForm<Input, Saved extends FieldValues>({
   const { defaultValues = {}, errors, isDirty, isReady, isSubmitting } = form.formState;
   const [saveError, setSaveError] = useState<ApiError | null>(null);
   const [isNavigating, startNavigation] = useTransition();
+  const hasFieldErrors = Object.keys(errors).length > 0;
   useLeaveConfirmation(isDirty);
 
   /** Loads `record` into the form, and applies the edits made since `baseValues` to it. */
@@ -65,6 +66,8 @@ export function StaffForm<Input, Saved extends FieldValues>({
     <FormProvider {...form}>
       <form
         noValidate
+        // A change can resolve another field's error, as a Turkish name does for the English one.
+        onChange={hasFieldErrors ? () => void form.trigger() : undefined}
         onSubmit={(event) => {
           setSaveError(null);
           void form.handleSubmit(saveInput)(event);
@@ -77,7 +80,7 @@ export function StaffForm<Input, Saved extends FieldValues>({
             submitLabel={submitLabel}
             isDirty={isDirty}
             isSaving={isSubmitting || isNavigating}
-            hasFieldErrors={Object.keys(errors).length > 0}
+            hasFieldErrors={hasFieldErrors}
             saveError={saveError}
             onMerge={() => rebaseEdits(defaultValues, storedValues)}
           />

@@ -1,3 +1,4 @@
+import type { Language } from "@leylek/shared";
 import type { ComponentType, ReactElement } from "react";
 import { useController } from "react-hook-form";
 
@@ -10,6 +11,7 @@ export interface NamedFieldProps {
   name: string;
   label: string;
   hint?: string;
+  language?: Language;
 }
 
 interface TextFieldProps extends NamedFieldProps {
@@ -107,7 +109,7 @@ export function LocalizedFields({
   return (
     <div className="grid gap-4 md:grid-cols-2">
       <Component name={`${name}.en`} label={`${label} (English)`} />
-      <Component name={`${name}.tr`} label={`${label} (Turkish)`} />
+      <Component name={`${name}.tr`} label={`${label} (Turkish)`} language="tr" />
     </div>
   );
 }

@@ -28,7 +28,10 @@ const en = {
   notFoundMessage:
     "Flights are kept for two days. Ask for a new link, or search in the Leylek app.",
   departureSteps: ["Check-in", "Go to gate", "Boarding", "Departed"],
-  formatCountdown: (duration: string) => `in ${duration}`,
+  formatCountdown: {
+    departure: (duration: string) => `Departs in ${duration}`,
+    arrival: (duration: string) => `Lands in ${duration}`,
+  },
   formatOperator: (airline: string) => `Operated by ${airline}`,
   formatNewAssignment: {
     gate: (gate: string) => `New gate ${gate}.`,
@@ -72,7 +75,10 @@ const tr: typeof en = {
   notFoundMessage:
     "Uçuşlar iki gün saklanır. Yeni bir bağlantı isteyin veya Leylek uygulamasında arayın.",
   departureSteps: ["Kontuar", "Kapı", "Biniş", "Kalkış"],
-  formatCountdown: (duration) => `${duration} sonra`,
+  formatCountdown: {
+    departure: (duration) => `Kalkışa ${duration}`,
+    arrival: (duration) => `İnişe ${duration}`,
+  },
   formatOperator: (airline) => `Uçuşu yapan: ${airline}`,
   formatNewAssignment: {
     gate: (gate) => `Yeni kapı ${gate}.`,

@@ -26,7 +26,7 @@ export function StateMessage({
       </span>
       <Title className="text-heading wrap-anywhere">{title}</Title>
       <p className="mt-2 text-balance text-secondary">{message}</p>
-      {children && <div className="mt-6">{children}</div>}
+      {children && <div className="mt-6 *:min-w-28">{children}</div>}
     </div>
   );
 }

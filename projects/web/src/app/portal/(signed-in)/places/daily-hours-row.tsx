@@ -44,7 +44,7 @@ export function DailyHoursRow(props: DailyHoursRowProps): ReactElement {
                 type="time"
                 value={hours[key]}
                 onChange={({ target }) => onChange({ ...hours, [key]: target.value })}
-                className="control"
+                className="control max-sm:[&::-webkit-calendar-picker-indicator]:hidden"
               />
             )}
           </Field>

@@ -38,7 +38,7 @@ export function HoursSection(): ReactElement {
   function selectMode(mode: HoursMode): void {
     if (hours) setPreviousHours(hours);
     setOpen24(mode === "open24");
-    setHours(mode === "weekly" ? previousHours : null);
+    setHours(mode === "weekly" ? (hours ?? previousHours) : null);
   }
 
   return (
@@ -64,7 +64,7 @@ export function HoursSection(): ReactElement {
           </label>
         ))}
       </div>
-      {hours ? (
+      {hours && !open24 ? (
         <div className="flex flex-col gap-2">
           {WEEKDAY_LABELS.map(({ long, short }, index) => (
             <DailyHoursRow
@@ -77,7 +77,7 @@ export function HoursSection(): ReactElement {
             />
           ))}
           <p className="py-1 text-detail text-secondary">
-            A closing time before the opening time falls on the next day.
+            Hours such as 18:00 to 03:00 run overnight.
           </p>
           <Button icon={CopyCheck} onClick={() => setHours(repeatDaily(hours[0] ?? null))}>
             Copy Monday to every day

@@ -23,6 +23,11 @@ interface ImportPreviewProps extends PreviewedSheet {
   onDiscard: () => void;
 }
 
+// The preview replaces the file input, which had the keyboard focus.
+function focusElement(element: HTMLElement | null): void {
+  element?.focus();
+}
+
 export function ImportPreview({ file, preview, onDiscard }: ImportPreviewProps): ReactElement {
   const router = useRouter();
   const [error, setError] = useState<ApiError | null>(null);
@@ -44,12 +49,16 @@ export function ImportPreview({ file, preview, onDiscard }: ImportPreviewProps):
       <section aria-label="Preview" className="card flex flex-col gap-4 p-4 sm:p-6">
         <div className="flex flex-wrap items-center gap-2">
           <div className="mr-auto">
-            <h2 className="text-heading wrap-anywhere">Preview of {file.name}</h2>
+            <h2
+              ref={focusElement}
+              tabIndex={-1}
+              className="text-heading wrap-anywhere outline-none"
+            >
+              Preview of {file.name}
+            </h2>
             <p className="mt-1 text-sm text-secondary">Nothing has changed yet.</p>
           </div>
-          <Button autoFocus onClick={onDiscard}>
-            Choose another sheet
-          </Button>
+          <Button onClick={onDiscard}>Choose another sheet</Button>
           <Button
             variant="primary"
             disabled={rejectedCount > 0 || addedCount + changedCount === 0}

@@ -1,7 +1,7 @@
 import type { PlaceImportRow } from "@leylek/shared/staff";
 import { partition } from "es-toolkit";
 import { CircleCheck } from "lucide-react";
-import { Fragment, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { type Column, DataTable } from "@/components/portal/data-table";
 import { Button } from "@/components/ui/button";
@@ -20,24 +20,23 @@ const OUTCOME_CHIPS = {
 
 function RowDetails({ row }: { row: PlaceImportRow }): ReactElement {
   return (
-    <dl className="grid grid-cols-[8rem_1fr] gap-x-3 gap-y-1 wrap-anywhere">
+    <dl className="flex flex-wrap gap-1.5 text-detail wrap-anywhere">
       {row.errors.map(({ column, value, message }) => (
-        <Fragment key={column + message}>
-          <dt className="text-secondary">{column}</dt>
-          <dd>
-            {value && `“${value}” `}
-            <span className="font-medium text-danger">{message}</span>
-          </dd>
-        </Fragment>
+        <div key={column + message} className="w-full">
+          <dt className="font-bold">
+            {column}: {value || EMPTY_VALUE}
+          </dt>
+          <dd className="text-danger">{message}</dd>
+        </div>
       ))}
       {row.changes.map(({ column, previousValue, value }) => (
-        <Fragment key={column}>
-          <dt className="text-secondary">{column}</dt>
+        <div key={column} className="flex gap-2 rounded-lg bg-surface-variant px-2 py-1">
+          <dt className="shrink-0 text-secondary">{column}</dt>
           <dd>
             {previousValue && <del className="mr-2 text-secondary">{previousValue}</del>}
-            <ins className="font-medium no-underline">{value || EMPTY_VALUE}</ins>
+            <ins className="font-semibold no-underline">{value || EMPTY_VALUE}</ins>
           </dd>
-        </Fragment>
+        </div>
       ))}
     </dl>
   );

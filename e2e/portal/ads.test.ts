@@ -1,0 +1,57 @@
+import { expect } from "@playwright/test";
+
+import { chooseFile, getAlert, openForm, saveForm } from "./support/page-actions";
+import { staffTest as test } from "./support/portal-test";
+import { buildImageFile } from "./support/test-files";
+
+async function publishAd(page, altText) {
+  await openForm(page, "/portal/ads/new");
+  await chooseFile(page, "Upload the banner", await buildImageFile(1200, 300));
+  await page.getByRole("img", { name: "The current banner" }).waitFor();
+  await page.getByLabel("What the banner says").fill(altText);
+  await page.getByLabel("Link").fill("https://example.com/offer");
+  await page.getByLabel("Language").selectOption("Turkish");
+  await page.getByLabel("Start").fill("2020-01-01T09:00");
+  await page.getByLabel("End").fill("2099-01-01T18:30");
+  await saveForm(page);
+}
+
+test("serves a published ad, in Istanbul time, under a new ETag", async ({
+  page,
+  readPublicApi,
+}) => {
+  const { etag } = await readPublicApi("/ads");
+
+  await publishAd(page, "Boğaz turu");
+
+  const adList = await readPublicApi("/ads");
+  expect(adList.etag).not.toBe(etag);
+  expect(adList.ads).toContainEqual(
+    expect.objectContaining({
+      altText: "Boğaz turu",
+      language: "tr",
+      linkUrl: "https://example.com/offer",
+      endsAt: "2099-01-01T18:30:00+03:00",
+    }),
+  );
+});
+
+test("stops serving a deleted ad", async ({ page, readPublicApi }) => {
+  await publishAd(page, "Eski kampanya");
+  await page.getByRole("link", { name: "Eski kampanya" }).click();
+  page.once("dialog", (dialog) => dialog.accept());
+
+  await page.getByRole("button", { name: "Delete ad" }).click();
+  await page.waitForURL("/portal/ads");
+
+  const { ads } = await readPublicApi("/ads");
+  expect(ads.map(({ altText }) => altText)).not.toContain("Eski kampanya");
+});
+
+test("says why a banner of another shape is refused", async ({ page }) => {
+  await openForm(page, "/portal/ads/new");
+
+  await chooseFile(page, "Upload the banner", await buildImageFile(600, 600));
+
+  await expect(getAlert(page)).toContainText(/600 ?× ?600/);
+});

@@ -1,14 +1,18 @@
-import { createDatabase } from "@leylek/server/db/database";
-import { createLogger } from "@leylek/server/lib/logger";
 import { alertTypeSchema } from "@leylek/shared";
 import { sql } from "kysely";
 
-/** Gives each flight at `gate` `tagsPerFlight` devices, half on each platform, with one tag each. */
+import { createDatabase } from "../../src/db/database";
+import { createLogger } from "../../src/lib/logger";
+
+/**
+ * Tags each flight at `gate` on `tagsPerFlight` new devices, half on each platform.
+ * Returns the push tokens of all devices.
+ */
 export async function seedTags(
   databaseUrl: string,
   gate: string,
   tagsPerFlight: number,
-): Promise<void> {
+): Promise<string[]> {
   const database = createDatabase(databaseUrl, createLogger("warn"));
   await sql`
     with seeds as materialized (
@@ -32,5 +36,7 @@ export async function seedTags(
   `.execute(database);
   // In production, autovacuum gathers statistics while the tags accumulate.
   await sql`analyze devices, tags, flights`.execute(database);
+  const devices = await database.selectFrom("devices").select("token").execute();
   await database.destroy();
+  return devices.map((device) => device.token);
 }

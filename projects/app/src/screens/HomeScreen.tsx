@@ -1,4 +1,5 @@
 import { formatAirportDate } from "@leylek/shared";
+import { useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -10,17 +11,20 @@ import HomeFlights from "../components/home/HomeFlights";
 import Shortcuts from "../components/home/Shortcuts";
 import WeatherCard from "../components/home/WeatherCard";
 import FlightDataBanner from "../components/status/FlightDataBanner";
+import OfflineContentBanner from "../components/status/OfflineContentBanner";
 import Screen from "../components/ui/Screen";
 import ScreenHeader from "../components/ui/ScreenHeader";
 import { useNow } from "../context/NowContext";
 import { useSavedFlights } from "../context/SavedFlightsContext";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
+import { useResource } from "../hooks/useResource";
 import { useSavedFlightPolling } from "../hooks/useSavedFlightPolling";
 import { useTimeZoneNote } from "../hooks/useTimeZoneNote";
 import { useLocalization } from "../i18n/useLocalization";
 import { APP_NAME } from "../lib/appVersion";
 import { joinDetails } from "../lib/joinText";
 import { useAppNavigation } from "../navigation/useAppNavigation";
+import { PLACES_RESOURCE } from "../services/api/contentResources";
 import { SCREEN_GUTTER, SPACING } from "../theme/layout";
 
 export default function HomeScreen(): ReactElement {
@@ -29,8 +33,10 @@ export default function HomeScreen(): ReactElement {
   const date = formatAirportDate(useNow(), language);
   const subtitle = joinDetails(useTimeZoneNote() ?? t("homeFlights.airport"), date);
   const savedFlights = useSavedFlights();
-  const { isOffline, feedCheckedAt, refresh } = useSavedFlightPolling();
-  const refreshControl = usePullToRefresh(refresh);
+  const { isOffline, feedCheckedAt } = useSavedFlightPolling();
+  const isContentOffline = useResource(PLACES_RESOURCE).isOffline;
+  const queryClient = useQueryClient();
+  const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: "active" }));
 
   function handleSearch(): void {
     navigation.navigate("Tabs", { screen: "Flights", params: { shouldStartSearch: true } });
@@ -47,6 +53,7 @@ export default function HomeScreen(): ReactElement {
           {savedFlights.length > 0 && (
             <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
           )}
+          {savedFlights.length === 0 && isContentOffline && <OfflineContentBanner />}
           <HomeFlights
             savedFlights={savedFlights}
             onFindFlight={() => navigation.navigate("Tabs", { screen: "Flights" })}

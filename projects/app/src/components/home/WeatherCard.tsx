@@ -17,6 +17,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useNow } from "../../context/NowContext";
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useResource } from "../../hooks/useResource";
 import { useLocalization } from "../../i18n/useLocalization";
 import { isNightAtAirport } from "../../lib/daylight";
@@ -47,11 +48,15 @@ const NIGHT_ICONS = { ...DAY_ICONS, clear: Moon, partly_cloudy: CloudMoon, haze:
 export default function WeatherCard(): ReactElement | null {
   const { t } = useLocalization();
   const now = useNow();
+  const isCompact = useLayoutMode() === "narrow";
   const { data: weather, isOffline } = useResource(WEATHER_RESOURCE);
   if (!weather || isOffline) return null;
   if (now.getTime() - Date.parse(weather.observedAt) > MAX_OBSERVATION_AGE_MS) return null;
 
   const icons = isNightAtAirport(now) ? NIGHT_ICONS : DAY_ICONS;
+  const icon = (
+    <Icon icon={icons[weather.conditionCode]} size={isCompact ? "md" : "lg"} color="info" />
+  );
   const temperature = `${Math.round(weather.tempC)}°`;
   const condition = t(`weather.${weather.conditionCode}`);
   const localTime = t("weather.localTime", { time: formatAirportTime(now) });
@@ -65,11 +70,14 @@ export default function WeatherCard(): ReactElement | null {
         localTime,
       )}
       isPadded={false}
-      style={styles.card}
+      style={[styles.card, isCompact && styles.compactCard]}
     >
-      <Icon icon={icons[weather.conditionCode]} size="lg" color="info" />
+      {!isCompact && icon}
       <View>
-        <AppText variant="heading">{temperature}</AppText>
+        <View style={styles.temperature}>
+          {isCompact && icon}
+          <AppText variant="heading">{temperature}</AppText>
+        </View>
         <AppText variant="micro" color="textSecondary" isTabular>
           {localTime}
         </AppText>
@@ -87,4 +95,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     minHeight: 52,
   },
+  compactCard: { paddingHorizontal: SPACING.sm },
+  temperature: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
 });

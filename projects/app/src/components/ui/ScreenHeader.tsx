@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import type { ColorName } from "../../theme/colors";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import AppText from "./AppText";
@@ -20,19 +21,24 @@ export default function ScreenHeader({
   subtitle,
   children,
 }: ScreenHeaderProps): ReactElement {
+  // Under the title, a subtitle in large text would push the control to its own line.
+  const isStacked = useLayoutMode() === "stacked";
+  const subtitleText = subtitle ? (
+    <AppText variant="detail" color="textSecondary" style={isStacked && styles.fullLine}>
+      {subtitle}
+    </AppText>
+  ) : null;
+
   return (
     <View style={styles.header}>
       <View style={styles.titles}>
         <AppText role="heading" variant="title" color={titleColor}>
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="detail" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
+        {!isStacked && subtitleText}
       </View>
       {children}
+      {isStacked && subtitleText}
     </View>
   );
 }
@@ -50,4 +56,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   titles: { flexShrink: 1 },
+  fullLine: { width: "100%" },
 });

@@ -4,6 +4,7 @@ import { Dimensions } from "react-native";
 
 import { listImageUrls, pressButton, pressTab, typeSearch } from "./support/actions";
 import { failImage, failImageRequest, loadImage, renderPath } from "./support/content";
+import { waitForIdleNetwork } from "./support/network";
 import { renderApp } from "./support/renderApp";
 
 const PHOTO_URL = "http://localhost/media/coffee.webp";
@@ -119,6 +120,17 @@ describe("Shop & Dine", () => {
     await renderDining([]);
 
     expect(await screen.findByText("Nothing listed yet")).toBeOnTheScreen();
+  });
+
+  it("shows cached places with the banner after going offline", async () => {
+    const app = await renderApp({ data: { places: [SHOP] } });
+    await waitForIdleNetwork();
+    app.goOffline();
+
+    await pressTab("Shop & Dine");
+
+    expect(await screen.findByText("You’re offline.")).toBeOnTheScreen();
+    await expectPlaceNames(["Coffee Gifts"]);
   });
 
   it("loads the places on Retry after No connection", async () => {

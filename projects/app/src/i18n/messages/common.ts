@@ -14,8 +14,8 @@ export const common = defineMessages({
   istanbulTime: { en: "Istanbul time", tr: "İstanbul saati" },
   offline: { en: "You’re offline.", tr: "Çevrimdışısınız." },
   offlineContent: {
-    en: "Showing what’s saved on this phone.",
-    tr: "Telefonda kayıtlı bilgiler gösteriliyor.",
+    en: "Showing saved information.",
+    tr: "Kayıtlı bilgiler gösteriliyor.",
   },
   staleFlights: { en: "Check the airport screens.", tr: "Havalimanı ekranlarını kontrol edin." },
   lastUpdated: { en: "Last updated {{time}}", tr: "Son güncelleme {{time}}" },

@@ -19,10 +19,11 @@ import type * as z from "zod";
 
 import { keepValidRecords, type Resource } from "./resource";
 
-const CONTENT_MAX_AGE_MS = 5 * millisecondsInMinute;
+const WEATHER_REFRESH_INTERVAL_MS = 5 * millisecondsInMinute;
 
+/** Each screen revalidates when it opens: a 304 is small, and a failure shows the offline banner. */
 function defineContentResource<Data>(path: string, schema: z.ZodType<Data>): Resource<Data> {
-  return { path, parseBody: (body) => schema.parse(body), maxAgeMs: CONTENT_MAX_AGE_MS };
+  return { path, parseBody: (body) => schema.parse(body), maxAgeMs: 0 };
 }
 
 export const PLACES_RESOURCE = defineContentResource<PlaceList>(
@@ -47,5 +48,5 @@ export const ADS_RESOURCE = defineContentResource<AdList>(
 
 export const WEATHER_RESOURCE: Resource<Weather> = {
   ...defineContentResource("/weather", weatherSchema),
-  refreshIntervalMs: CONTENT_MAX_AGE_MS,
+  refreshIntervalMs: WEATHER_REFRESH_INTERVAL_MS,
 };

@@ -1,0 +1,49 @@
+import {
+  clickBack,
+  clickButton,
+  scrollToCenter,
+  testWithAndWithoutPhotos,
+  testWithPhotos,
+} from "./content-test";
+
+const ZONE_LABEL = /^(ZONE|BÖLGE)$/;
+
+testWithAndWithoutPhotos("Home and places", async ({ page, launchApp, captureScreen }) => {
+  await launchApp();
+  const featuredShop = page.getByText("Unifree Duty Free");
+  await captureScreen("home-weather", featuredShop);
+
+  await scrollToCenter(featuredShop);
+  await captureScreen("home-featured", featuredShop);
+
+  const ad = page.getByRole("link", { name: /^(Advertisement|Reklam)/ });
+  await scrollToCenter(ad);
+  await captureScreen("home-shortcuts-and-ad", ad);
+
+  await clickButton(page, /^Unifree Duty Free/);
+  await captureScreen("place-duty-free", page.getByText(ZONE_LABEL));
+
+  await clickBack(page);
+  await page.getByRole("tab", { name: /Shop & Dine|Mağaza & Yemek/ }).click();
+  await captureScreen("places-shops", page.getByText(/airside|hava tarafı/));
+
+  await page.getByRole("tab", { name: /Dining|Yeme içme/ }).click();
+  await captureScreen("places-dining", page.getByText("Backhaus"));
+
+  await page.getByRole("searchbox").fill("lego");
+  await captureScreen("places-no-results", page.getByText(/No places found|Sonuç bulunamadı/));
+
+  await page.getByRole("searchbox").fill("enzo");
+  await clickButton(page, /^Pizzeria Enzo/);
+  await captureScreen("place-dining", page.getByText(ZONE_LABEL));
+
+  await clickButton(page, /^(Open now|Şu an açık), /);
+  await scrollToCenter(page.getByText(/^(Sunday|Pazar)$/));
+  await captureScreen("place-hours", page.getByText(ZONE_LABEL));
+});
+
+testWithPhotos("photo credit", async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ path: "/places/bi-coffee" });
+  await clickButton(page, /Credits|Künye/);
+  await captureScreen("place-credit", page.getByText(/^(Photo|Fotoğraf): /));
+});

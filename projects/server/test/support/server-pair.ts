@@ -78,7 +78,7 @@ export async function startServerPair() {
     listAlertedTokens: (gate) =>
       servers
         .flatMap(({ push }) => push.messages)
-        .filter(({ body }) => body.startsWith(`New gate ${gate} `))
+        .filter(({ body }) => new RegExp(`^(New gate|Yeni kapı) ${gate} `).test(body))
         .map(({ token }) => token),
     async stop() {
       for (const server of servers) {

@@ -96,6 +96,7 @@ export default function FlightsScreen({
       <FlightsHeader
         filters={filters}
         query={typedQuery}
+        searchFieldRef={searchFieldRef}
         onChangeFilters={handleChangeFilters}
         onChangeQuery={setTypedQuery}
       />

@@ -27,7 +27,7 @@ export default function FlightAlertsCard({
           icon={icon}
           hue={hue}
           title={t(`alerts.${status}`)}
-          hint={t(`alerts.${status}Hint`)}
+          detail={t(`alerts.${status}Hint`)}
           isOn={savedFlight.alertsOn}
           onChange={(isOn) => setAlertsOn(savedFlight.flight.id, isOn)}
         />

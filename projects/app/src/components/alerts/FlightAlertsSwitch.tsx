@@ -12,12 +12,16 @@ import Icon from "../ui/Icon";
 import SwitchRow from "../ui/SwitchRow";
 import { ALERT_STATUS_STYLES } from "./alertStatusStyles";
 
+interface FlightAlertsSwitchProps {
+  savedFlight: SavedFlight;
+  isDisabled: boolean;
+}
+
 /** The one-line alerts switch under a row of the saved list. */
 export default function FlightAlertsSwitch({
   savedFlight,
-}: {
-  savedFlight: SavedFlight;
-}): ReactElement {
+  isDisabled,
+}: FlightAlertsSwitchProps): ReactElement {
   const styles = useStyles();
   const { t } = useLocalization();
   const { setAlertsOn } = useSavedFlightActions();
@@ -29,6 +33,7 @@ export default function FlightAlertsSwitch({
     <SwitchRow
       accessibilityLabel={joinLabelParts(label, savedFlight.savedNumber)}
       isOn={savedFlight.alertsOn}
+      isDisabled={isDisabled}
       style={styles.row}
       onChange={(isOn) => setAlertsOn(savedFlight.flight.id, isOn)}
     >

@@ -40,7 +40,7 @@ export default function HomeFlights({
       )}
       {otherFlights.map((savedFlight) => (
         <Card key={savedFlight.flight.id} isPadded={false}>
-          <SavedFlightRow savedFlight={savedFlight} />
+          <SavedFlightRow savedFlight={savedFlight} onPress={openFlight} />
         </Card>
       ))}
       {savedFlights.length > homeFlights.length && (

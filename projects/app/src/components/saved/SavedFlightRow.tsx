@@ -4,23 +4,23 @@ import type { ReactElement } from "react";
 import { useNow } from "../../context/NowContext";
 import { useLocalization } from "../../i18n/useLocalization";
 import { getRelativeDayName } from "../../lib/dayLabels";
-import { useOpenFlight } from "../../navigation/useAppNavigation";
 import FlightRow from "../flights/FlightRow";
 
 interface SavedFlightRowProps {
   savedFlight: SavedFlight;
+  onPress: (flightId: string, flightNumber: string) => void;
   /** Offered to screen readers as an action. */
   onDelete?: () => void;
 }
 
-/** Names the direction and the day, since saved flights mix both. A tap opens the flight. */
+/** Names the direction and the day, since saved flights mix both. */
 export default function SavedFlightRow({
   savedFlight: { flight, savedNumber },
+  onPress,
   onDelete,
 }: SavedFlightRowProps): ReactElement {
   const { t, language, localize } = useLocalization();
   const dayName = getRelativeDayName(flight.scheduledTime, useNow(), t);
-  const openFlight = useOpenFlight();
 
   return (
     <FlightRow
@@ -32,7 +32,7 @@ export default function SavedFlightRow({
       onAccessibilityAction={({ nativeEvent }) => {
         if (nativeEvent.actionName === "delete") onDelete?.();
       }}
-      onPress={openFlight}
+      onPress={onPress}
     />
   );
 }

@@ -1,11 +1,11 @@
 import type { SavedFlight } from "@leylek/shared";
 import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 
 import { useSavedFlightActions } from "../../hooks/useSavedFlightActions";
 import { useLocalization } from "../../i18n/useLocalization";
+import { useOpenFlight } from "../../navigation/useAppNavigation";
 import { FIXED_COLORS } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import FlightAlertsSwitch from "../alerts/FlightAlertsSwitch";
@@ -24,7 +24,13 @@ export default function SwipeableFlightRow({
   const styles = useStyles();
   const { t } = useLocalization();
   const { removeFlight } = useSavedFlightActions();
+  const openFlight = useOpenFlight();
   const [isOpen, setIsOpen] = useState(false);
+
+  // The release that ends a swipe must not count as a tap.
+  function handlePress(flightId: string, flightNumber: string): void {
+    if (!isOpen) openFlight(flightId, flightNumber);
+  }
 
   function handleDelete(): void {
     removeFlight(savedFlight);
@@ -49,22 +55,18 @@ export default function SwipeableFlightRow({
       childrenContainerStyle={styles.content}
       renderRightActions={renderDeleteButton}
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
-      onSwipeableWillClose={() => setIsOpen(false)}
+      onSwipeableClose={() => setIsOpen(false)}
     >
-      <View style={isOpen && styles.inert}>
-        <SavedFlightRow savedFlight={savedFlight} onDelete={handleDelete} />
-        {savedFlight.flight.status !== "departed" && (
-          <FlightAlertsSwitch savedFlight={savedFlight} />
-        )}
-      </View>
+      <SavedFlightRow savedFlight={savedFlight} onPress={handlePress} onDelete={handleDelete} />
+      {savedFlight.flight.status !== "departed" && (
+        <FlightAlertsSwitch savedFlight={savedFlight} isDisabled={isOpen} />
+      )}
     </Swipeable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   content: { backgroundColor: colors.surface },
-  // The release that ends a swipe must not count as a tap.
-  inert: { pointerEvents: "none" },
   deleteButton: {
     width: DELETE_BUTTON_WIDTH,
     alignItems: "center",

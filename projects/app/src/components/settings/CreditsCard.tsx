@@ -10,7 +10,7 @@ import Divider from "../ui/Divider";
 
 const CREDITS = [
   { name: "terminal", source: `${TERMINAL_ATTRIBUTION} (ODbL)` },
-  { name: "airport", source: "mborsetti/airportsdata (MIT), OpenTravelData (CC BY 4.0)" },
+  { name: "airport", source: "mborsetti/airportsdata (MIT)\nOpenTravelData (CC BY 4.0)" },
   { name: "airline", source: "vradarserver/standing-data (CC0)" },
   { name: "logo", source: "soaring-symbols (MIT)" },
   { name: "typeface", source: "Inter (SIL Open Font License 1.1)" },

@@ -44,7 +44,7 @@ export default function NotificationSettingsCard({
         icon={Bell}
         hue="red"
         title={t("settings.notifications")}
-        hint={t("settings.notificationsHint")}
+        detail={t("settings.notificationsHint")}
         isOn={pushEnabled}
         onChange={(isOn) => onChange({ pushEnabled: isOn })}
       />
@@ -54,7 +54,7 @@ export default function NotificationSettingsCard({
           key={type}
           {...ALERT_TYPE_ICONS[type]}
           title={t(`settings.${type}`)}
-          hint={t(`settings.${type}Hint`)}
+          detail={t(`settings.${type}Hint`)}
           isOn={alertTypes.includes(type)}
           isDisabled={!pushEnabled}
           onChange={(isOn) => handleChangeType(type, isOn)}

@@ -7,8 +7,9 @@ import { StyleSheet, View } from "react-native";
 
 import { useLocalization } from "../../i18n/useLocalization";
 import { SPACING } from "../../theme/layout";
+import AppText from "../ui/AppText";
 import Card from "../ui/Card";
-import SettingLabel from "./SettingLabel";
+import IconTile from "../ui/IconTile";
 
 const TOPICS = [
   { name: "phone", icon: Smartphone, hue: "blue" },
@@ -23,11 +24,15 @@ export default function PrivacyCard(): ReactElement {
     <Card style={styles.card}>
       {TOPICS.map(({ name, ...iconProps }) => (
         <View key={name} accessible style={styles.topic}>
-          <SettingLabel
-            {...iconProps}
-            title={t(`about.${name}Title`)}
-            hint={t(`about.${name}Text`)}
-          />
+          <View style={styles.heading}>
+            <IconTile {...iconProps} />
+            <AppText variant="bodyStrong" style={styles.title}>
+              {t(`about.${name}Title`)}
+            </AppText>
+          </View>
+          <AppText variant="bodyMedium" color="textSecondary">
+            {t(`about.${name}Text`)}
+          </AppText>
         </View>
       ))}
     </Card>
@@ -36,5 +41,7 @@ export default function PrivacyCard(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
-  topic: { flexDirection: "row", alignItems: "flex-start", gap: SPACING.md },
+  topic: { gap: SPACING.sm },
+  heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  title: { flex: 1 },
 });

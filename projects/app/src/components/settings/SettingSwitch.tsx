@@ -1,10 +1,15 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { joinLabelParts } from "../../lib/joinText";
+import type { CategoryStyle } from "../../theme/categoryStyles";
+import { SPACING } from "../../theme/layout";
+import IconRowContent from "../content/IconRowContent";
 import SwitchRow from "../ui/SwitchRow";
-import SettingLabel, { type SettingLabelProps } from "./SettingLabel";
 
-interface SettingSwitchProps extends SettingLabelProps {
+interface SettingSwitchProps extends CategoryStyle {
+  title: string;
+  detail: string;
   isOn: boolean;
   isDisabled?: boolean;
   onChange: (isOn: boolean) => void;
@@ -14,16 +19,24 @@ export default function SettingSwitch({
   isOn,
   isDisabled,
   onChange,
-  ...labelProps
+  ...contentProps
 }: SettingSwitchProps): ReactElement {
   return (
     <SwitchRow
-      accessibilityLabel={joinLabelParts(labelProps.title, labelProps.hint)}
+      accessibilityLabel={joinLabelParts(contentProps.title, contentProps.detail)}
       isOn={isOn}
       isDisabled={isDisabled}
+      style={styles.row}
       onChange={onChange}
     >
-      <SettingLabel {...labelProps} />
+      <View style={styles.content}>
+        <IconRowContent {...contentProps} />
+      </View>
     </SwitchRow>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingRight: SPACING.md },
+  content: { flex: 1 },
+});

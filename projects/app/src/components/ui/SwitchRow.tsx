@@ -3,7 +3,6 @@ import { type StyleProp, StyleSheet, Switch, View, type ViewStyle } from "react-
 
 import { playSelectionHaptic } from "../../lib/haptics";
 import { applyOpacity, FIXED_COLORS } from "../../theme/colors";
-import { SPACING } from "../../theme/layout";
 import { useTheme } from "../../theme/useTheme";
 import Touchable from "./Touchable";
 
@@ -58,12 +57,7 @@ export default function SwitchRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    padding: SPACING.md,
-  },
+  row: { flexDirection: "row", alignItems: "center" },
   disabled: { opacity: 0.45 },
   switch: { pointerEvents: "none" },
 });

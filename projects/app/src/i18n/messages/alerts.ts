@@ -25,7 +25,7 @@ export const alerts = defineMessages({
   },
   enable: { en: "Turn on alerts", tr: "Bildirimleri aç" },
   openSettings: { en: "Open phone settings", tr: "Telefon ayarlarını aç" },
-  explanationTitle: { en: "Stop watching the screens", tr: "Gözünüz ekranlarda kalmasın" },
+  explanationTitle: { en: "Know when your flight changes", tr: "Değişikliklerden haberiniz olsun" },
   explanationMessage: {
     en: "Your flight is saved. Allow notifications and we’ll tell you when its gate, time, status or carousel changes. We send nothing else.",
     tr: "Uçuşunuz kaydedildi. Bildirimlere izin verin; kapısı, saati, durumu veya bagaj bandı değişince haber verelim. Başka bir şey göndermeyiz.",

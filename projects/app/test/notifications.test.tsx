@@ -1,0 +1,220 @@
+import { buildSavedFlight } from "@leylek/fixtures/factories";
+import { act, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+
+import { openFlight, pressButton, pressTab } from "./support/actions";
+import { waitForIdleNetwork } from "./support/network";
+import { startRealBackend } from "./support/realBackend";
+import { renderApp } from "./support/renderApp";
+import {
+  ARRIVAL,
+  DEPARTURE,
+  expectTaggedFlightIds,
+  MOVED_DEPARTURE,
+  renderSavedFlights,
+  saveFlight,
+} from "./support/savedFlights";
+
+const DATA = { flights: [DEPARTURE, ARRIVAL] };
+const PUSH_DATA = { flightId: "tk0001", eventId: "event-1" };
+const GATE_CHANGE_TEXT = /^New gate F7\. It was A11/;
+const EXPLANATION_TITLE = "Know when your flight changes";
+const BANNER = { name: /^Notifications are off/ };
+
+describe("the permission", () => {
+  function renderWithPermission(permission, dialogResult) {
+    return renderApp({
+      data: DATA,
+      beforeLaunch: (phone) => Object.assign(phone.notifications, { permission, dialogResult }),
+    });
+  }
+
+  it("is explained at the first save, before the system's dialog", async () => {
+    const { phone } = await renderWithPermission("requestable");
+
+    await saveFlight("TK0001");
+
+    expect(await screen.findByText(EXPLANATION_TITLE)).toBeOnTheScreen();
+    expect(phone.notifications.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it("turns alerts on when it is granted", async () => {
+    await renderWithPermission("requestable", "granted");
+    await saveFlight("TK0001");
+
+    await pressButton(/^Turn on alerts$/);
+
+    expect(await screen.findByText("Alerts on")).toBeOnTheScreen();
+  });
+
+  it("leaves the flight saved and shows the banner when it is denied (acceptance check 7)", async () => {
+    const { phone } = await renderWithPermission("requestable", "denied");
+    await saveFlight("TK0001");
+
+    await pressButton(/^Turn on alerts$/);
+
+    expect(await screen.findByText("Open phone settings")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /unsave/ })).toBeOnTheScreen();
+    expect(phone.notifications.getToken).not.toHaveBeenCalled();
+  });
+
+  it("is not explained again at the next save after Not now", async () => {
+    await renderWithPermission("requestable");
+    await saveFlight("TK0001");
+    await pressButton("Not now");
+    await pressButton("Back");
+
+    await saveFlight("LH1300");
+
+    expect(await screen.findByRole("button", BANNER)).toBeOnTheScreen();
+    expect(screen.queryByText(EXPLANATION_TITLE)).toBeNull();
+  });
+
+  it("can be changed in system settings, which the banner opens", async () => {
+    const { phone } = await renderWithPermission("denied");
+    await saveFlight("TK0001");
+
+    await pressButton(BANNER.name);
+
+    expect(phone.notifications.openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  it("is checked again on returning to the app", async () => {
+    const app = await renderWithPermission("denied");
+    await saveFlight("TK0001");
+    await screen.findByRole("button", BANNER);
+
+    app.phone.notifications.permission = "granted";
+    await app.returnToApp();
+
+    expect(await screen.findByText("Alerts on")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", BANNER)).toBeNull();
+  });
+
+  it("removes the tags when it is revoked", async () => {
+    const app = await renderSavedFlights([DEPARTURE]);
+    await expectTaggedFlightIds(app.server, ["tk0001"]);
+
+    app.phone.notifications.permission = "denied";
+    await app.returnToApp();
+
+    await expectTaggedFlightIds(app.server, []);
+  });
+});
+
+describe("a push message", () => {
+  /** TK0001 is saved as XX5001 at gate A11, and the server has just moved it to F7. */
+  async function renderBeforeGateChange(prepareScreen) {
+    const savedFlights = [
+      buildSavedFlight({ flight: DEPARTURE, savedNumber: "XX5001" }),
+      buildSavedFlight({ flight: ARRIVAL }),
+    ];
+    const app = await renderApp({ data: DATA, savedFlights });
+    await prepareScreen?.();
+    await waitForIdleNetwork();
+    app.server.setData({ flights: [MOVED_DEPARTURE, ARRIVAL] });
+    return app;
+  }
+
+  function emitMessage(app, action, data = PUSH_DATA) {
+    return act(() => app.phone.notifications.messageEvents.emit(action, data));
+  }
+
+  it("opens Flight detail with the new gate from a cold start (acceptance check 6)", async () => {
+    const app = await renderBeforeGateChange();
+
+    app.phone.notifications.launchData = PUSH_DATA;
+    await app.restart();
+
+    expect(await screen.findByRole("heading", { name: "XX5001 to New York" })).toBeOnTheScreen();
+    expect(await screen.findByText(GATE_CHANGE_TEXT)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["Home", undefined],
+    ["that flight's detail", () => openFlight("XX5001")],
+    ["another flight's detail", () => openFlight("LH1300")],
+  ])(
+    "opens Flight detail with the new gate when tapped over %s",
+    async (_screen, prepareScreen) => {
+      const app = await renderBeforeGateChange(prepareScreen);
+
+      await emitMessage(app, "opened");
+
+      expect(await screen.findByRole("heading", { name: "XX5001 to New York" })).toBeOnTheScreen();
+      expect(await screen.findByText(GATE_CHANGE_TEXT)).toBeOnTheScreen();
+    },
+  );
+
+  it.each([
+    ["ignores a repeated report of one tap", "event-1", "Leylek"],
+    ["opens the flight again for its next alert", "event-2", "XX5001 to New York"],
+  ])("%s", async (_behavior, eventId, expectedHeading) => {
+    const app = await renderBeforeGateChange();
+    await emitMessage(app, "opened");
+    await pressButton("Back");
+
+    await emitMessage(app, "opened", { ...PUSH_DATA, eventId });
+
+    expect(screen.getByRole("heading", { name: expectedHeading })).toBeOnTheScreen();
+  });
+
+  it("does not stack a second detail of the flight that is open", async () => {
+    const app = await renderBeforeGateChange(() => openFlight("XX5001"));
+    await emitMessage(app, "opened");
+
+    await pressButton("Back");
+
+    expect(await screen.findByRole("heading", { name: "Leylek" })).toBeOnTheScreen();
+  });
+
+  it.each(["Home", "Flights"])("refreshes %s when it arrives in the foreground", async (tab) => {
+    const app = await renderBeforeGateChange(() => pressTab(tab));
+
+    await emitMessage(app, "received");
+
+    expect(await screen.findByRole("button", { name: /to New York.*F7/ })).toBeOnTheScreen();
+  });
+
+  it("is ignored when it names no flight", async () => {
+    const app = await renderBeforeGateChange();
+
+    await emitMessage(app, "opened", { eventId: "event-1" });
+
+    expect(screen.getByRole("heading", { name: "Leylek" })).toBeOnTheScreen();
+  });
+});
+
+describe("through the feed simulator, the real server and the push simulator", () => {
+  let backend;
+  beforeAll(async () => (backend = await startRealBackend()));
+  afterAll(() => backend.stop());
+
+  /** The part of the wire payload that expo-notifications delivers as `content.data`. */
+  function getContentData(payload) {
+    return Platform.OS === "ios" ? payload.body : payload.message.data;
+  }
+
+  it("tells a closed app of a new gate, and the tap opens Flight detail (acceptance check 6)", async () => {
+    const app = await renderApp({
+      apiUrl: backend.url,
+      beforeLaunch: (phone) => (phone.notifications.token = "a1".repeat(32)),
+    });
+    await saveFlight("TK0001");
+    await screen.findByText("Alerts on");
+
+    let message;
+    await app.restart(async () => {
+      message = await backend.changeFlight({ gate: "F7" });
+      app.phone.notifications.launchData = getContentData(message.payload);
+    });
+
+    expect(message).toMatchObject({
+      platform: Platform.OS,
+      title: "TK0001 · New York",
+      body: expect.stringMatching(/^New gate F7 \(was A11\)/),
+    });
+    expect(await screen.findByRole("heading", { name: "TK0001 to New York" })).toBeOnTheScreen();
+    expect(await screen.findByText(GATE_CHANGE_TEXT)).toBeOnTheScreen();
+  });
+});

@@ -37,17 +37,22 @@ const FIXED_ADVICE_KEYS = {
   no_recent_update: "phase.noUpdateAdvice",
 } as const;
 
+/** Calling such a departure "tomorrow" makes travellers come a night late. */
+export function isDepartureTonight({ departureNight }: FlightPhase, now: Date): boolean {
+  return departureNight?.eveningDate === getAirportDate(now);
+}
+
 /** Returns the one fact that matters in the phase. */
 export function formatPhaseTitle(
   flight: Flight,
-  { kind, departureNight }: FlightPhase,
+  phase: FlightPhase,
   now: Date,
   { t, language }: Localization,
 ): string {
   const { gate, carousel, passengerInstruction } = flight;
-  switch (kind) {
+  switch (phase.kind) {
     case "upcoming": {
-      if (departureNight?.eveningDate === getAirportDate(now)) return t("phase.tonightTitle");
+      if (isDepartureTonight(phase, now)) return t("phase.tonightTitle");
       const time = getEffectiveTime(flight);
       return joinLabelParts(getRelativeDayName(time, now, t), formatAirportDate(time, language));
     }
@@ -68,7 +73,7 @@ export function formatPhaseTitle(
     case "carousel":
       return t("phase.carouselTitle", { carousel });
     default:
-      return t(FIXED_TITLE_KEYS[kind]);
+      return t(FIXED_TITLE_KEYS[phase.kind]);
   }
 }
 

@@ -11,7 +11,7 @@ export interface ConnectionLeg {
   feedCheckedAt: string | null;
 }
 
-export interface ConnectionStep extends MinuteRange {
+interface ConnectionStep extends MinuteRange {
   kind: "landing_to_transfer" | "passport_control" | "transfer_security" | "walk";
 }
 

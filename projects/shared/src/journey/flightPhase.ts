@@ -26,7 +26,7 @@ export type FlightPhaseKind =
   | "no_recent_update";
 
 /** The two Istanbul dates (`YYYY-MM-DD`) that the night of a departure spans. */
-export interface DepartureNight {
+interface DepartureNight {
   eveningDate: string;
   morningDate: string;
 }

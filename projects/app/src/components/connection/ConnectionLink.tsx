@@ -6,6 +6,7 @@ import { useNow } from "../../context/NowContext";
 import { useConnections } from "../../hooks/useConnections";
 import { useLocalization } from "../../i18n/useLocalization";
 import { formatConnectionHeadline } from "../../lib/connectionText";
+import { joinDetails } from "../../lib/joinText";
 import type { Hue } from "../../theme/hues";
 import Card from "../ui/Card";
 import LinkRow from "../ui/LinkRow";
@@ -37,7 +38,10 @@ export default function ConnectionLink({ onPress }: { onPress: () => void }): Re
     return renderLink(
       VERDICT_HUES[assessment.verdict],
       `${t("connection.title")}: ${t(`connection.${assessment.verdict}`)}`,
-      formatConnectionHeadline(connection, assessment, localization),
+      joinDetails(
+        formatConnectionHeadline(connection, assessment, localization),
+        assessment.warning?.kind === "stale" && t("connection.staleNote"),
+      ),
     );
   }
   if (unanswered.length === 0) return null;

@@ -7,6 +7,7 @@ import {
 import type { ReactElement } from "react";
 
 import { useAirlineNames } from "../../hooks/useAirlines";
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { joinDetails } from "../../lib/joinText";
 import AirlineLogo from "../flights/AirlineLogo";
@@ -25,6 +26,7 @@ export default function FlightDetailHeader({
 }: FlightDetailHeaderProps): ReactElement {
   const { language } = useLocalization();
   const getAirlineName = useAirlineNames();
+  const layoutMode = useLayoutMode();
   return (
     <DetailHeader
       title={formatFlightTitle(flight, carrier.flightNumber, language)}
@@ -33,7 +35,7 @@ export default function FlightDetailHeader({
         getAirlineName(carrier),
       )}
     >
-      <AirlineLogo carrier={carrier} size={LOGO_SIZE} />
+      {layoutMode !== "stacked" && <AirlineLogo carrier={carrier} size={LOGO_SIZE} />}
     </DetailHeader>
   );
 }

@@ -20,7 +20,6 @@ import FlightRoute from "./FlightRoute";
 export default function FlightPhaseCard({ flight, phase }: PhaseProps): ReactElement {
   const isRegular = useLayoutMode() === "regular";
   const route = <FlightRoute flight={flight} />;
-  const checkInFact = <CheckInFact flight={flight} phase={phase} />;
 
   return (
     <Card isPadded={false}>
@@ -35,7 +34,7 @@ export default function FlightPhaseCard({ flight, phase }: PhaseProps): ReactEle
         <View style={styles.facts}>
           <FactRow>
             <TimeFact flight={flight} />
-            {isRegular && checkInFact}
+            {isRegular && <CheckInFact flight={flight} phase={phase} />}
             <AssignmentFact flight={flight} phase={phase} />
           </FactRow>
           <PhaseStatusLine flight={flight} countdownMinutes={phase.countdownMinutes} />
@@ -45,8 +44,8 @@ export default function FlightPhaseCard({ flight, phase }: PhaseProps): ReactEle
         {!isRegular && (
           <>
             <Divider />
-            {checkInFact}
             {route}
+            <CheckInFact flight={flight} phase={phase} layout="inline" />
           </>
         )}
       </View>

@@ -36,7 +36,7 @@ export default function AssignmentFact({
   if (INACTIVE_PHASE_KINDS.has(phase.kind)) {
     if (value === null) return null;
     return (
-      <Fact caption={name} isTrailing>
+      <Fact caption={name} layout="trailing">
         <AppText variant="title" color="textSecondary">
           {value}
         </AppText>
@@ -49,7 +49,7 @@ export default function AssignmentFact({
     previousValue !== null &&
     t("phase.previousValue", { value: previousValue });
   return (
-    <Fact caption={joinDetails(name, previousNote)} isTrailing>
+    <Fact caption={joinDetails(name, previousNote)} layout="trailing">
       {value === null ? null : (
         <ChangeHighlight recordId={flight.id} value={value}>
           {kind === "gate" ? (

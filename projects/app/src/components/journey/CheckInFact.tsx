@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useLocalization } from "../../i18n/useLocalization";
 import { formatCounters } from "../../lib/journeyText";
 import AppText from "../ui/AppText";
-import Fact from "./Fact";
+import Fact, { type FactLayout } from "./Fact";
 import type { PhaseProps } from "./phaseAppearance";
 
 /** The length of a range such as "F–H". A longer list is set smaller. */
@@ -12,8 +12,8 @@ const MAX_LARGE_COUNTERS_LENGTH = 3;
 export default function CheckInFact({
   flight,
   phase,
-  isTrailing,
-}: PhaseProps & { isTrailing?: boolean }): ReactElement | null {
+  layout,
+}: PhaseProps & { layout?: FactLayout }): ReactElement | null {
   const { t } = useLocalization();
   const counters = flight.checkInCounters && formatCounters(flight.checkInCounters);
   const isClosed = phase.checkInDeadline === null;
@@ -21,7 +21,7 @@ export default function CheckInFact({
   if (counters === null && isClosed) return null;
 
   return (
-    <Fact caption={t("flight.checkIn")} isTrailing={isTrailing}>
+    <Fact caption={t("flight.checkIn")} layout={layout}>
       {counters === null ? null : (
         <AppText
           variant={counters.length > MAX_LARGE_COUNTERS_LENGTH ? "heading" : "title"}

@@ -12,22 +12,31 @@ const VALUE_HEIGHT = 48;
 /** Breaks "Not yet announced" into two lines, so that three facts fit in a row. */
 const PLACEHOLDER_WIDTH = 88;
 
+/** `leading` and `trailing` are the edges of a shared row. An `inline` fact is a row of its own. */
+export type FactLayout = "leading" | "trailing" | "inline";
+
 interface FactProps {
   caption: string;
-  /** Aligns the fact with the right edge of its row. */
-  isTrailing?: boolean;
+  layout?: FactLayout;
   /** The value. Null reads "Not yet announced". */
   children: ReactNode;
 }
 
-export default function Fact({ caption, isTrailing = false, children }: FactProps): ReactElement {
+export default function Fact({ caption, layout = "leading", children }: FactProps): ReactElement {
   const { t } = useLocalization();
   const layoutMode = useLayoutMode();
-  const isRightAligned = isTrailing && layoutMode !== "stacked";
+  const isRightAligned = layout === "trailing" && layoutMode !== "stacked";
   return (
-    <View accessible style={[styles.fact, isRightAligned && styles.rightAlignedFact]}>
+    <View
+      accessible
+      style={[
+        styles.fact,
+        isRightAligned && styles.rightAlignedFact,
+        layout === "inline" && styles.inlineFact,
+      ]}
+    >
       <Caption>{caption}</Caption>
-      <View style={styles.value}>
+      <View style={layout !== "inline" && styles.value}>
         {children ?? (
           <AppText
             variant="detail"
@@ -48,6 +57,12 @@ export default function Fact({ caption, isTrailing = false, children }: FactProp
 const styles = StyleSheet.create({
   fact: { maxWidth: "100%", gap: SPACING.xs },
   rightAlignedFact: { alignItems: "flex-end" },
+  inlineFact: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
   value: { minHeight: VALUE_HEIGHT, flexDirection: "row", alignItems: "center" },
   placeholder: { maxWidth: PLACEHOLDER_WIDTH },
   rightAlignedText: { textAlign: "right" },

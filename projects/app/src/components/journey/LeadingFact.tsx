@@ -15,12 +15,13 @@ export default function LeadingFact({ flight, phase }: PhaseProps): ReactElement
   const time = getEffectiveTime(flight);
   const isToday = getAirportDate(time) === getAirportDate(useNow());
 
-  if (phase.kind === "check_in") return <CheckInFact flight={flight} phase={phase} isTrailing />;
+  if (phase.kind === "check_in")
+    return <CheckInFact flight={flight} phase={phase} layout="trailing" />;
   if (phase.kind !== "upcoming" || isToday) {
     return <AssignmentFact flight={flight} phase={phase} hasPreviousValue />;
   }
   return (
-    <Fact caption={formatAirportDate(time, language, "weekday")} isTrailing>
+    <Fact caption={formatAirportDate(time, language, "weekday")} layout="trailing">
       <AppText variant="title">{formatAirportDate(time, language, "dayMonth")}</AppText>
     </Fact>
   );

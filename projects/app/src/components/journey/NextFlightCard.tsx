@@ -17,7 +17,7 @@ import type { FlightCopy } from "../../lib/feedCheckTimes";
 import { listFlightFacts } from "../../lib/flightFacts";
 import { joinDetails, joinLabelParts } from "../../lib/joinText";
 import { formatChangeNotice } from "../../lib/journeyText";
-import { formatPhaseAdvice, formatPhaseTitle } from "../../lib/phaseText";
+import { formatPhaseAdvice, formatPhaseTitle, isDepartureTonight } from "../../lib/phaseText";
 import { SPACING } from "../../theme/layout";
 import AirlineLogo from "../flights/AirlineLogo";
 import FlightStatusChip from "../flights/FlightStatusChip";
@@ -53,17 +53,20 @@ export default function NextFlightCard({
 
   const phase = getFlightPhase(flight, now, feedCheckedAt);
   const { icon, tone } = PHASE_APPEARANCES[phase.kind];
+  const phaseTitle = formatPhaseTitle(flight, phase, now, localization);
   const advice = formatPhaseAdvice(flight, phase, localization);
   const carrier = getCarrierByNumber(flight, flightNumber);
   const title = formatFlightTitle(flight, carrier.flightNumber, language);
   const { time } = getTimeDisplay(flight);
-  const day = getRelativeDayName(time, now, t) ?? formatAirportDate(time, language);
+  const day = isDepartureTonight(phase, now)
+    ? t("phase.tonight")
+    : (getRelativeDayName(time, now, t) ?? formatAirportDate(time, language));
 
   return (
     <Touchable
       accessibilityLabel={joinLabelParts(title, day, ...listFlightFacts(flight, now, localization))}
       accessibilityHint={joinLabelParts(
-        formatPhaseTitle(flight, phase, now, localization),
+        phaseTitle,
         formatChangeNotice(flight, phase, localization),
         advice,
       )}
@@ -82,6 +85,11 @@ export default function NextFlightCard({
           </View>
           {layoutMode === "regular" && <FlightStatusChip flight={flight} />}
         </View>
+        {tone === "danger" && (
+          <AppText variant="heading" color="danger">
+            {phaseTitle}
+          </AppText>
+        )}
         <View style={styles.facts}>
           <FactRow>
             <TimeFact flight={flight} countdownMinutes={phase.countdownMinutes} />

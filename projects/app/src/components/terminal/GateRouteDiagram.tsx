@@ -2,6 +2,7 @@ import { formatSvgPath, type GateRoute, TERMINAL_LAYOUT } from "@leylek/shared";
 import type { ReactElement } from "react";
 import { Circle, Path } from "react-native-svg";
 
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { useTheme } from "../../theme/useTheme";
 import DiagramLabel from "./DiagramLabel";
@@ -11,6 +12,8 @@ import TerminalDiagram from "./TerminalDiagram";
 
 const ROUTE_WIDTH_METERS = 20;
 const START_RADIUS_METERS = 32;
+/** A taller drawing leaves room for the labels, which do not shrink with it. */
+const NARROW_ASPECT_RATIO = 1.3;
 
 /** In the hall under each checkpoint, clear of pier G. */
 const CHECKPOINT_LABEL_POSITIONS = {
@@ -26,6 +29,7 @@ interface GateRouteDiagramProps {
 export default function GateRouteDiagram({ gate, route }: GateRouteDiagramProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useTheme();
+  const layoutMode = useLayoutMode();
   const checkpoint = t(`journey.${route.checkpoint}`);
   const start = TERMINAL_LAYOUT[route.checkpoint];
   const labelPosition = CHECKPOINT_LABEL_POSITIONS[route.checkpoint];
@@ -35,6 +39,7 @@ export default function GateRouteDiagram({ gate, route }: GateRouteDiagramProps)
     <TerminalDiagram
       accessibilityLabel={t("journey.routeDescription", { checkpoint, gate })}
       points={[...route.points, labelPosition]}
+      aspectRatio={layoutMode === "regular" ? undefined : NARROW_ASPECT_RATIO}
       unlabelledPier={route.gate.pier}
     >
       <DiagramLayer>

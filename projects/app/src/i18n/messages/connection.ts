@@ -40,6 +40,7 @@ export const connection = defineMessages({
     en: "Ask your airline to rebook your journey.",
     tr: "Yolculuğunuzun yeniden düzenlenmesi için havayolunuza başvurun.",
   },
+  staleNote: { en: "may be out of date", tr: "güncel olmayabilir" },
   staleAdvice: {
     en: "There’s no recent update for {{flightNumber}}, so these times may have changed.",
     tr: "{{flightNumber}} için güncel bilgi yok; saatler değişmiş olabilir.",

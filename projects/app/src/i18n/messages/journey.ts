@@ -17,7 +17,7 @@ export const journey = defineMessages({
   },
 
   nearGate: { en: "Near your gate", tr: "Kapınıza yakın" },
-  distance: { en: "About {{meters}} m", tr: "Yaklaşık {{meters}} m" },
+  distance: { en: "About {{meters}} m", tr: "~{{meters}} m" },
   nearGateFilter: { en: "Near your gate · {{gate}}", tr: "Kapınıza yakın · {{gate}}" },
 
   pickupTitle: { en: "In the arrivals hall · estimate", tr: "Karşılama salonuna çıkış · tahmini" },

@@ -1,7 +1,7 @@
 import { defineMessages } from "../defineMessages";
 
 export const phase = defineMessages({
-  tonightTitle: { en: "Tonight, after midnight", tr: "Bu gece, gece yarısından sonra" },
+  tonightTitle: { en: "Tonight, after midnight", tr: "Bu gece yarısından sonra" },
   checkInTitle: { en: "Check-in counters {{counters}}", tr: "Check-in kontuarı {{counters}}" },
   checkInOpenTitle: { en: "Check-in has opened", tr: "Check-in başladı" },
   awaitingGateTitle: { en: "Waiting for the gate", tr: "Kapı bilgisi bekleniyor" },
@@ -51,7 +51,7 @@ export const phase = defineMessages({
     tr: "Uçak başka bir havalimanına gönderildi. Ayrıntılar için havayoluna başvurun.",
   },
   noUpdateAdvice: {
-    en: "Look for it on the airport screens, or ask the airline.",
+    en: "See the airport screens or ask the airline.",
     tr: "Havalimanı ekranlarına bakın veya havayoluna sorun.",
   },
   previousGateOnAnotherPier: {
@@ -63,6 +63,7 @@ export const phase = defineMessages({
     tr: "{{evening}} gecesi, {{morning}} sabaha karşı",
   },
 
+  tonight: { en: "Tonight", tr: "Bu gece" },
   departureCountdown: { en: "Departs in {{duration}}", tr: "Kalkışa {{duration}}" },
   arrivalCountdown: { en: "Lands in {{duration}}", tr: "İnişe {{duration}}" },
   previousValue: { en: "was {{value}}", tr: "önceki {{value}}" },

@@ -12,9 +12,9 @@ export const FONTS = {
 
 export const TEXT_STYLES = {
   display: { fontFamily: FONTS.black, fontSize: 38, lineHeight: 44, letterSpacing: -1.2 },
-  title: { fontFamily: FONTS.black, fontSize: 28, lineHeight: 35, letterSpacing: -0.8 },
-  heading: { fontFamily: FONTS.extraBold, fontSize: 18, lineHeight: 24, letterSpacing: -0.3 },
-  rowTitle: { fontFamily: FONTS.extraBold, fontSize: 16, lineHeight: 21, letterSpacing: -0.2 },
+  title: { fontFamily: FONTS.black, fontSize: 28, lineHeight: 35, letterSpacing: -0.5 },
+  heading: { fontFamily: FONTS.extraBold, fontSize: 18, lineHeight: 24, letterSpacing: -0.1 },
+  rowTitle: { fontFamily: FONTS.extraBold, fontSize: 16, lineHeight: 21 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 24 },
   bodyMedium: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: FONTS.bold, fontSize: 15, lineHeight: 21 },

@@ -25,6 +25,8 @@ export default {
   agentRules: false,
   devIndicators: false,
   poweredByHeader: false,
+  // The development server would print the arguments of each action, a password included.
+  logging: { serverFunctions: false },
   // `npm run dev` serves a phone at this machine's network address.
   allowedDevOrigins: isDevelopment && WEB_URL ? [new URL(WEB_URL).hostname] : [],
   experimental: {

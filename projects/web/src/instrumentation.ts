@@ -1,6 +1,7 @@
-import { parseConfig } from "@/lib/config";
-
-/** Next calls this at start-up, so an invalid variable is reported before the first request. */
-export function register(): void {
-  parseConfig(process.env);
+/** Next calls this once at start-up, and also compiles it for the Edge runtime. */
+export async function register(): Promise<void> {
+  if (process.env.NEXT_RUNTIME === "nodejs") {
+    const { exitOnInvalidConfig } = await import("@/lib/config");
+    exitOnInvalidConfig();
+  }
 }

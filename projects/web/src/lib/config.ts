@@ -23,3 +23,13 @@ export function parseConfig(environment: Environment): Config {
     webOrigin: new URL(parseUrl("WEB_URL", environment)).origin,
   };
 }
+
+/** After an error thrown at start-up, Next would keep running and fail every request. */
+export function exitOnInvalidConfig(): void {
+  try {
+    parseConfig(process.env);
+  } catch (error) {
+    console.error((error as Error).message);
+    process.exit(1);
+  }
+}

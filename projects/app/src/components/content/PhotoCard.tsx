@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, overflow: "hidden" },
   // Keeps the badge and the title clear of the placeholder's icon.
   header: {
+    zIndex: 1,
     minHeight: ICON_TOP + ICON_SIZE,
     alignItems: "flex-start",
     marginRight: ICON_SIZE + SPACING.lg,

@@ -10,6 +10,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Carousel, type CarouselPanGesture } from "react-native-reanimated-carousel";
 
 import { useNow } from "../../context/NowContext";
+import { useServices } from "../../context/ServicesContext";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useResource } from "../../hooks/useResource";
 import { useLocalization } from "../../i18n/useLocalization";
@@ -18,14 +19,18 @@ import { useAppNavigation, useOpenPlace } from "../../navigation/useAppNavigatio
 import { PLACES_RESOURCE } from "../../services/api/contentResources";
 import { PLACE_CATEGORY_STYLES } from "../../theme/categoryStyles";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
+import { getMaxFontScale, TEXT_STYLES } from "../../theme/typography";
 import PhotoCard from "../content/PhotoCard";
 import SectionHeader from "../ui/SectionHeader";
 import Skeleton from "../ui/Skeleton";
 import SkeletonBlock from "../ui/SkeletonBlock";
 
-// The carousel cannot size itself from its items.
-const CARD_SIZE = { width: 248, height: 144 };
-const LARGE_TEXT_CARD_SIZE = { width: 276, height: 236 };
+const CARD_WIDTH = 248;
+const LARGE_TEXT_CARD_WIDTH = 276;
+// The carousel cannot size itself from its items, so each card has room for its longest text.
+const CARD_HEIGHT_WITHOUT_TEXT = 76;
+const MAX_TEXT_HEIGHT = 2 * (TEXT_STYLES.heading.lineHeight + TEXT_STYLES.detailStrong.lineHeight);
+const MAX_FONT_SCALE = getMaxFontScale(TEXT_STYLES.detailStrong.fontSize);
 const RENDERED_CARD_COUNT = 5;
 const SWIPE_THRESHOLD = 10;
 
@@ -47,7 +52,11 @@ export default function FeaturedShops(): ReactElement | null {
   const navigation = useAppNavigation();
   const openPlace = useOpenPlace();
   const { width } = useWindowDimensions();
-  const cardSize = useLayoutMode() === "stacked" ? LARGE_TEXT_CARD_SIZE : CARD_SIZE;
+  const fontScale = Math.min(useServices().device.getFontScale(), MAX_FONT_SCALE);
+  const cardSize = {
+    width: useLayoutMode() === "stacked" ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH,
+    height: CARD_HEIGHT_WITHOUT_TEXT + Math.ceil(MAX_TEXT_HEIGHT * fontScale),
+  };
   const { data, isOffline } = useResource(PLACES_RESOURCE);
   const places = useMemo(() => listFeaturedPlaces(data?.places ?? []), [data]);
   const isLoading = !data && !isOffline;

@@ -63,7 +63,7 @@ export default function ShopAndDineScreen({
     // The key returns the list to its top when a filter changes.
     return (
       <PlaceList
-        key={[...Object.values(filters), route.params?.nearFlightId].join()}
+        key={JSON.stringify([filters, route.params?.nearFlightId])}
         places={matches}
         nearbyPlaces={nearbyPlaces}
         isStaggered={filters === INITIAL_FILTERS && !route.params}

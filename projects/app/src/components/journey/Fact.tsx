@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useServices } from "../../context/ServicesContext";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { SPACING } from "../../theme/layout";
@@ -24,8 +25,9 @@ interface FactProps {
 
 export default function Fact({ caption, layout = "leading", children }: FactProps): ReactElement {
   const { t } = useLocalization();
-  const layoutMode = useLayoutMode();
-  const isRightAligned = layout === "trailing" && layoutMode !== "stacked";
+  const { device } = useServices();
+  const isStacked = useLayoutMode() === "stacked";
+  const isRightAligned = layout === "trailing" && !isStacked;
   return (
     <View
       accessible
@@ -42,7 +44,7 @@ export default function Fact({ caption, layout = "leading", children }: FactProp
             variant="detail"
             color="textSecondary"
             style={[
-              layoutMode === "regular" && styles.placeholder,
+              !isStacked && { maxWidth: PLACEHOLDER_WIDTH * device.getFontScale() },
               isRightAligned && styles.rightAlignedText,
             ]}
           >
@@ -64,6 +66,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
   },
   value: { minHeight: VALUE_HEIGHT, flexDirection: "row", alignItems: "center" },
-  placeholder: { maxWidth: PLACEHOLDER_WIDTH },
   rightAlignedText: { textAlign: "right" },
 });

@@ -18,9 +18,9 @@ export const connection = defineMessages({
   marginal: { en: "Tight", tr: "Sıkışık" },
   insufficient: { en: "At risk", tr: "Riskli" },
 
-  surplus: { en: "{{duration}} to spare", tr: "{{duration}} payınız var" },
-  possibleSurplus: { en: "Up to {{duration}} to spare", tr: "En çok {{duration}} payınız var" },
-  noSurplus: { en: "No time to spare", tr: "Hiç payınız yok" },
+  surplus: { en: "{{duration}} to spare", tr: "{{duration}} pay var" },
+  possibleSurplus: { en: "Up to {{duration}} to spare", tr: "En çok {{duration}} pay var" },
+  noSurplus: { en: "No time to spare", tr: "Hiç pay yok" },
   deficit: { en: "{{duration}} short", tr: "{{duration}} eksik" },
   possibleDeficit: {
     en: "If every step is slow, you’ll be {{duration}} short.",
@@ -60,7 +60,7 @@ export const connection = defineMessages({
     en: "On separate tickets you collect your bags and check in again. From abroad, that means entering Türkiye: check whether you need a visa.",
     tr: "Ayrı biletlerde bagajınızı alıp yeniden check-in yaparsınız. Yurt dışından geliyorsanız Türkiye’ye giriş yapacağınız için vize kuralları geçerlidir.",
   },
-  cityTime: { en: "About {{duration}} in the city", tr: "Şehirde yaklaşık {{duration}}" },
+  cityTime: { en: "About {{duration}} in the city", tr: "Şehirde ~{{duration}}" },
   longLayover: { en: "A long wait", tr: "Uzun bir bekleme" },
   layoverTips: { en: "Read the layover tips", tr: "Aktarma ipuçlarını okuyun" },
 });

@@ -55,6 +55,6 @@ export const journey = defineMessages({
 
   estimateNotice: {
     en: "Your boarding pass and the airport screens always override these estimates.",
-    tr: "Biniş kartınız ve havalimanı ekranları her zaman bu tahminlerden önce gelir.",
+    tr: "Süreler tahminidir; biniş kartınız ve havalimanı ekranları esastır.",
   },
 });

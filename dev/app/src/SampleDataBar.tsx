@@ -46,6 +46,11 @@ export default function SampleDataBar({ topInset }: { topInset: number }): React
           </Text>
         </Pressable>
       </View>
+      {isRunning && (
+        <Text style={[styles.label, styles.row]}>
+          A flight more than 4 h away can take 10 minutes.
+        </Text>
+      )}
       {errorMessage !== null && (
         <NotificationPreview
           title="No alert was sent"

@@ -15,8 +15,8 @@ import { DEV_URLS } from "./devUrls";
 import type { RecordedTag } from "./fakePushGateway";
 
 const POLL_INTERVAL_MS = 500;
-// The server reads the flights that are hours away less often than the next ones.
-const FEED_READ_TIMEOUT_MS = 360_000;
+// The server reads the flights that are more than 4 h away only every 10 min.
+const FEED_READ_TIMEOUT_MS = 720_000;
 
 export type ScriptedAlert = AlertMessage & PushData;
 

@@ -48,7 +48,7 @@ export function SavedFlightsProvider({
     const queries = savedFlights
       .filter(({ flight }) => isSavedFlightExpired(flight, now))
       .map(({ flight }) => createResourceQuery(getFlightDetailResource(flight.id), services));
-    await Promise.all(queries.map((query) => queryClient.prefetchQuery(query)));
+    await Promise.allSettled(queries.map((query) => queryClient.query(query)));
     await store.removeExpiredFlights(now);
   });
   useEffect(() => {

@@ -7,10 +7,10 @@ import { createRequiredContext } from "./createRequiredContext";
 const DURATION_MS = 8000;
 
 const [ToastContext, useToast] =
-  createRequiredContext<(content: ToastContent) => void>("ToastContext");
+  createRequiredContext<(content: ToastContent | null) => void>("ToastContext");
 export { useToast };
 
-/** Shows one toast at a time, above every screen. `useToast` returns the function that shows it. */
+/** Shows one toast at a time, above every screen. The function of `useToast` hides it on null. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [content, setContent] = useState<ToastContent | null>(null);
 

@@ -30,6 +30,7 @@ export function useSavedFlightActions(): SavedFlightActions {
     store.addFlight(savedFlight).then((result) => {
       if (result === "limit_reached") showLimitToast();
       if (result !== "added") return;
+      showToast(null);
       playSuccessHaptic();
       onSaved?.();
     }, handleWriteError);

@@ -1,6 +1,6 @@
 import { findSavedFlight } from "@leylek/shared";
 import { type NavigationContainerRef, StackActions } from "@react-navigation/native";
-import { useQueryClient } from "@tanstack/react-query";
+import { noop, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
 import { useSavedFlights } from "../context/SavedFlightsContext";
@@ -23,7 +23,8 @@ export function usePushNotifications(
     const query = createResourceQuery(getFlightDetailResource(flightId), services);
     // A request in progress may have been answered before the change.
     await queryClient.cancelQueries({ queryKey: query.queryKey });
-    await queryClient.prefetchQuery(query);
+    // The screens show a failure through the state of the query.
+    await queryClient.query(query).catch(noop);
     await queryClient.invalidateQueries({
       predicate: ({ queryKey }) => String(queryKey[0]).startsWith(FLIGHT_LIST_PATH_PREFIX),
     });

@@ -6,7 +6,9 @@ import { once } from "node:events";
  * has TK0001 at gate A11. They run in a child process, since the Jest presets cannot load them.
  */
 export async function startRealBackend() {
-  const child = fork(require.resolve("./backendProcess.mjs"), { execArgv: ["--import", "tsx"] });
+  const child = fork(require.resolve("@leylek/launcher/backend-process"), {
+    execArgv: ["--import", "tsx"],
+  });
   const exit = once(child, "exit");
 
   async function receiveMessage() {

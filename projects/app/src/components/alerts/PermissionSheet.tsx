@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { applyOpacity, FIXED_COLORS } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/createThemedStyles";
@@ -26,6 +27,7 @@ export default function PermissionSheet({
 }: PermissionSheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useLocalization();
+  const isStacked = useLayoutMode() === "stacked";
   const { top, bottom } = useSafeAreaInsets();
 
   return (
@@ -39,10 +41,12 @@ export default function PermissionSheet({
       <View style={[styles.backdrop, { paddingTop: top + SPACING.lg }]}>
         <View style={[styles.sheet, { paddingBottom: Math.max(bottom, SPACING.lg) }]}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <View style={styles.iconTile}>
-              <BrandGradient />
-              <Icon icon={BellRing} size="xl" color="textOnBrand" />
-            </View>
+            {!isStacked && (
+              <View style={styles.iconTile}>
+                <BrandGradient />
+                <Icon icon={BellRing} size="xl" color="textOnBrand" />
+              </View>
+            )}
             <AppText role="heading" variant="heading" style={styles.text}>
               {t("alerts.explanationTitle")}
             </AppText>

@@ -2,6 +2,7 @@ import { formatAirportDate, type SavedFlight } from "@leylek/shared";
 import type { ReactElement } from "react";
 
 import { useNow } from "../../context/NowContext";
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { getRelativeDayName } from "../../lib/dayLabels";
 import FlightRow from "../flights/FlightRow";
@@ -20,14 +21,18 @@ export default function SavedFlightRow({
   onDelete,
 }: SavedFlightRowProps): ReactElement {
   const { t, language, localize } = useLocalization();
-  const dayName = getRelativeDayName(flight.scheduledTime, useNow(), t);
+  const day =
+    getRelativeDayName(flight.scheduledTime, useNow(), t) ??
+    formatAirportDate(flight.scheduledTime, language, "dayMonth");
+  // Large text would truncate the day beside the flight number.
+  const dayProps = useLayoutMode() === "stacked" ? { note: day } : { detail: day };
 
   return (
     <FlightRow
       flight={flight}
       flightNumber={savedNumber}
       title={t(`saved.${flight.direction}`, { city: localize(flight.cityName) })}
-      detail={dayName ?? formatAirportDate(flight.scheduledTime, language, "dayMonth")}
+      {...dayProps}
       accessibilityActions={onDelete && [{ name: "delete", label: t("saved.delete") }]}
       onAccessibilityAction={({ nativeEvent }) => {
         if (nativeEvent.actionName === "delete") onDelete?.();

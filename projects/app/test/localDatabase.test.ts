@@ -1,8 +1,8 @@
-import { buildSavedFlight } from "@leylek/fixtures/factories";
+import { buildFlight, buildSavedFlight } from "@leylek/fixtures/factories";
 
-import { createTestDatabase } from "./support/testPhone";
 import { migrateDatabase } from "../src/services/storage/migrations";
-import { readSavedFlights } from "../src/services/storage/savedFlightStore";
+import { createSavedFlightStore, readSavedFlights } from "../src/services/storage/savedFlightStore";
+import { createTestDatabase } from "./support/testPhone";
 
 const VERSION_1_SCHEMA = "create table cache_entries (key text); pragma user_version = 1;";
 
@@ -55,4 +55,17 @@ it("reads the other saved flights when one has a shape that this version does no
   await insertSavedFlight(database, "tk0001", buildSavedFlight());
 
   expect(await readSavedFlights(database)).toMatchObject([{ savedNumber: "TK0001" }]);
+});
+
+it("stores only 20 of 21 flights that are added at the same time", async () => {
+  const database = createTestDatabase();
+  await migrateDatabase(database);
+  const store = createSavedFlightStore(database, [], () => {});
+  const flights = Array.from({ length: 21 }, (_item, index) =>
+    buildFlight({ id: `flight-${index}` }),
+  );
+
+  await Promise.all(flights.map((flight) => store.addFlight(buildSavedFlight({ flight }))));
+
+  expect(await readSavedFlights(database)).toHaveLength(20);
 });

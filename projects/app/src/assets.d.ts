@@ -1,5 +1,0 @@
-declare module "*.png" {
-  /** The id under which Metro registers the asset. */
-  const assetId: number;
-  export default assetId;
-}

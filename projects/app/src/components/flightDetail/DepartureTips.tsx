@@ -4,7 +4,7 @@ import { Fragment, type ReactElement } from "react";
 import { useResource } from "../../hooks/useResource";
 import { useLocalization } from "../../i18n/useLocalization";
 import { ARTICLES_RESOURCE } from "../../services/api/contentResources";
-import { ARTICLE_SECTION_STYLES } from "../../theme/categoryStyles";
+import { getArticleStyle } from "../../theme/articleStyles";
 import type { PhaseProps } from "../journey/phaseAppearance";
 import Card from "../ui/Card";
 import Divider from "../ui/Divider";
@@ -40,14 +40,14 @@ export default function DepartureTips({
     <>
       <SectionHeader title={t("journey.departureTips")} />
       <Card isPadded={false}>
-        {tips.map(({ id, section, title, summary }, index) => (
-          <Fragment key={id}>
+        {tips.map((article, index) => (
+          <Fragment key={article.id}>
             {index > 0 && <Divider />}
             <LinkRow
-              {...ARTICLE_SECTION_STYLES[section]}
-              title={localize(title)}
-              detail={localize(summary)}
-              onPress={() => onOpenArticle(id)}
+              {...getArticleStyle(article)}
+              title={localize(article.title)}
+              detail={localize(article.summary)}
+              onPress={() => onOpenArticle(article.id)}
             />
           </Fragment>
         ))}

@@ -19,6 +19,10 @@ describe.each([
   beforeAll(async () => {
     pair = await startServerPair();
     tokens = await pair.addDevices(1);
+  });
+  afterAll(() => pair.stop());
+
+  beforeAll(async () => {
     for (const { proxy } of pair.servers) cutConnections(proxy);
     outageStartMs = Math.max(...pair.servers.map(({ clock }) => clock.getNow().getTime()));
     pair.publishGate("F7");
@@ -27,7 +31,6 @@ describe.each([
       POLL_OPTIONS,
     );
   });
-  afterAll(() => pair.stop());
 
   describe.each([0, 1])("server %i during the outage", (serverIndex) => {
     it("serves the last flight list", async () => {

@@ -19,6 +19,7 @@ export async function openForm(page, path) {
 export async function saveForm(page) {
   await getSaveButton(page).click();
   await expect(page.getByText("Saved", { exact: true })).toBeVisible();
+  await expect(getSaveButton(page).and(page.locator("[aria-disabled=true]"))).toBeHidden();
 }
 
 /** Chooses `file` in the upload box named `label`, once that box accepts input. */

@@ -28,7 +28,7 @@ export function SaveBar(props: SaveBarProps): ReactElement {
           tone="warning"
           title={saveError.message}
           action={
-            <Button icon={GitMerge} onClick={onMerge}>
+            <Button icon={GitMerge} isBusy={isSaving} onClick={onMerge}>
               Merge changes
             </Button>
           }

@@ -33,9 +33,10 @@ export function StaffForm<Input, Saved extends FieldValues>({
 }: StaffFormProps<Input, Saved>): ReactElement {
   const router = useRouter();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: storedValues });
-  const { defaultValues = {}, errors, isDirty, isReady, isSubmitting } = form.formState;
+  const { defaultValues = {}, errors, isDirty, isReady } = form.formState;
   const [saveError, setSaveError] = useState<ApiError | null>(null);
-  const [isNavigating, startNavigation] = useTransition();
+  // The transition also spans the page refresh that follows a save or an edit conflict.
+  const [isSaving, startSaving] = useTransition();
   const hasFieldErrors = Object.keys(errors).length > 0;
   useLeaveConfirmation(isDirty);
 
@@ -59,7 +60,7 @@ export function StaffForm<Input, Saved extends FieldValues>({
     }
     rebaseEdits(submittedValues, result.data);
     toast.success("Saved");
-    if (getPathAfterSave) startNavigation(() => router.replace(getPathAfterSave(result.data)));
+    if (getPathAfterSave) startSaving(() => router.replace(getPathAfterSave(result.data)));
   }
 
   return (
@@ -70,7 +71,7 @@ export function StaffForm<Input, Saved extends FieldValues>({
         onChange={hasFieldErrors ? () => void form.trigger() : undefined}
         onSubmit={(event) => {
           setSaveError(null);
-          void form.handleSubmit(saveInput)(event);
+          void form.handleSubmit((input) => startSaving(() => saveInput(input)))(event);
         }}
       >
         {/* Text typed before hydration would not reach the form's state. */}
@@ -79,7 +80,7 @@ export function StaffForm<Input, Saved extends FieldValues>({
           <SaveBar
             submitLabel={submitLabel}
             isDirty={isDirty}
-            isSaving={isSubmitting || isNavigating}
+            isSaving={isSaving}
             hasFieldErrors={hasFieldErrors}
             saveError={saveError}
             onMerge={() => rebaseEdits(defaultValues, storedValues)}

@@ -31,7 +31,7 @@ export function PageHeader({
         <h1 className="text-title wrap-anywhere">{title}</h1>
         <p className="mt-0.5 text-secondary">{description}</p>
       </div>
-      {children && <div className="flex flex-wrap gap-2">{children}</div>}
+      {children && <div className="flex flex-wrap gap-2 *:grow">{children}</div>}
     </div>
   );
 }

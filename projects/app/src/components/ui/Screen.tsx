@@ -1,6 +1,6 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { KeyboardAvoidingView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { applyOpacity, FIXED_COLORS } from "../../theme/colors";
@@ -11,16 +11,19 @@ const TINT_HEIGHT = 220;
 // On iOS a gradient to "transparent" passes through gray.
 const TINT_END_COLOR = applyOpacity(FIXED_COLORS.headerTint, 0);
 
-/** The background of a screen, with the header tint and the status bar's inset. */
+/**
+ * The background of a screen, with the header tint and the status bar's inset. It ends above the
+ * keyboard, for which neither iOS nor edge-to-edge Android resizes the window.
+ */
 export default function Screen({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.screen, { paddingTop: top }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
       <LinearGradient colors={[colors.header, TINT_END_COLOR]} style={styles.tint} />
       {children}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

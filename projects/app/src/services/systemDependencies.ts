@@ -3,28 +3,13 @@ import axios from "axios";
 import { randomUUID } from "expo-crypto";
 import { openURL } from "expo-linking";
 import { getLocales } from "expo-localization";
-import { addNetworkStateListener } from "expo-network";
 import { openDatabaseAsync } from "expo-sqlite";
-import { AppState, PixelRatio, Share } from "react-native";
+import { PixelRatio, Share } from "react-native";
 
-import type { AppDependencies, PushDependencies, SystemEvents } from "../dependencies";
+import type { AppDependencies, PushDependencies } from "../dependencies";
+import { systemEvents } from "./systemEvents";
 
 const DATABASE_NAME = "leylek.db";
-
-const systemEvents: SystemEvents = {
-  onForegroundChange(handler) {
-    const subscription = AppState.addEventListener("change", (state) =>
-      handler(state === "active"),
-    );
-    return () => subscription.remove();
-  },
-  onReconnect(handler) {
-    const subscription = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) handler();
-    });
-    return () => subscription.remove();
-  },
-};
 
 /** The dependencies that React Native and the Expo SDK provide without a custom native build. */
 export function createSystemDependencies(

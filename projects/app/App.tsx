@@ -20,7 +20,8 @@ export default function App({ dependencies }: { dependencies: AppDependencies })
 
   return (
     <GestureHandlerRootView>
-      <StatusBar style="auto" />
+      {/* The screens apply no left or right inset, which a vertical status bar would need. */}
+      <StatusBar style="auto" verticalBarBehaviorIOS="disabled" />
       <I18nextProvider i18n={i18n}>
         <ErrorBoundary>
           <AppProviders dependencies={dependencies}>

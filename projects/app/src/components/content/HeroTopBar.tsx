@@ -1,6 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
 import { LinearGradient } from "expo-linear-gradient";
-import { StatusBar } from "expo-status-bar";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
@@ -11,6 +9,7 @@ import { SCRIM_COLORS } from "../../theme/hues";
 import { FADE_DURATION_MS, SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import AppText from "../ui/AppText";
 import BackButton from "../ui/BackButton";
+import HeroStatusBar from "./HeroStatusBar";
 
 interface HeroTopBarProps {
   title: string;
@@ -23,14 +22,13 @@ interface HeroTopBarProps {
 export default function HeroTopBar({ title, hasPhoto, isOpaque }: HeroTopBarProps): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isOpaque ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
 
   return (
     <View style={[styles.bar, { paddingTop: top + SPACING.sm }]}>
-      {isFocused && !isOpaque && <StatusBar style="light" />}
+      <HeroStatusBar isLight={!isOpaque} />
       {hasPhoto && (
         <LinearGradient colors={SCRIM_COLORS.behindStatusBar} style={StyleSheet.absoluteFill} />
       )}

@@ -30,6 +30,7 @@ beforeAll(async () => {
 it.each([
   "android.permission.ACCESS_COARSE_LOCATION",
   "android.permission.ACCESS_FINE_LOCATION",
+  "android.permission.SYSTEM_ALERT_WINDOW",
   "com.google.android.gms.permission.AD_ID",
 ])("removes %s from the Android manifest", (permission) => {
   expect(manifest["uses-permission"]).toContainEqual({

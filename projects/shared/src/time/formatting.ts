@@ -1,11 +1,11 @@
-import { TZDate } from "@date-fns/tz";
 import { minutesInHour } from "date-fns/constants";
 import { format } from "date-fns/format";
 import { enUS } from "date-fns/locale/en-US";
 import { tr } from "date-fns/locale/tr";
+import { parseISO } from "date-fns/parseISO";
 
 import type { Language } from "../models";
-import { AIRPORT_UTC_OFFSET, getAirportDate, type Instant, toAirportIsoTime } from "./airportTime";
+import { getAirportDate, type Instant, toAirportIsoTime } from "./airportTime";
 
 const LOCALES = { en: enUS, tr };
 
@@ -32,8 +32,9 @@ export function formatAirportDate(
   language: Language,
   style: keyof typeof DATE_PATTERNS = "short",
 ): string {
-  const airportTime = new TZDate(new Date(instant), AIRPORT_UTC_OFFSET);
-  return format(airportTime, DATE_PATTERNS[style][language], { locale: LOCALES[language] });
+  // parseISO and format both use the system time zone, so the calendar date is preserved.
+  const calendarDate = parseISO(getAirportDate(instant));
+  return format(calendarDate, DATE_PATTERNS[style][language], { locale: LOCALES[language] });
 }
 
 /** Returns `HH:mm`, preceded by the date unless `instant` falls on the Istanbul date of `now`. */

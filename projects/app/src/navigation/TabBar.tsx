@@ -1,9 +1,9 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { Route } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import AppText from "../components/ui/AppText";
+import TabList from "../components/ui/TabList";
 import Touchable from "../components/ui/Touchable";
 import { playSelectionHaptic } from "../lib/haptics";
 import { createThemedStyles } from "../theme/createThemedStyles";
@@ -27,7 +27,7 @@ export default function TabBar({
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <TabList style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, index) => {
         const { title = route.name, tabBarIcon } = descriptors[route.key]?.options ?? {};
         const focused = index === state.index;
@@ -48,7 +48,7 @@ export default function TabBar({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

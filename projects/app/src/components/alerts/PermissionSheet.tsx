@@ -38,7 +38,10 @@ export default function PermissionSheet({
       animationType="fade"
       onRequestClose={onDecline}
     >
-      <View style={[styles.backdrop, { paddingTop: top + SPACING.lg }]}>
+      <View
+        style={[styles.backdrop, { paddingTop: top + SPACING.lg }]}
+        onAccessibilityEscape={onDecline}
+      >
         <View style={[styles.sheet, { paddingBottom: Math.max(bottom, SPACING.lg) }]}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             {!isStacked && (

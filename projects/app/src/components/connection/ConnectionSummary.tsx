@@ -8,6 +8,7 @@ import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useChangeAnnouncement } from "../../hooks/useChangeAnnouncement";
 import type { SavedConnection } from "../../hooks/useConnections";
 import { useLocalization } from "../../i18n/useLocalization";
 import { formatConnectionAdvice, formatConnectionHeadline } from "../../lib/connectionText";
@@ -38,6 +39,7 @@ export default function ConnectionSummary({
     hasLayover && formatDuration(layoverMinutes, language),
   );
   const headline = formatConnectionHeadline(connection, assessment, localization);
+  useChangeAnnouncement(headline);
 
   if (connection.answer === "separate_tickets") {
     const duration = formatDuration(JOURNEY_MINUTES.separateTickets, language);

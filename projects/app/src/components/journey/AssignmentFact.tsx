@@ -2,7 +2,7 @@ import { type FlightPhaseKind, getFlightAssignment } from "@leylek/shared";
 import type { ReactElement } from "react";
 
 import { useLocalization } from "../../i18n/useLocalization";
-import { joinDetails } from "../../lib/joinText";
+import { joinDetails, joinLabelParts } from "../../lib/joinText";
 import GateBadge from "../flights/GateBadge";
 import AppText from "../ui/AppText";
 import ChangeHighlight from "../ui/ChangeHighlight";
@@ -48,8 +48,10 @@ export default function AssignmentFact({
     hasPreviousValue &&
     previousValue !== null &&
     t("phase.previousValue", { value: previousValue });
+  // In layout order, a screen reader would read the replaced value before the current one.
+  const label = value === null ? undefined : joinLabelParts(`${name} ${value}`, previousNote);
   return (
-    <Fact caption={joinDetails(name, previousNote)} layout="trailing">
+    <Fact caption={joinDetails(name, previousNote)} accessibilityLabel={label} layout="trailing">
       {value === null ? null : (
         <ChangeHighlight recordId={flight.id} value={value}>
           {kind === "gate" ? (

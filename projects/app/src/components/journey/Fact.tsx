@@ -18,12 +18,19 @@ export type FactLayout = "leading" | "trailing" | "inline";
 
 interface FactProps {
   caption: string;
+  /** Replaces the caption and the value for a screen reader. */
+  accessibilityLabel?: string;
   layout?: FactLayout;
   /** The value. Null reads "Not yet announced". */
   children: ReactNode;
 }
 
-export default function Fact({ caption, layout = "leading", children }: FactProps): ReactElement {
+export default function Fact({
+  caption,
+  accessibilityLabel,
+  layout = "leading",
+  children,
+}: FactProps): ReactElement {
   const { t } = useLocalization();
   const { device } = useServices();
   const isStacked = useLayoutMode() === "stacked";
@@ -31,6 +38,7 @@ export default function Fact({ caption, layout = "leading", children }: FactProp
   return (
     <View
       accessible
+      accessibilityLabel={accessibilityLabel}
       style={[
         styles.fact,
         isRightAligned && styles.rightAlignedFact,

@@ -2,8 +2,10 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useNow } from "../../context/NowContext";
+import { useChangeAnnouncement } from "../../hooks/useChangeAnnouncement";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
+import { joinLabelParts } from "../../lib/joinText";
 import { formatChangeNotice } from "../../lib/journeyText";
 import { formatPhaseAdvice, formatPhaseTitle } from "../../lib/phaseText";
 import { getToneTint } from "../../theme/colors";
@@ -21,9 +23,11 @@ export default function PhaseHeadline({ flight, phase }: PhaseProps): ReactEleme
   const isStacked = useLayoutMode() === "stacked";
   const { icon, tone } = PHASE_APPEARANCES[phase.kind];
   const titleColor = tone === "neutral" ? "textPrimary" : tone;
+  const title = formatPhaseTitle(flight, phase, now, localization);
   const message =
     formatChangeNotice(flight, phase, localization) ??
     formatPhaseAdvice(flight, phase, localization);
+  useChangeAnnouncement(joinLabelParts(title, message));
 
   return (
     <View
@@ -34,7 +38,7 @@ export default function PhaseHeadline({ flight, phase }: PhaseProps): ReactEleme
       {!isStacked && <Icon icon={icon} size="lg" color={titleColor} />}
       <View style={styles.texts}>
         <AppText variant="heading" color={titleColor}>
-          {formatPhaseTitle(flight, phase, now, localization)}
+          {title}
         </AppText>
         {message !== null && <AdviceText>{message}</AdviceText>}
       </View>

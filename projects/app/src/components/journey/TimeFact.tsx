@@ -4,10 +4,12 @@ import {
   formatDuration,
   getTimeDisplay,
   isFlightFinished,
+  STATUS_LABELS,
 } from "@leylek/shared";
 import type { ReactElement } from "react";
 
 import { useLocalization } from "../../i18n/useLocalization";
+import { joinLabelParts } from "../../lib/joinText";
 import AppText from "../ui/AppText";
 import ChangeHighlight from "../ui/ChangeHighlight";
 import Fact from "./Fact";
@@ -22,6 +24,10 @@ export default function TimeFact({ flight, countdownMinutes = null }: TimeFactPr
   const { t, language } = useLocalization();
   const { time, isLate, isCancelled } = getTimeDisplay(flight);
   const punctualColor = isCancelled ? "textSecondary" : "textPrimary";
+  const cancelledLabel = joinLabelParts(
+    STATUS_LABELS.cancelled[language],
+    t("flight.scheduledAt", { time: formatAirportTime(flight.scheduledTime) }),
+  );
 
   function formatCaption(): string {
     if (countdownMinutes !== null) {
@@ -33,7 +39,7 @@ export default function TimeFact({ flight, countdownMinutes = null }: TimeFactPr
   }
 
   return (
-    <Fact caption={formatCaption()}>
+    <Fact caption={formatCaption()} accessibilityLabel={isCancelled ? cancelledLabel : undefined}>
       <ChangeHighlight recordId={flight.id} value={time}>
         <AppText
           variant="display"

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
 import { useNow } from "../../context/NowContext";
+import { useChangeAnnouncement } from "../../hooks/useChangeAnnouncement";
 import { useLocalization } from "../../i18n/useLocalization";
 import Banner from "../ui/Banner";
 
@@ -22,7 +23,10 @@ export default function FlightDataBanner({
 }: FlightDataBannerProps): ReactElement | null {
   const { t, language } = useLocalization();
   const now = useNow();
-  if (!isOffline && !isFlightDataStale(feedCheckedAt, now)) return null;
+  const isVisible = isOffline || isFlightDataStale(feedCheckedAt, now);
+  const title = t(isOffline ? "common.offline" : "common.staleFlights");
+  useChangeAnnouncement(isVisible ? title : "");
+  if (!isVisible) return null;
 
   const message =
     feedCheckedAt === null
@@ -30,16 +34,12 @@ export default function FlightDataBanner({
       : t("common.lastUpdated", { time: formatTimeWithDate(feedCheckedAt, now, language) });
   return (
     <View style={style}>
-      {isOffline ? (
-        <Banner tone="neutral" icon={WifiOff} title={t("common.offline")} message={message} />
-      ) : (
-        <Banner
-          tone="warning"
-          icon={ClockAlert}
-          title={t("common.staleFlights")}
-          message={message}
-        />
-      )}
+      <Banner
+        tone={isOffline ? "neutral" : "warning"}
+        icon={isOffline ? WifiOff : ClockAlert}
+        title={title}
+        message={message}
+      />
     </View>
   );
 }

@@ -30,13 +30,10 @@ export default function Banner({
   const colorName = getToneColorName(tone);
   const theme = useTheme();
   return (
-    <View
-      aria-live="polite"
-      style={[styles.banner, { backgroundColor: getToneTint(tone, theme.name) }]}
-    >
+    <View style={[styles.banner, { backgroundColor: getToneTint(tone, theme.name) }]}>
       <Icon icon={icon} size="sm" color={colorName} />
       <View style={styles.content}>
-        <AppText variant="detail" color={colorName}>
+        <AppText aria-live="polite" variant="detail" color={colorName}>
           <Text style={styles.title}>{title}</Text> {message}
         </AppText>
         {children}

@@ -8,6 +8,7 @@ import { RADIUS, SPACING } from "../../theme/layout";
 import AppText from "./AppText";
 import Icon from "./Icon";
 import type { SelectionProps } from "./selection";
+import TabList from "./TabList";
 import Touchable from "./Touchable";
 
 interface SegmentedControlProps<Value extends string> extends SelectionProps<Value> {
@@ -30,7 +31,7 @@ export default function SegmentedControl<Value extends string>({
   }
 
   return (
-    <View role="tablist" style={[styles.track, isPill && styles.pillTrack]}>
+    <TabList style={[styles.track, isPill && styles.pillTrack]}>
       {options.map(({ value, label, icon }) => {
         const isSelected = value === selectedValue;
         const color = isSelected ? "accent" : "textSecondary";
@@ -54,7 +55,7 @@ export default function SegmentedControl<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </TabList>
   );
 }
 

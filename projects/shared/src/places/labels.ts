@@ -73,7 +73,7 @@ export const ARTICLE_SECTION_LABELS: Record<ArticleSection, LocalizedText> = {
   transport: { en: "Transport", tr: "Ulaşım" },
   parking: { en: "Parking", tr: "Otopark" },
   dutyfree: { en: "Duty-free", tr: "Duty free" },
-  lounge: { en: "Lounges", tr: "Yolcu salonları" },
+  lounge: { en: "Lounges", tr: "Özel salonlar" },
   facility: { en: "Facilities", tr: "Olanaklar" },
   terminal: { en: "Terminal services", tr: "Terminal hizmetleri" },
   customs: { en: "Customs and duty stamp", tr: "Gümrük ve harç pulu" },

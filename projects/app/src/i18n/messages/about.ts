@@ -7,7 +7,7 @@ export const about = defineMessages({
     en: "Leylek is an independent guide, not Istanbul Airport’s own app. If it ever disagrees with the airport screens or your airline, follow them.",
     tr: "Leylek bağımsız bir rehberdir, İstanbul Havalimanı’nın resmî uygulaması değildir. Bilgiler farklıysa havalimanı ekranlarını ve havayolunuzu esas alın.",
   },
-  privacy: { en: "What is stored, and why", tr: "Ne saklanır, neden?" },
+  privacy: { en: "What is stored, and why", tr: "Neyi, neden saklıyoruz?" },
   phoneTitle: { en: "On your phone", tr: "Telefonunuzda" },
   phoneText: {
     en: "Your saved flights, your settings and a copy of the flight lists and guides, so that they open offline. There is no account.",
@@ -16,14 +16,14 @@ export const about = defineMessages({
   serverTitle: { en: "On our server", tr: "Sunucumuzda" },
   serverText: {
     en: "Only while alerts are on: a random ID, your phone’s notification address, your language, alert types and the flights you follow. Each flight is deleted a day after it ends, and the rest with your last flight. Our logs hold none of this, nor your IP address.",
-    tr: "Yalnızca bildirimler açıkken: rastgele bir kimlik, telefonunuzun bildirim adresi, diliniz, bildirim türleriniz ve takip ettiğiniz uçuşlar. Her uçuş bittikten bir gün sonra, diğer bilgiler de son uçuşunuzla birlikte silinir. Bunlar ve IP adresiniz günlük kayıtlarımıza yazılmaz.",
+    tr: "Yalnızca bildirimler açıkken: rastgele bir kimlik, telefonunuzun bildirim anahtarı, diliniz, bildirim türleriniz ve takip ettiğiniz uçuşlar. Her uçuş bittikten bir gün sonra, diğer bilgiler de son uçuşunuzla birlikte silinir. Bunlar ve IP adresiniz günlük kayıtlarımıza yazılmaz.",
   },
-  othersTitle: { en: "Who else is contacted", tr: "Bağlanılan diğer hizmetler" },
+  othersTitle: { en: "Who else is contacted", tr: "Kullanılan diğer hizmetler" },
   othersText: {
     en: "Apple or Google delivers your alerts. Mapbox is contacted only when you open a street map, with its telemetry turned off.",
-    tr: "Bildirimlerinizi Apple veya Google iletir. Mapbox ile yalnızca bir sokak haritası açtığınızda ve kullanım verisi toplama kapalıyken bağlantı kurulur.",
+    tr: "Bildirimlerinizi Apple veya Google iletir. Uygulama, Mapbox’a yalnızca bir sokak haritası açtığınızda bağlanır; kullanım raporlaması kapalıdır.",
   },
-  trackingTitle: { en: "No tracking", tr: "İzleme yok" },
+  trackingTitle: { en: "No tracking", tr: "Sizi izlemiyoruz" },
   trackingText: {
     en: "Leylek can’t see your location or your advertising ID. Ads are never personalised.",
     tr: "Leylek konumunuzu veya reklam kimliğinizi göremez. Reklamlar kişiselleştirilmez.",

@@ -11,9 +11,12 @@ export const alerts = defineMessages({
   onHint: { en: "Even when the app is closed", tr: "Uygulama kapalıyken de gelir" },
   offHint: { en: "You won’t hear about changes", tr: "Değişiklikler bildirilmez" },
   disabledHint: { en: "Turn on notifications in Settings", tr: "Ayarlar’dan bildirimleri açın" },
-  blockedHint: { en: "Allow notifications to get them", tr: "Almak için bildirimlere izin verin" },
-  pendingHint: { en: "Not active until the app is online", tr: "Uygulama bağlanınca başlar" },
-  unavailableHint: { en: "Check the airport screens", tr: "Havalimanı ekranlarını izleyin" },
+  blockedHint: {
+    en: "Allow notifications to get them",
+    tr: "Haber almak için bildirimlere izin verin",
+  },
+  pendingHint: { en: "Not active until the app is online", tr: "İnternete bağlanınca başlar" },
+  unavailableHint: { en: "Check the airport screens", tr: "Havalimanı ekranlarını kontrol edin" },
   bannerTitle: { en: "Notifications are off.", tr: "Bildirimler kapalı." },
   bannerMessage: {
     en: "Turn them on to hear about gate changes and delays.",

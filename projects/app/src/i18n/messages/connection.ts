@@ -15,7 +15,7 @@ export const connection = defineMessages({
 
   title: { en: "Your connection", tr: "Aktarmanız" },
   sufficient: { en: "Comfortable", tr: "Rahat" },
-  marginal: { en: "Tight", tr: "Sıkışık" },
+  marginal: { en: "Tight", tr: "Süre dar" },
   insufficient: { en: "At risk", tr: "Riskli" },
 
   surplus: { en: "{{duration}} to spare", tr: "{{duration}} pay var" },
@@ -28,7 +28,7 @@ export const connection = defineMessages({
   },
   deficitAdvice: {
     en: "Tell the cabin crew, or go to your airline’s transfer desk.",
-    tr: "Kabin ekibine söyleyin veya havayolunuzun transfer bankosuna gidin.",
+    tr: "Kabin ekibine söyleyin veya havayolunuzun aktarma bankosuna gidin.",
   },
   landsAfterDeparture: {
     en: "You land after {{flightNumber}} leaves",
@@ -46,13 +46,13 @@ export const connection = defineMessages({
     tr: "{{flightNumber}} için güncel bilgi yok; saatler değişmiş olabilir.",
   },
 
-  landing_to_transfer: { en: "Landing to transfer point", tr: "İnişten transfer noktasına" },
+  landing_to_transfer: { en: "Landing to transfer point", tr: "İnişten aktarma noktasına" },
   passport_control: { en: "Passport control", tr: "Pasaport kontrolü" },
-  transfer_security: { en: "Transfer security", tr: "Transfer güvenliği" },
+  transfer_security: { en: "Transfer security", tr: "Aktarma güvenliği" },
   walk: { en: "Walk to gate {{gate}}", tr: "{{gate}} kapısına yürüyüş" },
   walkToUnknownGate: { en: "Walk (gate not yet announced)", tr: "Yürüyüş (kapı belli değil)" },
   gate_lead: { en: "At the gate by {{time}}", tr: "Kapıda olun: en geç {{time}}" },
-  required: { en: "You need about", tr: "Gereken (tahmini)" },
+  required: { en: "You need about", tr: "Gereken tahmini süre" },
   available: { en: "You have", tr: "Süreniz" },
 
   separateTicketsTitle: { en: "Allow about {{duration}}", tr: "Yaklaşık {{duration}} ayırın" },
@@ -61,8 +61,8 @@ export const connection = defineMessages({
     tr: "Ayrı biletlerde bagajınızı alıp yeniden check-in yaparsınız. Yurt dışından geliyorsanız Türkiye’ye giriş yapacağınız için vize kuralları geçerlidir.",
   },
   cityTime: { en: "About {{duration}} in the city", tr: "Şehirde ~{{duration}}" },
-  longLayover: { en: "A long wait", tr: "Uzun bir bekleme" },
-  layoverTips: { en: "Read the layover tips", tr: "Aktarma ipuçlarını okuyun" },
+  longLayover: { en: "A long wait", tr: "Aktarma süreniz uzun" },
+  layoverTips: { en: "Read the layover tips", tr: "Aktarma önerilerini okuyun" },
 });
 
 export const connectionAnswer = defineMessages({

@@ -15,7 +15,7 @@ export const flight = defineMessages({
   operatingFlight: { en: "Operated as", tr: "Asıl uçuş" },
   codeshares: { en: "Also sold as", tr: "Ortak uçuş numaraları" },
   newGate: { en: "New gate {{value}}.", tr: "Yeni kapı {{value}}." },
-  newCarousel: { en: "New carousel {{value}}.", tr: "Yeni bant {{value}}." },
+  newCarousel: { en: "New carousel {{value}}.", tr: "Yeni bagaj bandı {{value}}." },
   previousValue: { en: "It was {{value}}.", tr: "Önceki: {{value}}." },
   mainTerminal: { en: "Main terminal", tr: "Ana terminal" },
   updatedAt: { en: "Updated {{time}}", tr: "Güncelleme {{time}}" },

@@ -29,7 +29,7 @@ export const guide = defineMessages({
 export const infoSummaries = defineMessages({
   customs: { en: "Allowances and the departure fee", tr: "Muafiyetler ve çıkış harcı" },
   children: { en: "Play areas, baby care, documents", tr: "Oyun alanı, bebek bakımı, belgeler" },
-  pets: { en: "Cabin and hold rules", tr: "Kabin ve kargo kuralları" },
+  pets: { en: "Cabin and hold rules", tr: "Kabinde ve uçak altında taşıma" },
   disability: { en: "Assistance and how to book it", tr: "Yardım hizmeti ve başvuru" },
   rights: { en: "Delays, cancellations, lost bags", tr: "Gecikme, iptal, kayıp bagaj" },
 });

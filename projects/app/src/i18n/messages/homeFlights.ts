@@ -5,7 +5,7 @@ export const homeFlights = defineMessages({
   airport: { en: "Istanbul Airport", tr: "İstanbul Havalimanı" },
   emptyTitle: {
     en: "Save a flight to follow it here",
-    tr: "Buradan takip etmek için bir uçuş kaydedin",
+    tr: "Uçuşunuzu kaydedin, buradan takip edin",
   },
   emptyMessage: {
     en: "Gate, time and status at a glance",

@@ -20,7 +20,7 @@ export const journey = defineMessages({
   distance: { en: "About {{meters}} m", tr: "~{{meters}} m" },
   nearGateFilter: { en: "Near your gate · {{gate}}", tr: "Kapınıza yakın · {{gate}}" },
 
-  pickupTitle: { en: "In the arrivals hall · estimate", tr: "Karşılama salonuna çıkış · tahmini" },
+  pickupTitle: { en: "In the arrivals hall · estimate", tr: "Gelen yolcu salonuna tahmini çıkış" },
   internationalPickup: {
     en: "Usually {{duration}} after landing, with passport control and baggage.",
     tr: "Pasaport kontrolü ve bagaj, inişten sonra genellikle {{duration}} sürer.",

@@ -36,7 +36,7 @@ export const phase = defineMessages({
   walkEstimate: { en: "est. walk {{duration}}", tr: "tahmini yürüyüş {{duration}}" },
   pickupEstimate: {
     en: "In the arrivals hall around {{window}}",
-    tr: "Karşılama salonuna tahmini çıkış {{window}}",
+    tr: "Gelen yolcu salonuna tahmini çıkış {{window}}",
   },
   missedAdvice: {
     en: "If you missed it, go to your airline’s desk.",
@@ -48,7 +48,7 @@ export const phase = defineMessages({
   },
   divertedAdvice: {
     en: "It was sent to another airport. Ask the airline what happens next.",
-    tr: "Uçak başka bir havalimanına gönderildi. Ayrıntılar için havayoluna başvurun.",
+    tr: "Uçak başka bir havalimanına yönlendirildi. Ayrıntılar için havayoluna başvurun.",
   },
   noUpdateAdvice: {
     en: "See the airport screens or ask the airline.",

@@ -2,7 +2,7 @@ import { defineMessages } from "../defineMessages";
 
 export const timeline = defineMessages({
   title: { en: "What changed", tr: "Değişiklikler" },
-  scheduledTime: { en: "Rescheduled to {{value}}", tr: "Yeni tarife saati {{value}}" },
+  scheduledTime: { en: "Rescheduled to {{value}}", tr: "Yeni planlanan saat {{value}}" },
   estimatedTime: { en: "New time {{value}}", tr: "Yeni saat {{value}}" },
   checkInCounters: { en: "Counters {{value}}", tr: "Kontuar {{value}}" },
   gate: { en: "Gate {{value}}", tr: "Kapı {{value}}" },

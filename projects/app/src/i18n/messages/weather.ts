@@ -1,7 +1,7 @@
 import { defineMessages } from "../defineMessages";
 
 export const weather = defineMessages({
-  title: { en: "Weather in Istanbul", tr: "İstanbul’da hava" },
+  title: { en: "Weather in Istanbul", tr: "İstanbul’da hava durumu" },
   localTime: { en: "{{time}} local", tr: "Yerel {{time}}" },
   clear: { en: "Clear", tr: "Açık" },
   partly_cloudy: { en: "Partly cloudy", tr: "Parçalı bulutlu" },

@@ -24,7 +24,7 @@ body:
     15 or under. The airport's 24-hour line is <a href="tel:+904441442">+90 444 1 442</a>.</p>
   tr: |
     <p>Güvenlikte <strong>aile geçişlerini</strong> kullanın; puset noktası güvenliğin hemen
-    ardındadır. Uzak kapılar yetişkin adımıyla yaklaşık 20 dakika sürer; çocuklarla daha fazla zaman
+    ardındadır. Uzak kapılara yürümek yetişkin adımıyla yaklaşık 20 dakika sürer; çocuklarla daha fazla zaman
     ayırın.</p>
     <h2>Oyun alanları</h2>
     <p>Beş iskelenin her birinde bir oyun alanı vardır. Dış hatlardakiler <strong>A6, B4, D2 ve

@@ -32,7 +32,7 @@ body:
   tr: |
     <p>Terminalden çıkmadan uyuyabilirsiniz. Birkaç noktada bulunan <strong>dinlenme alanları
     ücretsizdir</strong>; en yakınını danışmaya sorun.</p>
-    <h2>Birkaç saatlik yatak</h2>
+    <h2>Birkaç saat uyumak için</h2>
     <table>
       <thead><tr><th>Yer</th><th>Konum</th></tr></thead>
       <tbody>

@@ -26,7 +26,7 @@ body:
     </ul>
     <p>Leave in good time: the far end of the terminal is a walk of 20 minutes or more.</p>
   tr: |
-    <p>Havalimanının dış hatlar gidiş alanındaki kendi özel yolcu salonu <strong>24 saat
+    <p>Dış hatlar gidiş alanında havalimanının işlettiği özel yolcu salonu <strong>24 saat
     açıktır</strong>. Pasaport kontrolünden sonra tabelaları izleyin; salonun A ve B iskelelerine
     giderken üst katta olduğu belirtiliyor.</p>
     <h2>Nasıl girilir?</h2>

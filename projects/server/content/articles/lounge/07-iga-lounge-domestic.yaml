@@ -17,7 +17,7 @@ body:
     </ul>
     <p>The lounge cannot be reached from the international gates.</p>
   tr: |
-    <p>Havalimanının iç hat yolcularına ayrılan kendi özel yolcu salonu, güvenlikten sonra <strong>G
+    <p>Havalimanının iç hat yolcularına ayırdığı özel yolcu salonu, güvenlikten sonra <strong>G
     iskelesindedir</strong>. Haritalarda iskelenin sonuna doğru, G6 ve G7 kapılarının yakınında
     görünür; tabelaları izleyin.</p>
     <h2>Giriş</h2>

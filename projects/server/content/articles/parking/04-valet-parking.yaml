@@ -35,8 +35,7 @@ body:
     </table>
     <p>Aracınızı CIP girişinde de bırakabilirsiniz.</p>
     <h2>Ücret</h2>
-    <p>Vale ücreti normal otopark ücretine eklenir. 2024 dolaylarında 350 TL idi; bugün daha yüksek
-    olmasını bekleyin.
+    <p>Vale ücreti normal otopark ücretine eklenir. 2024 dolaylarında 350 TL idi; bugün muhtemelen daha yüksektir.
     <a href="https://www.istairport.com/en/airport/airport-transportation/airport-carpark">Havalimanının otopark sayfasına</a>
     bakın ya da anahtarı vermeden önce görevliye sorun.</p>
 mapPoints:

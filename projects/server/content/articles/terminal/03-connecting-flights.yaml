@@ -47,7 +47,7 @@ body:
       <li>Aktarma güvenliğinden geçin. Pasaport kontrolü yoktur; bazı havalimanlarından gelen
       yolcular güvenlik kontrolüne de girmez.</li>
       <li>Giden yolcu katına çıkıp kapınızı kontrol edin.</li>
-      <li>Alışverişten ve yemekten önce kapınıza doğru yürüyün; uzak kapılar yaklaşık 20 dakika
+      <li>Alışverişten ve yemekten önce kapınıza doğru yürüyün; uzak kapılara varmak yaklaşık 20 dakika
       sürer.</li>
     </ol>
     <p>Vaktiniz darsa görevlilere biniş kartınızı gösterip <strong>kısa aktarma noktasını</strong>
@@ -57,7 +57,7 @@ body:
     nerede yapılacağını havayolunuza sorun.</p>
     <h2>Ne kadar süre gerekir?</h2>
     <table>
-      <thead><tr><th>Aktarma</th><th>Rahat süre</th></tr></thead>
+      <thead><tr><th>Aktarma</th><th>Önerilen süre</th></tr></thead>
       <tbody>
         <tr><td>Dış hatlardan dış hatlara</td><td>2 sa</td></tr>
         <tr><td>İç hatlardan dış hatlara</td><td>2 sa</td></tr>

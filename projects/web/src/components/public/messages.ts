@@ -70,11 +70,11 @@ const tr: typeof en = {
   refreshFailed: "Yenilenemiyor.",
   stale: "Bilgiler güncel olmayabilir.",
   unavailableTitle: "Uçuş yüklenemedi",
-  unavailableMessage: "Bağlantınızı kontrol edin. Bu sayfa denemeye devam ediyor.",
+  unavailableMessage: "Bağlantınızı kontrol edin. Sayfa kendiliğinden yenilenecek.",
   notFoundTitle: "Uçuş bulunamadı",
   notFoundMessage:
     "Uçuşlar iki gün saklanır. Yeni bir bağlantı isteyin veya Leylek uygulamasında arayın.",
-  departureSteps: ["Kontuar", "Kapı", "Biniş", "Kalkış"],
+  departureSteps: ["Check-in", "Kapı", "Biniş", "Kalkış"],
   formatCountdown: {
     departure: (duration) => `Kalkışa ${duration}`,
     arrival: (duration) => `İnişe ${duration}`,
@@ -82,7 +82,7 @@ const tr: typeof en = {
   formatOperator: (airline) => `Uçuşu yapan: ${airline}`,
   formatNewAssignment: {
     gate: (gate) => `Yeni kapı ${gate}.`,
-    carousel: (carousel) => `Yeni bant ${carousel}.`,
+    carousel: (carousel) => `Yeni bagaj bandı ${carousel}.`,
   },
   formatPreviousAssignment: (value) => `Önceki: ${value}.`,
   formatRouteLabel: (gate) => `${gate} kapısına giden yol`,

@@ -1,12 +1,12 @@
 import { EventEmitter } from "node:events";
 
 import { startBackend } from "@leylek/launcher/backend";
-import { seedTags } from "./seed-tags";
 import { createTestDatabase } from "@leylek/launcher/database";
 import { buildFeedRow } from "@leylek/simulators/feed";
 import { vi } from "vitest";
 
 import { startDatabaseProxy } from "./database-proxy";
+import { seedTags } from "./seed-tags";
 
 export const LIST_PATH = "/flights?direction=departure&day=today";
 

@@ -143,6 +143,15 @@ describe("a connection on one booking", () => {
     expect(await screen.findByText("2–38 min to spare · may be out of date")).toBeOnTheScreen();
   });
 
+  it("replaces the buffer with the gate deadline once the transfer time has elapsed", async () => {
+    await renderOneBooking({
+      arrival: { status: "landed", scheduledTime: "2027-01-09T10:00:00+03:00" },
+    });
+
+    expect(screen.getByText("Be at the gate by 19:20")).toBeOnTheScreen();
+    expect(screen.queryByText(/to spare$/)).toBeNull();
+  });
+
   it("lists each leg once", async () => {
     await renderOneBooking();
 

@@ -1,5 +1,6 @@
 import {
   type ConnectionAssessment,
+  formatAirportTime,
   formatDuration,
   formatMinuteRange,
   type MinuteRange,
@@ -28,15 +29,19 @@ function formatBuffer(
 
 export function formatConnectionHeadline(
   connection: SavedConnection,
-  { warning, layoverMinutes, bufferMinutes }: ConnectionAssessment,
+  assessment: ConnectionAssessment,
   localization: Localization,
 ): string {
   const { t } = localization;
+  const { warning, layoverMinutes, bufferMinutes, gateDeadline } = assessment;
   if (warning && warning.kind !== "stale") {
     return t(`connection.${warning.kind}`, { flightNumber: connection[warning.leg].savedNumber });
   }
   if (layoverMinutes < 0) {
     return t("connection.landsAfterDeparture", { flightNumber: connection.departure.savedNumber });
+  }
+  if (assessment.hasTransferTimeElapsed) {
+    return t("phase.gateDeadline", { time: formatAirportTime(gateDeadline) });
   }
   return formatBuffer(bufferMinutes, localization);
 }

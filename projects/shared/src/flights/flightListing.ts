@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 import type { Flight, FlightList, FlightListDelta, ScopeFilter } from "../models";
 import { getAirportDate, getAirportMidnight } from "../time";
-import { getEffectiveTime, isFlightPending, isFlightRelevant } from "./flightTiming";
+import { getEffectiveMs, isFlightPending, isFlightRelevant } from "./flightTiming";
 
 const TODAY_LOOKAHEAD_MS = 6 * millisecondsInHour;
 
@@ -40,7 +40,7 @@ export function selectTodayFlights(flights: readonly Flight[], now: Date): Fligh
     flights.filter((flight) => {
       const scheduledMs = Date.parse(flight.scheduledTime);
       if (scheduledMs >= startMs) return scheduledMs <= lastMs;
-      return isFlightPending(flight, now) || Date.parse(getEffectiveTime(flight)) >= startMs;
+      return isFlightPending(flight, now) || getEffectiveMs(flight) >= startMs;
     }),
   );
 }
@@ -56,7 +56,7 @@ export function selectSearchableFlights(flights: readonly Flight[], now: Date): 
   return flights.filter(
     (flight) =>
       Date.parse(flight.scheduledTime) >= startMs ||
-      Date.parse(getEffectiveTime(flight)) >= startMs ||
+      getEffectiveMs(flight) >= startMs ||
       isFlightRelevant(flight, now),
   );
 }

@@ -24,9 +24,13 @@ export function getEffectiveTime(flight: FlightTimes): string {
   return flight.actualTime ?? flight.estimatedTime ?? flight.scheduledTime;
 }
 
+export function getEffectiveMs(flight: FlightTimes): number {
+  return Date.parse(getEffectiveTime(flight));
+}
+
 /** Negative for an early flight. */
 export function getDelayMinutes(flight: FlightTimes): number {
-  const delayMs = Date.parse(getEffectiveTime(flight)) - Date.parse(flight.scheduledTime);
+  const delayMs = getEffectiveMs(flight) - Date.parse(flight.scheduledTime);
   return Math.round(delayMs / millisecondsInMinute);
 }
 
@@ -47,7 +51,7 @@ export function getRelevanceEndMs(flight: FlightProgress): number {
   if (isCancelledOrDiverted(flight)) {
     return Date.parse(flight.scheduledTime) + DISRUPTION_RELEVANCE_MS;
   }
-  return isFlightFinished(flight) ? 0 : Date.parse(getEffectiveTime(flight)) + PENDING_GRACE_MS;
+  return isFlightFinished(flight) ? 0 : getEffectiveMs(flight) + PENDING_GRACE_MS;
 }
 
 /** True for a pending flight, and for a cancelled or diverted one until 6 h after its schedule. */

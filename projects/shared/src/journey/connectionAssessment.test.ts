@@ -34,6 +34,7 @@ describe("assessConnection", () => {
       gateDeadline: "2027-01-09T14:20:00+03:00",
       gateLeadMinutes: 30,
       bufferMinutes: { minMinutes: 2, maxMinutes: 38 },
+      hasTransferTimeElapsed: false,
       cityMinutes: null,
     });
   });
@@ -122,5 +123,30 @@ describe("the city time after a 12:40 arrival", () => {
     const { cityMinutes } = assessConnection(buildArrivalLeg(), buildDepartureLeg(overrides), NOW);
 
     expect(cityMinutes).toBe(expectedMinutes);
+  });
+});
+
+describe("a layover from a 12:40 landing to a 21:40 departure", () => {
+  function assessAt(clockTime: string) {
+    return assessConnection(
+      buildArrivalLeg({ status: "landed" }),
+      buildDepartureLeg({ scheduledTime: "2027-01-09T21:40:00+03:00" }),
+      new Date(`2027-01-09T${clockTime}:00+03:00`),
+    );
+  }
+
+  it.each([
+    ["12:40", 180],
+    ["14:40", 60],
+    ["14:41", null],
+  ])("at %s leaves %j minutes in the city", (clockTime, expectedMinutes) => {
+    expect(assessAt(clockTime).cityMinutes).toBe(expectedMinutes);
+  });
+
+  it.each([
+    ["13:53", false],
+    ["13:54", true],
+  ])("at %s sets hasTransferTimeElapsed to %j", (clockTime, expected) => {
+    expect(assessAt(clockTime).hasTransferTimeElapsed).toBe(expected);
   });
 });

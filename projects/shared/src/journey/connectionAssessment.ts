@@ -33,7 +33,9 @@ export interface ConnectionAssessment {
   gateLeadMinutes: number;
   /** `layoverMinutes` less `steps` and `gateLeadMinutes`: worst case to best. May be negative. */
   bufferMinutes: MinuteRange;
-  /** The time available in the city. Null under 8 h, and with a cancelled or diverted leg. */
+  /** The longest duration of `steps` has elapsed since landing, so the buffer is being used up. */
+  hasTransferTimeElapsed: boolean;
+  /** The time still available in the city. Null under 8 h, and with a cancelled or diverted leg. */
   cityMinutes: number | null;
 }
 
@@ -97,9 +99,10 @@ function getVerdict(buffer: MinuteRange, warning: ConnectionWarning | null): Con
   return isSufficient ? "sufficient" : "marginal";
 }
 
-function getCityMinutes(layoverMinutes: number): number | null {
+function getCityMinutes(layoverMinutes: number, elapsedMinutes: number): number | null {
   if (layoverMinutes < JOURNEY_MINUTES.minCityLayover) return null;
-  return layoverMinutes - JOURNEY_MINUTES.cityVisitOverhead;
+  const cityMinutes = layoverMinutes - elapsedMinutes - JOURNEY_MINUTES.cityVisitOverhead;
+  return cityMinutes < JOURNEY_MINUTES.minCityVisit ? null : cityMinutes;
 }
 
 /** Assesses a connection on one booking. Separate tickets get no verdict. */
@@ -114,6 +117,8 @@ export function assessConnection(
   const steps = listSteps(arrival.flight, departure.flight);
   const bufferMinutes = subtractSteps(layoverMinutes - gateLeadMinutes, steps);
   const warning = findWarning(arrival, departure, now);
+  const elapsedMinutes = Math.max(getMinutesBetween(landingTime, now), 0);
+  const maxTransferMinutes = steps.reduce((minutes, step) => minutes + step.maxMinutes, 0);
   return {
     verdict: getVerdict(bufferMinutes, warning),
     warning,
@@ -122,6 +127,7 @@ export function assessConnection(
     gateDeadline: getGateDeadline(departure.flight),
     gateLeadMinutes,
     bufferMinutes,
-    cityMinutes: isBlockingWarning(warning) ? null : getCityMinutes(layoverMinutes),
+    hasTransferTimeElapsed: elapsedMinutes > maxTransferMinutes,
+    cityMinutes: isBlockingWarning(warning) ? null : getCityMinutes(layoverMinutes, elapsedMinutes),
   };
 }

@@ -1,4 +1,4 @@
-import { getDelayMinutes, getEffectiveTime } from "../flights";
+import { getDelayMinutes, getEffectiveMs } from "../flights";
 import type { Flight } from "../models";
 import { getGateDeadline } from "./deadlines";
 import { JOURNEY_MINUTES } from "./durations";
@@ -25,10 +25,6 @@ function getCityName(flight: Flight): string {
 
 function isSameCity(first: Flight, second: Flight): boolean {
   return first.countryCode === second.countryCode && getCityName(first) === getCityName(second);
-}
-
-function getEffectiveMs(flight: Flight): number {
-  return Date.parse(getEffectiveTime(flight));
 }
 
 /**

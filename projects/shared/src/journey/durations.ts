@@ -39,6 +39,8 @@ export const JOURNEY_MINUTES = {
   minCityLayover: 8 * minutesInHour,
   /** 1 h to leave the airport, 1 h 15 min each way by road, and 2 h 30 min back at the airport. */
   cityVisitOverhead: 6 * minutesInHour,
+  /** No visit is suggested once less than this remains for the city. */
+  minCityVisit: minutesInHour,
 
   /** From landing until the passengers reach the arrivals hall. */
   landingToArrivalsHall: {

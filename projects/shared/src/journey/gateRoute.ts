@@ -38,11 +38,13 @@ export function estimateWalkDuration(gate: string | null): MinuteRange | null {
   return { minMinutes, maxMinutes: Math.ceil(minMinutes * SLOW_WALK_FACTOR) };
 }
 
+// Computed once: routing to every gate is too slow for each render.
+const GATE_WALK_DURATIONS = GATE_NAMES.flatMap((gate) => estimateWalkDuration(gate) ?? []);
+
 /** Returns the range from the low estimate of the nearest gate to the high one of the farthest. */
 export function estimateTerminalWalkDuration(): MinuteRange {
-  const durations = GATE_NAMES.flatMap((gate) => estimateWalkDuration(gate) ?? []);
   return {
-    minMinutes: Math.min(...durations.map((duration) => duration.minMinutes)),
-    maxMinutes: Math.max(...durations.map((duration) => duration.maxMinutes)),
+    minMinutes: Math.min(...GATE_WALK_DURATIONS.map((duration) => duration.minMinutes)),
+    maxMinutes: Math.max(...GATE_WALK_DURATIONS.map((duration) => duration.maxMinutes)),
   };
 }

@@ -1,15 +1,11 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
-import { getDelayMinutes, getEffectiveTime, isFlightPending, isFlightRelevant } from "../flights";
+import { getDelayMinutes, getEffectiveMs, isFlightPending, isFlightRelevant } from "../flights";
 import type { Flight } from "../models";
 import type { SavedFlight } from "./savedFlight";
 
 const MAX_HOME_FLIGHT_COUNT = 3;
 const LANDED_RELEVANCE_MS = 2 * millisecondsInHour;
-
-function getEffectiveMs(flight: Flight): number {
-  return Date.parse(getEffectiveTime(flight));
-}
 
 function hasLanded(flight: Flight): boolean {
   return flight.status === "landed" || flight.status === "baggage";

@@ -1,11 +1,10 @@
 import { buildArrival, buildCodeshare, buildFlight } from "@leylek/fixtures/factories";
 import { screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
 
 import { findFlightRow, openFlight, pressButton, pressTab, typeSearch } from "./support/actions";
+import { renderPath } from "./support/content";
 import { waitForIdleNetwork } from "./support/network";
 import { advancePolling } from "./support/queryTimers";
-import { renderApp } from "./support/renderApp";
 import { renderFlights } from "./support/renderFlights";
 
 const FLIGHT = buildFlight({
@@ -102,17 +101,13 @@ it("shares a listed flight while offline", async () => {
 });
 
 it("opens from a deep link", async () => {
-  Linking.getInitialURL.mockResolvedValueOnce("leylek://flights/tk0001?flightNumber=XX5001");
-
-  await renderApp({ data: { flights: [FLIGHT] } });
+  await renderPath("flights/tk0001?flightNumber=XX5001", { data: { flights: [FLIGHT] } });
 
   expect(await screen.findByRole("heading", { name: "XX5001 to New York" })).toBeOnTheScreen();
 });
 
 it("says so when a linked flight does not exist", async () => {
-  Linking.getInitialURL.mockResolvedValueOnce("leylek://flights/expired");
-
-  await renderApp();
+  await renderPath("flights/expired");
 
   expect(await screen.findByText("Flight not found")).toBeOnTheScreen();
 });

@@ -133,15 +133,15 @@ describe("time", () => {
     expect(await screen.findByText("No recent update")).toBeOnTheScreen();
   });
 
-  it("rolls Today over at midnight", async () => {
+  it("rolls Today over at midnight without any event", async () => {
     const flights = [
       buildDeparture("TK0011", "09T20:00", { status: "departed" }),
       buildDeparture("TK0012", "10T12:00"),
     ];
-    const app = await renderFlights(flights, { now: "2027-01-09T23:59:00+03:00" });
+    const { clock } = await renderFlights(flights, { now: "2027-01-09T23:59:58+03:00" });
     await findFlightRow("TK0011");
 
-    await app.returnToApp("2027-01-10T00:00:00+03:00");
+    clock.setNow("2027-01-10T00:00:00+03:00");
 
     await waitFor(() => expect(listFlightNumbers()).toEqual(["TK0012"]));
   });
@@ -181,6 +181,17 @@ describe("search", () => {
     expect(within(row).getByText("XX5001 · Example Air")).toBeOnTheScreen();
     expect(within(row).getByText("Operated by Turkish Airlines")).toBeOnTheScreen();
     expect(listImageUrls(row)).toEqual(["http://localhost/media/partner-logo.png"]);
+  });
+
+  it("keeps a matching row mounted from one keystroke to the next", async () => {
+    await renderFlights([buildFlight()]);
+    await typeSearch("tk");
+    await screen.findByText("Departures · Today, Sat 9 Jan");
+    const row = await findFlightRow("TK0001");
+
+    await typeSearch("tk1");
+
+    expect(row).toBeOnTheScreen();
   });
 
   it("does not search for one character", async () => {

@@ -80,7 +80,7 @@ export default function FlightsScreen({
     if (!hasData) return incompleteView;
     return (
       <FlightSchedule
-        key={Object.values(filters).join()}
+        key={[filters.direction, filters.day, filters.scope, date].join()}
         flights={lists.flights}
         filters={filters}
         date={date}

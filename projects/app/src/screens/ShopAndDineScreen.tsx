@@ -60,11 +60,13 @@ export default function ShopAndDineScreen({
         <NoPlacesFoundView places={places} filters={filters} onResetFilters={handleResetFilters} />
       );
     }
-    // The key returns the list to its top when a filter changes.
+    const { query, ...chipFilters } = filters;
+    // The key returns the list to its top when a tab or chip changes.
     return (
       <PlaceList
-        key={JSON.stringify([filters, route.params?.nearFlightId])}
+        key={JSON.stringify([chipFilters, route.params?.nearFlightId])}
         places={matches}
+        query={query}
         nearbyPlaces={nearbyPlaces}
         isStaggered={filters === INITIAL_FILTERS && !route.params}
         onRefresh={state.refresh}

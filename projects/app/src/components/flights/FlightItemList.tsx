@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 
 import { useAirlineNames } from "../../hooks/useAirlines";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useScrollReset } from "../../hooks/useScrollReset";
 import { useLocalization } from "../../i18n/useLocalization";
 import type { FlightListItem } from "../../lib/flightListItems";
 import Divider from "../ui/Divider";
@@ -14,6 +15,8 @@ import NowMarker from "./NowMarker";
 
 interface FlightItemListProps {
   items: FlightListItem[];
+  /** The search text, when `items` are its results. */
+  query?: string;
   initialIndex?: number;
   /** Fades the first rows in one after another. */
   isStaggered?: boolean;
@@ -23,6 +26,7 @@ interface FlightItemListProps {
 
 export default function FlightItemList({
   items,
+  query,
   initialIndex = 0,
   isStaggered = false,
   onRefresh,
@@ -31,6 +35,7 @@ export default function FlightItemList({
   const { t } = useLocalization();
   const getAirlineName = useAirlineNames();
   const refreshControl = usePullToRefresh(onRefresh);
+  const scrollResetProps = useScrollReset<FlightListItem>(query);
 
   function renderContent(item: FlightListItem): ReactElement {
     if (item.type === "header") {
@@ -57,6 +62,7 @@ export default function FlightItemList({
 
   return (
     <FlashList
+      {...scrollResetProps}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}

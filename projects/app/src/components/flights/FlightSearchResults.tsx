@@ -14,6 +14,7 @@ import { type ReactElement, useMemo } from "react";
 
 import { useNow } from "../../context/NowContext";
 import { useAirlines } from "../../hooks/useAirlines";
+import { useStableArray } from "../../hooks/useStableArray";
 import { useLocalization } from "../../i18n/useLocalization";
 import { buildSearchItems } from "../../lib/flightListItems";
 import StateView from "../ui/StateView";
@@ -44,9 +45,13 @@ export default function FlightSearchResults({
   const now = useNow();
   const airlines = useAirlines();
 
+  // The selection seldom changes with `now`, so the index outlives a clock tick.
+  const searchableFlights = useStableArray(
+    useMemo(() => selectSearchableFlights(flights, now), [flights, now]),
+  );
   const searchIndex = useMemo(
-    () => createFlightSearchIndex(selectSearchableFlights(flights, now), airlines),
-    [flights, airlines, now],
+    () => createFlightSearchIndex(searchableFlights, airlines),
+    [searchableFlights, airlines],
   );
   const items = useMemo(() => {
     const results = searchFlights(searchIndex, query, now);
@@ -54,11 +59,12 @@ export default function FlightSearchResults({
   }, [searchIndex, query, scope, now]);
 
   if (items.length > 0) {
-    // The key returns the list to its best match when the search changes.
+    // The key returns the list to its best match when the scope changes.
     return (
       <FlightItemList
-        key={`${scope}:${query}`}
+        key={scope}
         items={items}
+        query={query}
         onRefresh={onRefresh}
         onOpenFlight={onOpenFlight}
       />

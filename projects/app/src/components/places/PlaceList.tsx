@@ -4,12 +4,15 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useScrollReset } from "../../hooks/useScrollReset";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import StaggeredEntry from "../ui/StaggeredEntry";
 import PlaceRow from "./PlaceRow";
 
 interface PlaceListProps {
   places: Place[];
+  /** The search text that `places` match. */
+  query: string;
   /** Gives the rows their distance from the gate. */
   nearbyPlaces?: NearbyPlace[];
   /** Fades the first rows in one after another. */
@@ -20,14 +23,17 @@ interface PlaceListProps {
 
 export default function PlaceList({
   places,
+  query,
   nearbyPlaces,
   isStaggered,
   onRefresh,
   onOpenPlace,
 }: PlaceListProps): ReactElement {
   const refreshControl = usePullToRefresh(onRefresh);
+  const scrollResetProps = useScrollReset<Place>(query);
   return (
     <FlashList
+      {...scrollResetProps}
       data={places}
       renderItem={({ item: place, index }) => (
         <StaggeredEntry order={isStaggered ? index : null}>

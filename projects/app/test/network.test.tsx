@@ -78,6 +78,15 @@ describe("refresh", () => {
     expect(listFlightListRequests(server)).toEqual([]);
   });
 
+  it("requests only the flight when its detail opens", async () => {
+    const { server } = await renderLoadedFlights();
+
+    await openFlight("TK0001");
+    await waitForIdleNetwork();
+
+    expect(server.requests.map(({ path }) => path)).toEqual(["/flights/tk0001"]);
+  });
+
   it("treats 304 as success", async () => {
     const { server } = await renderLoadedFlights();
 
@@ -181,6 +190,20 @@ describe("bad network", () => {
     await pressTab("Arrivals");
 
     expect(await findFlightRow("LH1300")).toBeOnTheScreen();
+  });
+
+  it("lists the newer gate from Flight detail when the list cannot refresh", async () => {
+    const app = await renderLoadedFlights();
+    app.server.setData({
+      flights: [{ ...CHANGED_FLIGHT, updatedAt: "2027-01-09T13:52:00+03:00" }],
+    });
+    await openFlight("TK0001");
+    await screen.findByText("Leaves from gate F7");
+    app.goOffline();
+
+    await pressButton("Back");
+
+    expect(await findFlightRow("TK0001")).toHaveAccessibleName(/Gate F7$/);
   });
 
   it("shows cached rows before a slow server answers", async () => {

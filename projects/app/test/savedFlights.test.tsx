@@ -181,21 +181,39 @@ describe("the Saved tab", () => {
     expect(await screen.findByRole("heading", { name: "Past" })).toBeOnTheScreen();
     expect(listFlightNumbers()).toEqual(["LH1300", "TK0001"]);
   });
+});
 
-  it("removes flights after 24 h, except one that was delayed while the app was closed", async () => {
-    const delayedFlight = {
-      ...MOVED_DEPARTURE,
-      status: "delayed",
-      estimatedTime: "2027-01-10T21:00:00+03:00",
-    };
+describe("24 h after the scheduled time", () => {
+  const OFFLINE = { scenario: { isUnavailable: true, pathPrefix: "/flights/" } };
+  const DELAYED_FLIGHT = {
+    ...MOVED_DEPARTURE,
+    status: "delayed",
+    estimatedTime: "2027-01-10T21:00:00+03:00",
+  };
 
-    await renderSavedFlights([DEPARTURE, ARRIVAL], {
-      data: { flights: [delayedFlight, ARRIVAL] },
-      now: "2027-01-10T18:05:00+03:00",
-    });
+  async function renderNextDay(flight, options) {
+    await renderSavedFlights([flight], { now: "2027-01-10T14:50:00+03:00", ...options });
+    await waitForIdleNetwork();
     await pressTab("Saved");
+  }
 
-    await waitFor(() => expect(listFlightNumbers()).toEqual(["TK0001"]));
+  it.each([
+    ["that the server reports unchanged", DEPARTURE, {}],
+    ["that the server no longer has", DEPARTURE, { data: { flights: [] } }],
+    ["that has departed, also offline", { ...DEPARTURE, status: "departed" }, OFFLINE],
+  ])("removes a flight %s", async (_situation, flight, options) => {
+    await renderNextDay(flight, options);
+
+    expect(await screen.findByText("No saved flights")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["that was delayed while the app was closed", { data: { flights: [DELAYED_FLIGHT] } }],
+    ["whose state the server cannot confirm", OFFLINE],
+  ])("keeps a flight %s", async (_situation, options) => {
+    await renderNextDay(DEPARTURE, options);
+
+    expect(listFlightNumbers()).toEqual(["TK0001"]);
   });
 });
 

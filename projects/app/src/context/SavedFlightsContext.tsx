@@ -1,8 +1,14 @@
-import { isSavedFlightExpired, type SavedFlight } from "@leylek/shared";
+import {
+  type Flight,
+  isFlightFinished,
+  isSavedFlightExpired,
+  type SavedFlight,
+} from "@leylek/shared";
 import { useQueryClient } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from "react";
 
 import { reportError } from "../lib/reportError";
+import { isFlightNotFoundError } from "../services/api/apiErrors";
 import { createResourceQuery } from "../services/api/fetchPolicy";
 import { getFlightDetailResource } from "../services/api/flightResources";
 import { subscribeToFlightResponses } from "../services/api/flightResponses";
@@ -43,17 +49,22 @@ export function SavedFlightsProvider({
     [queryClient, store],
   );
 
-  // The refresh finds a flight that was delayed by a day while the app was closed.
-  const removeExpiredFlights = useEffectEvent(async () => {
-    const queries = savedFlights
-      .filter(({ flight }) => isSavedFlightExpired(flight, now))
-      .map(({ flight }) => createResourceQuery(getFlightDetailResource(flight.id), services));
-    await Promise.allSettled(queries.map((query) => queryClient.query(query)));
-    await store.removeExpiredFlights(now);
+  // An unfinished flight may have been delayed by a day since it was stored, so it is kept until
+  // the server has answered.
+  async function removeExpiredFlight(flight: Flight): Promise<void> {
+    const query = createResourceQuery(getFlightDetailResource(flight.id), services);
+    const isStateKnown =
+      isFlightFinished(flight) ||
+      (await queryClient.query(query).then(() => true, isFlightNotFoundError));
+    if (isStateKnown) await store.removeFlightIfExpired(flight.id, now);
+  }
+
+  const removeExpiredFlights = useEffectEvent(() => {
+    for (const { flight } of savedFlights) {
+      if (isSavedFlightExpired(flight, now)) removeExpiredFlight(flight).catch(reportError);
+    }
   });
-  useEffect(() => {
-    removeExpiredFlights().catch(reportError);
-  }, [now]);
+  useEffect(() => removeExpiredFlights(), [now]);
 
   return (
     <SavedFlightStoreContext value={store}>

@@ -1,8 +1,11 @@
 import type { Direction, Flight, FlightList } from "@leylek/shared";
+import { useQueryClient } from "@tanstack/react-query";
 import { useMemo } from "react";
 
 import { useNow } from "../context/NowContext";
+import { useSavedFlights } from "../context/SavedFlightsContext";
 import { getOldestCheckTime } from "../lib/feedCheckTimes";
+import { listDetailFlights } from "../services/api/flightQueries";
 import { getFlightListResource, getListedFlightResources } from "../services/api/flightResources";
 import { useResources } from "./useResource";
 import { useStableArray } from "./useStableArray";
@@ -17,13 +20,20 @@ export interface FlightListsState {
   refresh: () => Promise<unknown>;
 }
 
-/** A flight retimed to another date is in two lists until both have refreshed; the newer wins. */
-function mergeFlightLists(lists: (FlightList | undefined)[]): Flight[] {
+/**
+ * Returns the newest copy of each flight in `lists`. A flight retimed to another date is in two
+ * lists until both have refreshed, and `otherCopies` can have arrived after its list.
+ */
+function mergeFlightLists(lists: (FlightList | undefined)[], otherCopies: Flight[]): Flight[] {
   const flightsById = new Map<string, Flight>();
-  for (const flight of lists.flatMap((list) => list?.flights ?? [])) {
-    const otherCopy = flightsById.get(flight.id);
-    if (!otherCopy || otherCopy.updatedAt < flight.updatedAt) flightsById.set(flight.id, flight);
+
+  function keepNewestCopy(flight: Flight): void {
+    const keptCopy = flightsById.get(flight.id);
+    if (!keptCopy || keptCopy.updatedAt < flight.updatedAt) flightsById.set(flight.id, flight);
   }
+
+  for (const list of lists) list?.flights.forEach(keepNewestCopy);
+  otherCopies.filter(({ id }) => flightsById.has(id)).forEach(keepNewestCopy);
   return [...flightsById.values()];
 }
 
@@ -31,7 +41,10 @@ export function useFlightLists(directions: readonly Direction[]): FlightListsSta
   const resources = getListedFlightResources(directions, useNow());
   const states = useResources(resources);
   const lists = useStableArray(states.map((state) => state.data));
-  const flights = useMemo(() => mergeFlightLists(lists), [lists]);
+  const savedCopies = useSavedFlights().map(({ flight }) => flight);
+  const detailCopies = listDetailFlights(useQueryClient());
+  const otherCopies = useStableArray([...savedCopies, ...detailCopies]);
+  const flights = useMemo(() => mergeFlightLists(lists, otherCopies), [lists, otherCopies]);
 
   return {
     flights,

@@ -1,5 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useQueries, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { millisecondsInHour } from "date-fns/constants";
 
 import { useServices } from "../context/ServicesContext";
 import { isFlightNotFoundError } from "../services/api/apiErrors";
@@ -37,6 +38,11 @@ export function useResource<Data>(resource: Resource<Data>): ResourceState<Data>
   return toResourceState(
     useQuery({ ...createResourceQuery(resource, services), enabled: isFocused }),
   );
+}
+
+/** For a secondary section, whose request would compete with that of the screen's own data. */
+export function useSecondaryData<Data>(resource: Resource<Data>): Data | undefined {
+  return useResource({ ...resource, maxAgeMs: millisecondsInHour }).data;
 }
 
 export function useResources<Data>(resources: Resource<Data>[]): ResourceState<Data>[] {

@@ -6,7 +6,8 @@ import { useEffect, useEffectEvent } from "react";
 import { useSavedFlights } from "../context/SavedFlightsContext";
 import { useServices } from "../context/ServicesContext";
 import { createResourceQuery } from "../services/api/fetchPolicy";
-import { FLIGHT_LIST_PATH_PREFIX, getFlightDetailResource } from "../services/api/flightResources";
+import { FLIGHT_LIST_FILTER } from "../services/api/flightQueries";
+import { getFlightDetailResource } from "../services/api/flightResources";
 import type { PushNotification } from "../services/push/types";
 import type { RootStackParamList } from "./types";
 
@@ -25,9 +26,7 @@ export function usePushNotifications(
     await queryClient.cancelQueries({ queryKey: query.queryKey });
     // The screens show a failure through the state of the query.
     await queryClient.query(query).catch(noop);
-    await queryClient.invalidateQueries({
-      predicate: ({ queryKey }) => String(queryKey[0]).startsWith(FLIGHT_LIST_PATH_PREFIX),
-    });
+    await queryClient.invalidateQueries(FLIGHT_LIST_FILTER);
   }
 
   function openFlight(flightId: string): void {

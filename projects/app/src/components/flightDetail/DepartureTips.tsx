@@ -1,7 +1,7 @@
 import type { FlightPhaseKind, Scope } from "@leylek/shared";
 import { Fragment, type ReactElement } from "react";
 
-import { useResource } from "../../hooks/useResource";
+import { useSecondaryData } from "../../hooks/useResource";
 import { useLocalization } from "../../i18n/useLocalization";
 import { ARTICLES_RESOURCE } from "../../services/api/contentResources";
 import { getArticleStyle } from "../../theme/articleStyles";
@@ -29,7 +29,7 @@ export default function DepartureTips({
   onOpenArticle,
 }: DepartureTipsProps): ReactElement | null {
   const { t, localize } = useLocalization();
-  const articles = useResource(ARTICLES_RESOURCE).data?.articles ?? [];
+  const articles = useSecondaryData(ARTICLES_RESOURCE)?.articles ?? [];
   const tips = ARTICLE_IDS[flight.scope].flatMap((articleId) =>
     articles.filter(({ id }) => id === articleId),
   );

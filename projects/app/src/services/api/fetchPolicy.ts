@@ -1,6 +1,7 @@
 import { FEED_CHECKED_AT_HEADER, isoTimeSchema } from "@leylek/shared";
 import type { UseQueryOptions } from "@tanstack/react-query";
 import type { AxiosInstance } from "axios";
+import { millisecondsInHour } from "date-fns/constants";
 import * as z from "zod";
 
 import type { Clock, LocalDatabase } from "../../dependencies";
@@ -92,6 +93,8 @@ export function createResourceQuery<Data>(
     retry: (failureCount, error) => failureCount < 1 && !isFlightNotFoundError(error),
     retryDelay: RETRY_DELAY_MS,
     staleTime: resource.maxAgeMs,
+    // After the default 5 min, each return to the app would read and validate every list again.
+    gcTime: millisecondsInHour,
     refetchInterval: resource.refreshIntervalMs,
     // "Offline" is derived from failed requests: a captive portal counts as connected.
     networkMode: "always",

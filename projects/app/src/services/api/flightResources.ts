@@ -19,6 +19,7 @@ import * as z from "zod";
 import { keepValidRecords, type Resource } from "./resource";
 
 export const FLIGHT_LIST_PATH_PREFIX = "/flights?";
+export const FLIGHT_DETAIL_PATH_PREFIX = "/flights/";
 
 /** Today first, as it is needed first. Yesterday's list holds flights delayed past midnight. */
 const LISTED_DAY_OFFSETS = [0, 1, -1];
@@ -68,7 +69,7 @@ export function getListedFlightResources(
 
 export function getFlightDetailResource(flightId: string): Resource<FlightDetail> {
   return {
-    path: `/flights/${encodeURIComponent(flightId)}`,
+    path: FLIGHT_DETAIL_PATH_PREFIX + encodeURIComponent(flightId),
     parseBody: (body) => detailSchema.parse(body),
     ...LIVE_DATA_POLICY,
   };

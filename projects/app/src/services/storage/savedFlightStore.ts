@@ -10,23 +10,21 @@ import type { LocalDatabase } from "../../dependencies";
 import { createSerialQueue } from "../../lib/createSerialQueue";
 import { type FlightCopy, selectNewestCopy } from "../../lib/feedCheckTimes";
 import { reportError } from "../../lib/reportError";
-import { keepValidRecords } from "../api/resource";
+import { readJsonRows } from "./jsonRows";
 
 /** A method that rejects has changed nothing, on the screen or in the database. */
 export interface SavedFlightStore {
   addFlight: (savedFlight: SavedFlight) => Promise<"added" | "duplicate" | "limit_reached">;
   removeFlight: (flightId: string) => Promise<void>;
-  removeExpiredFlights: (now: Date) => Promise<void>;
+  /** Decides on the flight as it is after the updates that are already queued. */
+  removeFlightIfExpired: (flightId: string, now: Date) => Promise<void>;
   setAlertsOn: (flightId: string, alertsOn: boolean) => Promise<void>;
   /** Replaces each saved flight for which `copies` has one that is at least as new. */
   updateFlights: (copies: FlightCopy[]) => Promise<void>;
 }
 
-export async function readSavedFlights(database: LocalDatabase): Promise<SavedFlight[]> {
-  const rows = await database.getAllAsync<{ json: string }>("select json from saved_flights", []);
-  return keepValidRecords(savedFlightSchema).parse(
-    rows.map((row): unknown => JSON.parse(row.json)),
-  );
+export function readSavedFlights(database: LocalDatabase): Promise<SavedFlight[]> {
+  return readJsonRows(database, "saved_flights", savedFlightSchema);
 }
 
 export function createSavedFlightStore(
@@ -43,12 +41,14 @@ export function createSavedFlightStore(
     onChange(nextFlights);
   }
 
-  function listOtherFlights(flightId: string): SavedFlight[] {
-    return savedFlights.filter(({ flight }) => flight.id !== flightId);
-  }
-
+  // An update keeps the order, on which the memoized flight lists depend.
   function publishFlight(savedFlight: SavedFlight): void {
-    publishFlights([...listOtherFlights(savedFlight.flight.id), savedFlight]);
+    const previous = findSavedFlight(savedFlights, savedFlight.flight.id);
+    publishFlights(
+      previous
+        ? savedFlights.map((other) => (other === previous ? savedFlight : other))
+        : [...savedFlights, savedFlight],
+    );
   }
 
   async function writeFlight(savedFlight: SavedFlight): Promise<void> {
@@ -61,7 +61,7 @@ export function createSavedFlightStore(
 
   async function deleteFlight(flightId: string): Promise<void> {
     await database.runAsync("delete from saved_flights where flight_id = ?", [flightId]);
-    publishFlights(listOtherFlights(flightId));
+    publishFlights(savedFlights.filter(({ flight }) => flight.id !== flightId));
   }
 
   async function updateFlight(savedFlight: SavedFlight, copy: FlightCopy): Promise<void> {
@@ -85,11 +85,10 @@ export function createSavedFlightStore(
         return "added";
       }),
     removeFlight: (flightId) => enqueue(() => deleteFlight(flightId)),
-    removeExpiredFlights: (now) =>
+    removeFlightIfExpired: (flightId, now) =>
       enqueue(async () => {
-        for (const { flight } of savedFlights) {
-          if (isSavedFlightExpired(flight, now)) await deleteFlight(flight.id);
-        }
+        const flight = findSavedFlight(savedFlights, flightId)?.flight;
+        if (flight && isSavedFlightExpired(flight, now)) await deleteFlight(flightId);
       }),
     setAlertsOn: (flightId, alertsOn) =>
       enqueue(async () => {

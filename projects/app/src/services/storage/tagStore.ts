@@ -2,7 +2,7 @@ import { notifiedStateSchema } from "@leylek/shared";
 import * as z from "zod";
 
 import type { LocalDatabase } from "../../dependencies";
-import { keepValidRecords } from "../api/resource";
+import { readJsonRows } from "./jsonRows";
 
 const tagSchema = z.object({
   flightId: z.string(),
@@ -22,9 +22,8 @@ export interface TagStore {
   deleteTag: (flightId: string) => Promise<void>;
 }
 
-export async function readTags(database: LocalDatabase): Promise<Tag[]> {
-  const rows = await database.getAllAsync<{ json: string }>("select json from tags", []);
-  return keepValidRecords(tagSchema).parse(rows.map((row): unknown => JSON.parse(row.json)));
+export function readTags(database: LocalDatabase): Promise<Tag[]> {
+  return readJsonRows(database, "tags", tagSchema);
 }
 
 export function createTagStore(

@@ -72,7 +72,6 @@ export default function FlightItemList({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
     />
   );
 }

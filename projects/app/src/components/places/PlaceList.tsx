@@ -53,7 +53,6 @@ export default function PlaceList({
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      automaticallyAdjustKeyboardInsets
     />
   );
 }

@@ -29,7 +29,7 @@ const WORK_OPTIONS = {
   notifyPollingIntervalSeconds: 5,
 } satisfies WorkOptions;
 
-export interface AlertJob {
+interface AlertJob {
   flightId: string;
   platform: PushPlatform;
 }

@@ -4,7 +4,7 @@ import { type Dataset, type DatasetRevision, readDatasetRevisions } from "./data
 const INITIAL_REVISION: DatasetRevision = { revision: 0, updatedAt: new Date(0) };
 
 /** Builds a cached value. `transaction` shows the database exactly as it was at `revision`. */
-export type DatasetLoader<Value> = (
+type DatasetLoader<Value> = (
   transaction: Database,
   revision: DatasetRevision,
   previousValue: Value | undefined,

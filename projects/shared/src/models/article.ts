@@ -60,7 +60,6 @@ export const articleContentSchema = z.object({
   ...pageFields,
   photoKeys: z.array(z.string()),
 });
-export type ArticleContent = z.infer<typeof articleContentSchema>;
 
 export const articleSchema = articleContentSchema
   .omit({ photoKeys: true })

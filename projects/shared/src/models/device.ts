@@ -14,7 +14,7 @@ export type AlertType = z.infer<typeof alertTypeSchema>;
 export const pushPlatformSchema = z.enum(["ios", "android"]);
 export type PushPlatform = z.infer<typeof pushPlatformSchema>;
 
-export const alertPreferencesSchema = z.object({
+const alertPreferencesSchema = z.object({
   language: languageSchema,
   alertTypes: z.array(alertTypeSchema).max(alertTypeSchema.options.length),
 });

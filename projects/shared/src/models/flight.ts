@@ -11,7 +11,7 @@ export type Direction = z.infer<typeof directionSchema>;
 export const scopeSchema = z.enum(["international", "domestic"]);
 export type Scope = z.infer<typeof scopeSchema>;
 
-export const scopeFilterSchema = z.enum(["all", ...scopeSchema.options]);
+const scopeFilterSchema = z.enum(["all", ...scopeSchema.options]);
 export type ScopeFilter = z.infer<typeof scopeFilterSchema>;
 
 export const flightStatusSchema = z.enum([
@@ -28,7 +28,7 @@ export const flightStatusSchema = z.enum([
 ]);
 export type FlightStatus = z.infer<typeof flightStatusSchema>;
 
-export const passengerInstructionSchema = z.enum(["check_in_open", "go_to_gate", "last_call"]);
+const passengerInstructionSchema = z.enum(["check_in_open", "go_to_gate", "last_call"]);
 export type PassengerInstruction = z.infer<typeof passengerInstructionSchema>;
 
 export const codeshareRefSchema = z.object({

@@ -58,11 +58,11 @@ export const zoneSchema = z.enum([
 ]);
 export type Zone = z.infer<typeof zoneSchema>;
 
-export const sideSchema = z.enum(["airside", "landside"]);
+const sideSchema = z.enum(["airside", "landside"]);
 export type Side = z.infer<typeof sideSchema>;
 
 /** Metres from exit passport control: x grows to the east and y to the south, as in SVG. */
-export const terminalPointSchema = z.object({ x: z.number(), y: z.number() });
+const terminalPointSchema = z.object({ x: z.number(), y: z.number() });
 export type TerminalPoint = z.infer<typeof terminalPointSchema>;
 
 const clockTimeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, "expected a time as HH:mm");

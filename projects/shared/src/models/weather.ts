@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { isoTimeSchema } from "./common";
 
-export const conditionCodeSchema = z.enum([
+const conditionCodeSchema = z.enum([
   "clear",
   "partly_cloudy",
   "cloudy",

@@ -67,7 +67,8 @@ export default function FlightItemList({
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      initialScrollIndex={initialIndex}
+      // FlashList scrolls to any given index repeatedly for 100 ms, which undoes an early scroll.
+      initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
       ListFooterComponent={Divider}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"

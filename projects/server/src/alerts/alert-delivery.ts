@@ -1,6 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { type AlertMessage, formatAlertMessage, type PushPlatform } from "@leylek/shared";
+import {
+  type AlertMessage,
+  formatAlertMessage,
+  type PushPlatform,
+  serializeFlightState,
+} from "@leylek/shared";
 import { chunk, countBy, memoize, uniq } from "es-toolkit";
 import pLimit from "p-limit";
 
@@ -30,6 +35,10 @@ interface DeliveryContext extends Pick<ServerContext, "database" | "logger" | "c
   countOutcome: PushOutcomeCounter;
 }
 
+interface FormattedMessage extends AlertMessage {
+  flightState: string;
+}
+
 interface SendResult {
   token: string;
   outcome: PushOutcome;
@@ -42,10 +51,11 @@ function getMessageKey({ tag, flight, changes }: PendingAlert): string {
 }
 
 /** Most tags of a batch get the same text, so each distinct message is formatted once. */
-function createMessageFormatter(now: Date): (alert: PendingAlert) => AlertMessage {
-  function formatMessage({ flight, changes, tag }: PendingAlert): AlertMessage {
+function createMessageFormatter(now: Date): (alert: PendingAlert) => FormattedMessage {
+  function formatMessage({ flight, changes, tag }: PendingAlert): FormattedMessage {
     const { savedNumber, language } = tag;
-    return formatAlertMessage({ flight, changes, savedNumber, language, now });
+    const message = formatAlertMessage({ flight, changes, savedNumber, language, now });
+    return { ...message, flightState: serializeFlightState(flight) };
   }
   return memoize(formatMessage, { getCacheKey: getMessageKey });
 }
@@ -53,10 +63,10 @@ function createMessageFormatter(now: Date): (alert: PendingAlert) => AlertMessag
 async function sendAlert(
   { clock, platform, sender, countOutcome }: DeliveryContext,
   alert: PendingAlert,
-  { title, body }: AlertMessage,
+  { title, body, flightState }: FormattedMessage,
 ): Promise<SendResult> {
   const { flightId, token } = alert.tag;
-  const data = { flightId, eventId: randomUUID() };
+  const data = { flightId, eventId: randomUUID(), flightState };
   const outcome = await sender.sendMessage(token, { title, body, data });
   countOutcome(platform, outcome);
   return { token, outcome, update: applyPushOutcome(alert, outcome, clock.getNow()) };

@@ -1,10 +1,4 @@
-import {
-  type AlertFlight,
-  type AlertPlan,
-  detectAlertChanges,
-  type NotifiedState,
-  planAlert,
-} from "@leylek/shared";
+import { type AlertPlan, detectAlertChanges, type NotifiedState, planAlert } from "@leylek/shared";
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 
 import type { DeliveryFailure } from "../db/tables/alerts";
@@ -23,7 +17,7 @@ const REREGISTRATION_BACKOFF: Backoff = {
 
 export interface PendingAlert extends AlertPlan {
   tag: DeliveryTag;
-  flight: AlertFlight;
+  flight: StoredFlight;
   /** Set when this alert repeats a message that failed. */
   previousFailure: DeliveryFailure | null;
 }
@@ -35,7 +29,7 @@ type DeliveryAction =
  * Returns `flight` as alerts see it. After A11 → F7 → empty, a traveller who still holds A11 must
  * be told of F7, although the feed shows no gate at present.
  */
-export function toAlertFlight(flight: StoredFlight, lastState: NotifiedState): AlertFlight {
+export function toAlertFlight(flight: StoredFlight, lastState: NotifiedState): StoredFlight {
   const isGateOutdated = lastState.gate !== null && lastState.gate !== flight.lastAssignedGate;
   const isCarouselOutdated =
     lastState.carousel !== null && lastState.carousel !== flight.lastAssignedCarousel;

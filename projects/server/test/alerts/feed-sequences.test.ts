@@ -95,6 +95,19 @@ describe.concurrent.each(["ios", "android"])("on %s", (platform) => {
     ]);
   });
 
+  it("carries the flight's state in the data", async () => {
+    const flight = await stack.addFlight();
+    const device = await stack.saveFlight(flight, { platform });
+
+    await flight.applyReads({ gate: "F7" });
+
+    expect(JSON.parse(device.listMessages()[0].data.flightState)).toMatchObject({
+      gate: "F7",
+      previousGate: "A11",
+      updatedAt: expect.stringMatching(/\+03:00$/),
+    });
+  });
+
   it("gives each push of a flight its own eventId", async () => {
     const flight = await stack.addFlight();
     const device = await stack.saveFlight(flight, { platform });

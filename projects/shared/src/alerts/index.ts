@@ -1,3 +1,4 @@
 export * from "./alertChanges";
 export * from "./alertMessage";
 export * from "./alertPlan";
+export * from "./pushedFlightState";

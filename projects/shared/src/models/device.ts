@@ -43,7 +43,12 @@ export const tagRequestSchema = z.object({
 export type TagRequest = z.infer<typeof tagRequestSchema>;
 
 /** The custom data of a push message. */
-export const pushDataSchema = z.object({ flightId: z.string(), eventId: z.string() });
+export const pushDataSchema = z.object({
+  flightId: z.string(),
+  eventId: z.string(),
+  /** A `PushedFlightState` as JSON, since FCM data values are strings. */
+  flightState: z.string().optional(),
+});
 export type PushData = z.infer<typeof pushDataSchema>;
 
 /** The `error.code` values of the device routes that the app reacts to. */

@@ -1,5 +1,5 @@
 import { directionSchema } from "@leylek/shared";
-import { useQueryClient } from "@tanstack/react-query";
+import { noop, useQueryClient } from "@tanstack/react-query";
 import { millisecondsInMinute } from "date-fns/constants";
 
 import { useServices } from "../context/ServicesContext";
@@ -20,9 +20,10 @@ export function useOfflinePrefetch(): void {
   const services = useServices();
   const queryClient = useQueryClient();
 
-  function prefetchResource<Data>(resource: Resource<Data>): Promise<void> {
+  // The query keeps its error, which a screen shows as the offline banner.
+  async function prefetchResource<Data>(resource: Resource<Data>): Promise<void> {
     const query = createResourceQuery(resource, services);
-    return queryClient.prefetchQuery({ ...query, staleTime: PREFETCH_MAX_AGE_MS });
+    await queryClient.query({ ...query, staleTime: PREFETCH_MAX_AGE_MS }).catch(noop);
   }
 
   // One request at a time leaves a slow connection to the visible screen.

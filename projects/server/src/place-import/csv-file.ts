@@ -13,9 +13,14 @@ import {
 } from "./table";
 
 // An apostrophe is put before text that a spreadsheet would run as a formula. Text that already
-// looks escaped gets one too, so that reading always removes exactly one.
-const FORMULA_PATTERN = /^'*[=+\-@]/;
-const ESCAPE_PATTERN = /^'(?='*[=+\-@])/;
+// looks escaped gets one too, so that reading always removes exactly one. Excel with Turkish
+// regional settings also starts a cell after a semicolon or a line break inside a value.
+const FORMULA_START_PATTERN = /(?<=^|[;\n])(?=['"]*[=+\-@])/g;
+const ESCAPE_PATTERN = /(?<=^|[;\n])'(?=['"]*[=+\-@])/g;
+
+function escapeFormulas(cell: ExportCell): ExportCell {
+  return typeof cell === "string" ? cell.replace(FORMULA_START_PATTERN, "'") : cell;
+}
 
 /** @throws SheetError for any encoding but UTF-8. */
 export function decodeCsv(file: Buffer): string {
@@ -45,6 +50,6 @@ export function parseCsv(text: string, delimiter: string): TableRow[] {
 
 /** The byte order mark makes Excel read the file as UTF-8. */
 export function writeCsv(headers: string[], rows: ExportCell[][]): Buffer {
-  const text = Papa.unparse([headers, ...rows], { escapeFormulae: FORMULA_PATTERN });
+  const text = Papa.unparse([headers, ...rows.map((row) => row.map(escapeFormulas))]);
   return Buffer.from(`${Papa.BYTE_ORDER_MARK}${text}\r\n`);
 }

@@ -13,6 +13,8 @@ const CLOCK_PATTERN = /^(\d{1,2})(?:[:.,]?([0-5]\d)(?::00)?)?\s*(?:([ap])\.?m\.?
 const DAY_FRACTION_PATTERN = /^0[.,](25|5|75|\d{3,})$/;
 /** Excel turns a typed 6.30 into 6.3. It is unknown whether 6.5 was 6.50 or half past six. */
 const SHORTENED_MINUTES_PATTERN = /^\d{1,2}[.,][0-4]$/;
+/** Without minutes or am/pm, 1 to 12 may be an hour of the 12-hour clock. */
+const AMBIGUOUS_HOUR_PATTERN = /^([1-9]|1[0-2])$/;
 
 type DayState = "closed" | "all_day" | "unknown";
 export type DayHours = DailyHours | DayState;
@@ -52,15 +54,18 @@ export function toDayHours(openMinute: number, closeMinute: number): DayHours {
 }
 
 function parseRange(text: string): DayHours | undefined {
-  const parts = text.split(RANGE_SEPARATOR_PATTERN);
-  const [openMinute, closeMinute] = parts.map((part) => parseMinuteOfDay(part.trim()));
+  const parts = text.split(RANGE_SEPARATOR_PATTERN).map((part) => part.trim());
+  const [openMinute, closeMinute] = parts.map(parseMinuteOfDay);
   if (parts.length !== 2 || openMinute === undefined || closeMinute === undefined) return undefined;
-  return toDayHours(openMinute, closeMinute);
+  // "9-5" may close at 17:00, or overnight at 05:00.
+  const isAmbiguous =
+    closeMinute <= openMinute && parts.every((part) => AMBIGUOUS_HOUR_PATTERN.test(part));
+  return isAmbiguous ? undefined : toDayHours(openMinute, closeMinute);
 }
 
 export const RANGE_CELL: CellType<DayHours> = {
   parseText: (text) => parseDayState(text) ?? parseRange(text),
-  message: "Enter one range such as 06:00-22:00, or 24h, or Closed.",
+  message: "Enter one range on the 24-hour clock, such as 06:00-22:00, or 24h, or Closed.",
 };
 
 /** A time is its minute of the day. */

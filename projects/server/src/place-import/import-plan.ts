@@ -4,12 +4,16 @@ import { getLocalizedText } from "@leylek/shared";
 import { getPlaceType, type PlaceImportPreview, type PlaceImportRow } from "@leylek/shared/staff";
 
 import type { StoredPlace } from "../content/content-stores";
+import type { StoredRecord } from "../content/record-store";
 import { FIELD_COLUMNS } from "./place-export";
 import { matchRows, type RowMatch } from "./row-matching";
 import { mergeRow } from "./row-merge";
 import type { RowErrors } from "./row-reader";
 import { type Column, NAME_COLUMNS } from "./sheet-columns";
 import type { PlaceSheet, SheetRow } from "./sheet-reader";
+
+const OUTDATED_ROW_MESSAGE =
+  "This place was changed after the sheet was exported. Export it again, or empty this cell to replace that change.";
 
 export interface PlaceWrite {
   /** Undefined for a new place. */
@@ -48,7 +52,18 @@ function listErrors(sheet: PlaceSheet, row: SheetRow, errors: RowErrors): PlaceI
   }));
 }
 
-function planWrite(row: SheetRow, match: RowMatch): PlaceWrite | RowErrors {
+/** Whether the row was exported from another version of its place than `storedVersion`. */
+function isOutdated({ cells }: SheetRow, storedVersion: number | undefined): boolean {
+  const exportedVersion = cells.get("Version");
+  if (!cells.has("ID") || !exportedVersion || storedVersion === undefined) return false;
+  return Number(exportedVersion) !== storedVersion;
+}
+
+function planWrite(
+  row: SheetRow,
+  match: RowMatch,
+  storedVersion: number | undefined,
+): PlaceWrite | RowErrors {
   if (match.kind === "rejected") return new Map([[match.column, match.message]]);
   const previous = match.kind === "stored" ? match.place : undefined;
   const { fields, errors } = mergeRow(row, previous);
@@ -58,18 +73,24 @@ function planWrite(row: SheetRow, match: RowMatch): PlaceWrite | RowErrors {
     match.kind === "stored"
       ? match.place
       : { id: match.id ?? randomUUID(), featuredRank: null, photoKeys: [] };
-  return { previous, current: { ...otherFields, ...fields, type: getPlaceType(fields.category) } };
+  const current = { ...otherFields, ...fields, type: getPlaceType(fields.category) };
+  if (isOutdated(row, storedVersion) && listChanges({ previous, current }).length > 0) {
+    return new Map([["Version", OUTDATED_ROW_MESSAGE]]);
+  }
+  return { previous, current };
 }
 
 /** A stored place that the sheet does not list stays as it is. */
-export function planImport(sheet: PlaceSheet, places: StoredPlace[]): ImportPlan {
+export function planImport(sheet: PlaceSheet, records: StoredRecord<StoredPlace>[]): ImportPlan {
+  const places = records.map(({ content }) => content);
+  const versionsById = new Map(records.map(({ id, version }) => [id, version]));
   const rows: PlaceImportRow[] = [];
   const writes: PlaceWrite[] = [];
 
   for (const [row, match] of matchRows(sheet.rows, places)) {
     const place = match.kind === "stored" ? match.place : undefined;
     const summary = { rowNumber: row.rowNumber, placeId: place?.id ?? null };
-    const result = planWrite(row, match);
+    const result = planWrite(row, match, place && versionsById.get(place.id));
     if (result instanceof Map) {
       const name = place ? getLocalizedText(place.name, "en") : (getRowName(row) ?? "");
       const errors = listErrors(sheet, row, result);

@@ -3,7 +3,6 @@ import type { SheetFormat } from "@leylek/shared/staff";
 
 import { placeStore, type StoredPlace } from "../content/content-stores";
 import { comparePlaces } from "../content/public-content";
-import { listContents } from "../content/record-store";
 import type { Database } from "../db/database";
 import { writeCsv } from "./csv-file";
 import { formatDayHours, getDayHours } from "./hours-cells";
@@ -11,18 +10,18 @@ import { type Column, WEEKDAY_COLUMNS } from "./sheet-columns";
 import type { ExportCell } from "./table";
 import { writeXlsx } from "./xlsx-file";
 
-interface ExportColumn {
+interface ExportColumn<Place> {
   header: Column;
   /** In characters. */
   width: number;
-  getValue: (place: StoredPlace) => ExportCell;
+  getValue: (place: Place) => ExportCell;
 }
 
 function formatBoolean(value: boolean): string {
   return value ? "Yes" : "No";
 }
 
-export const FIELD_COLUMNS: ExportColumn[] = [
+export const FIELD_COLUMNS: ExportColumn<StoredPlace>[] = [
   { header: "Name (EN)", width: 28, getValue: ({ name }) => name.en },
   { header: "Name (TR)", width: 28, getValue: ({ name }) => name.tr },
   { header: "Category", width: 20, getValue: ({ category }) => CATEGORY_LABELS[category].en },
@@ -42,14 +41,18 @@ export const FIELD_COLUMNS: ExportColumn[] = [
   { header: "Y", width: 8, getValue: ({ position }) => position?.y ?? null },
 ];
 
-const EXPORT_COLUMNS: ExportColumn[] = [
+const EXPORT_COLUMNS: ExportColumn<StoredPlace & { version: number }>[] = [
   { header: "ID", width: 38, getValue: ({ id }) => id },
   ...FIELD_COLUMNS,
+  { header: "Version", width: 8, getValue: ({ version }) => version },
 ];
 
 /** Includes hidden places. Photos and the featured order are edited only in the portal. */
 export async function exportPlaces(database: Database, format: SheetFormat): Promise<Buffer> {
-  const places = (await listContents(database, placeStore)).sort(comparePlaces);
+  const records = await placeStore.listRecords(database);
+  const places = records
+    .map(({ content, version }) => ({ ...content, version }))
+    .sort(comparePlaces);
   const rows = places.map((place) => EXPORT_COLUMNS.map(({ getValue }) => getValue(place)));
   if (format === "xlsx") return writeXlsx(EXPORT_COLUMNS, rows);
   const headers = EXPORT_COLUMNS.map(({ header }) => header);

@@ -6,7 +6,7 @@ import type { PlaceImportPreview, PlaceImportResult } from "@leylek/shared/staff
 import { type AuditedChange, recordChanges } from "../audit/audit-log";
 import { listChangedFields } from "../audit/changed-fields";
 import { placeStore, type StoredPlace } from "../content/content-stores";
-import { listContents } from "../content/record-store";
+import type { StoredRecord } from "../content/record-store";
 import type { Database } from "../db/database";
 import { HttpError } from "../http/http-error";
 import { runStaffWrite, type StaffContext } from "../staff/staff-write";
@@ -14,7 +14,7 @@ import { type PlaceWrite, planImport } from "./import-plan";
 import { readPlaceSheet } from "./sheet-reader";
 
 /** A plan depends only on the file and the places, so equal tokens mean equal plans. */
-function computePreviewToken(file: Buffer, places: StoredPlace[]): string {
+function computePreviewToken(file: Buffer, places: StoredRecord<StoredPlace>[]): string {
   return createHash("sha256").update(file).update(JSON.stringify(places)).digest("hex");
 }
 
@@ -30,7 +30,7 @@ function toAuditedChange({ previous, current }: PlaceWrite): AuditedChange {
 
 export async function previewImport(database: Database, file: Buffer): Promise<PlaceImportPreview> {
   const sheet = await readPlaceSheet(file);
-  const places = await listContents(database, placeStore);
+  const places = await placeStore.listRecords(database);
   return { ...planImport(sheet, places).preview, previewToken: computePreviewToken(file, places) };
 }
 
@@ -42,7 +42,7 @@ export async function applyImport(
 ): Promise<PlaceImportResult> {
   const sheet = await readPlaceSheet(file);
   return runStaffWrite(context, "content", async (write) => {
-    const places = await listContents(write.transaction, placeStore);
+    const places = await placeStore.listRecords(write.transaction);
     if (computePreviewToken(file, places) !== previewToken) {
       const message =
         "The places or the file changed after the preview. Nothing was imported. Preview the file again.";

@@ -1,4 +1,5 @@
 import type { DailyHours, PlaceContent } from "@leylek/shared";
+import { minutesInDay } from "date-fns/constants";
 
 import { BOOLEAN_CELL } from "./cell-types";
 import { type DayHours, getDayHours, RANGE_CELL, TIME_CELL, toDayHours } from "./hours-cells";
@@ -13,7 +14,10 @@ type WeeklyHours = Pick<PlaceContent, "hours" | "open24">;
 function readTimePair(reader: RowReader, columns: HoursColumns): DayHours | undefined {
   const opens = reader.readCell(columns.opens, TIME_CELL, undefined);
   const closes = reader.readCell(columns.closes, TIME_CELL, undefined);
-  if (typeof opens === "number" && typeof closes === "number") return toDayHours(opens, closes);
+  if (typeof opens === "number" && typeof closes === "number") {
+    // The Excel time 24:00 is read as 00:00.
+    return toDayHours(opens, closes === 0 ? minutesInDay : closes);
+  }
   if (typeof opens !== "number" && typeof closes !== "number") return selectHours([opens, closes]);
 
   const incompleteColumn = typeof opens === "number" ? columns.closes : columns.opens;

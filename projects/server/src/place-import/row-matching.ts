@@ -53,11 +53,11 @@ function getOnlyPlace(places: StoredPlace[]): StoredPlace | undefined {
 /** A chain has several outlets in one zone, so the most specific rule takes its matches first. */
 const NAME_MATCH_RULES: ((
   identity: RowIdentity,
-  namesakes: StoredPlace[],
+  candidates: StoredPlace[],
 ) => StoredPlace | undefined)[] = [
-  ({ row }, namesakes) => namesakes.find((place) => isUnchangedBy(row, place)),
-  ({ gate }, namesakes) => getOnlyPlace(namesakes.filter((place) => place.nearestGate === gate)),
-  (_identity, namesakes) => getOnlyPlace(namesakes),
+  ({ row }, candidates) => candidates.find((place) => isUnchangedBy(row, place)),
+  ({ gate }, candidates) => getOnlyPlace(candidates.filter((place) => place.nearestGate === gate)),
+  (_identity, candidates) => getOnlyPlace(candidates),
 ];
 
 /** Rows with the same key describe the same place. */
@@ -70,11 +70,11 @@ function rejectRow(column: Column, message: string): RowMatch {
   return { kind: "rejected", column, message };
 }
 
-/** An unmatched row adds a place, unless it may mean one of the unmatched `namesakes`. */
-function classifyUnmatchedRow({ id, gate }: RowIdentity, namesakes: StoredPlace[]): RowMatch {
+/** An unmatched row adds a place, unless it may mean one of the unmatched `candidates`. */
+function classifyUnmatchedRow({ id, gate }: RowIdentity, candidates: StoredPlace[]): RowMatch {
   if (id === undefined) {
-    if (namesakes.length === 0) return { kind: "new", id };
-    const message = `${namesakes.length} places have this name. Add the zone, the nearest gate or the ID of the one you mean, or give a new place a new ID.`;
+    if (candidates.length === 0) return { kind: "new", id };
+    const message = `${candidates.length} places have this name. Add the zone, the nearest gate or the ID of the one you mean, or give a new place a new ID.`;
     return rejectRow("Name", message);
   }
   if (!ID_PATTERN.test(id)) {
@@ -83,9 +83,11 @@ function classifyUnmatchedRow({ id, gate }: RowIdentity, namesakes: StoredPlace[
       "Use up to 64 letters (a–z), digits and hyphens, or leave the ID empty.",
     );
   }
-  const namesake = namesakes.find(({ nearestGate }) => gate === undefined || nearestGate === gate);
-  if (!namesake) return { kind: "new", id };
-  const message = `This place already has the ID ${namesake.id}. Use that ID, or leave the ID empty.`;
+  const candidate = candidates.find(
+    ({ nearestGate }) => gate === undefined || nearestGate === gate,
+  );
+  if (!candidate) return { kind: "new", id };
+  const message = `This place already has the ID ${candidate.id}. Use that ID, or leave the ID empty.`;
   return rejectRow("ID", message);
 }
 
@@ -104,7 +106,7 @@ export function matchRows(rows: SheetRow[], places: StoredPlace[]): Map<SheetRow
     rowNumbersByKey.set(getDuplicateKey(identity), identity.row.rowNumber);
   }
 
-  function listNamesakes({ nameKeys, zone }: RowIdentity): StoredPlace[] {
+  function listCandidates({ nameKeys, zone }: RowIdentity): StoredPlace[] {
     const entries = nameKeys.flatMap((nameKey) => placesByName.get(nameKey) ?? []);
     return uniq(entries.map(({ place }) => place)).filter(
       (place) => unmatchedPlaces.has(place.id) && (zone === undefined || place.zone === zone),
@@ -121,7 +123,7 @@ export function matchRows(rows: SheetRow[], places: StoredPlace[]): Map<SheetRow
       return rejectRow(identity.id === undefined ? "Name" : "ID", message);
     }
     rowNumbersByKey.set(duplicateKey, identity.row.rowNumber);
-    return classifyUnmatchedRow(identity, listNamesakes(identity));
+    return classifyUnmatchedRow(identity, listCandidates(identity));
   }
 
   for (const identity of identities) {
@@ -130,7 +132,7 @@ export function matchRows(rows: SheetRow[], places: StoredPlace[]): Map<SheetRow
   for (const selectPlace of NAME_MATCH_RULES) {
     for (const identity of identities) {
       if (identity.id !== undefined || matchedPlaces.has(identity)) continue;
-      recordMatch(identity, selectPlace(identity, listNamesakes(identity)));
+      recordMatch(identity, selectPlace(identity, listCandidates(identity)));
     }
   }
   return new Map(identities.map((identity) => [identity.row, resolveRow(identity)]));

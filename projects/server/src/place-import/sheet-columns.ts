@@ -39,6 +39,7 @@ const COLUMN_ALIASES = {
   Hidden: ["is hidden", "gizli"],
   X: ["position X", "konum X"],
   Y: ["position Y", "konum Y"],
+  Version: [],
 };
 
 type Weekday = "Monday" | "Tuesday" | "Wednesday" | "Thursday" | "Friday" | "Saturday" | "Sunday";

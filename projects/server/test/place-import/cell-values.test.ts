@@ -58,6 +58,8 @@ it.each([
   ],
   [{ Hours: "06.00 – 22.00" }, { hours: buildWeeklyHours("06:00", "22:00"), open24: false }],
   [{ Hours: "18:00-24:00" }, { hours: buildWeeklyHours("18:00", "00:00") }],
+  [{ Hours: "18-3" }, { hours: buildWeeklyHours("18:00", "03:00") }],
+  [{ Hours: "6:00-2:00" }, { hours: buildWeeklyHours("06:00", "02:00") }],
   [{ Hours: "7/24" }, { hours: null, open24: true }],
   [{ Hours: "00:00-24:00" }, { hours: null, open24: true }],
   [{ "Open 24 hours": "yes" }, { hours: null, open24: true }],
@@ -87,6 +89,8 @@ it.each([
   [{ Opens: "25:00", Closes: "22" }, "Opens", "Enter a time with a colon"],
   [{ Opens: "06:00" }, "Closes", "Enter both the opening and the closing time."],
   [{ Hours: "06:00-10:00, 12:00-22:00" }, "Hours", "Enter one range"],
+  [{ Hours: "9-5" }, "Hours", "on the 24-hour clock"],
+  [{ Hours: "10 to 10" }, "Hours", "on the 24-hour clock"],
   [{ Monday: "6-22" }, "Tuesday", "Enter this day’s hours, or Closed."],
 ])("rejects %j in the column %s", async (cells, column, expectedMessage) => {
   expect((await planRow(cells)).errors).toMatchObject([

@@ -40,7 +40,7 @@ describe("an export", () => {
     for (const text of TEXTS) {
       const input = buildPlaceInput({
         name: { en: text, tr: "" },
-        description: { en: "", tr: `${text}; "çay",\n\t☕ simit` },
+        description: { en: `Tea;${text}\n${text}`, tr: `${text}; "çay",\n\t☕ simit` },
         floor: -2,
         position: { x: -170.5, y: -0.01 },
         hours: HOURS,
@@ -67,8 +67,11 @@ describe("an export", () => {
     expect(await importFile(file)).toMatchObject({ addedCount: 0, changedCount: 0 });
   });
 
-  it("as CSV has no text that starts as a formula does", async () => {
-    const cells = Papa.parse((await exportFile("csv")).toString()).data.flat();
+  it.each([",", ";"])("as CSV has no formula when it is split at %j", async (delimiter) => {
+    const cells = Papa.parse((await exportFile("csv")).toString(), {
+      delimiter,
+      newline: "\n",
+    }).data.flat();
 
     expect(cells.filter((cell) => /^[=+\-@]/.test(cell) && Number.isNaN(Number(cell)))).toEqual([]);
   });
@@ -115,6 +118,18 @@ describe("an import", () => {
     await importFile(Buffer.from("ID,Floor\ngodiva,6"));
 
     expect((await requestError("PUT", "/places/godiva", place)).status).toBe(409);
+  });
+
+  it("rejects an exported row that would undo a later edit", async () => {
+    const place = await requestJson("POST", "/places", buildPlaceInput({ floor: 1 }));
+    const file = await exportFile("csv");
+    await requestJson("PUT", `/places/${place.id}`, { ...place, floor: 2 });
+
+    const { rows } = await requestJson("POST", "/place-import/preview", file);
+
+    expect(rows).toMatchObject([
+      { placeId: place.id, outcome: "rejected", errors: [{ column: "Version" }] },
+    ]);
   });
 
   it("of the same new rows twice adds them once", async () => {

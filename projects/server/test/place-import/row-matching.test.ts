@@ -53,6 +53,15 @@ it("clears a field for an empty cell in a row with an ID", async () => {
   expect((await planLines("ID,Gate", "pharmacy,")).places).toMatchObject([{ nearestGate: null }]);
 });
 
+it.each([
+  ["the stored version", "pharmacy,5,1", { changedCount: 1 }],
+  ["no version", "pharmacy,5,", { changedCount: 1 }],
+  ["another version", "pharmacy,5,7", { rejectedCount: 1 }],
+  ["another version and the stored values", "pharmacy,2,7", { unchangedCount: 1 }],
+])("counts a row with %s (%s) as %j", async (_description, line, expectedCounts) => {
+  expect(await planLines("ID,Floor,Version", line)).toMatchObject(expectedCounts);
+});
+
 it("adds an outlet of a chain in another zone", async () => {
   const plan = await planLines("Name,Category,Zone", "Simit Sarayı,bakery,Pier B");
 

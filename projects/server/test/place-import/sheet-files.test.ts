@@ -72,6 +72,18 @@ describe("a workbook", () => {
     expect(await planFile(await buildWorkbook(...worksheets))).toMatchObject(EXPECTED_PLAN);
   });
 
+  it("reads the Excel times 00:00 and 24:00 as open 24 hours", async () => {
+    const file = await buildWorkbook([HEADERS, buildRow(toTimeCell(0), toTimeCell(1440))]);
+
+    expect((await planFile(file)).places).toMatchObject([{ open24: true }]);
+  });
+
+  it("counts leading empty rows in a row number", async () => {
+    const file = await buildWorkbook([[null], [null], HEADERS, CELLS]);
+
+    expect((await planFile(file)).rows[0].rowNumber).toBe(4);
+  });
+
   it("is refused when two sheets list places", async () => {
     const file = await buildWorkbook([HEADERS, CELLS], [HEADERS, CELLS]);
 

@@ -11,7 +11,8 @@ export function buildWorkbook(...worksheets) {
 
 /** `file` is a Buffer, or CSV text. */
 export async function planFile(file, storedPlaces = []) {
-  const { preview, writes } = planImport(await readPlaceSheet(Buffer.from(file)), storedPlaces);
+  const records = storedPlaces.map((content) => ({ id: content.id, content, version: 1 }));
+  const { preview, writes } = planImport(await readPlaceSheet(Buffer.from(file)), records);
   return {
     ...preview,
     places: writes.map(({ current }) => current),

@@ -19,6 +19,7 @@ const SHEET_COLUMNS = [
   { name: "Monday to Sunday, or Hours", content: "06:00-22:00, 24h or Closed." },
   { name: "Duty-free, Hidden", content: "Yes or No." },
   { name: "X, Y", content: "Metres east and south of passport control." },
+  { name: "Version", content: "From an export. It stops an old sheet from undoing a newer edit." },
 ];
 
 const COLUMNS: Column<(typeof SHEET_COLUMNS)[number]>[] = [

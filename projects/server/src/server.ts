@@ -1,9 +1,10 @@
+import { millisecondsInHour } from "date-fns/constants";
 import type { Logger } from "pino";
 import { Registry } from "prom-client";
 
 import { watchAds } from "./ads/ad-cache";
 import { watchAirlines } from "./airlines/airline-cache";
-import { seedAirlines } from "./airlines/airline-insert";
+import { seedAirlines } from "./airlines/airline-seed";
 import { startAlertService } from "./alerts/alert-service";
 import { createApp } from "./app";
 import type { Config } from "./config";
@@ -19,6 +20,7 @@ import { startFeedPoller } from "./feed/feed-poller";
 import { watchFlights } from "./flights/flight-cache";
 import { startListener } from "./http/listener";
 import { type BackgroundTask, startPeriodicTask } from "./lib/periodic-task";
+import { deleteExpiredMedia } from "./media/media-store";
 import { registerFeedAgeGauge } from "./metrics/feed-metrics";
 import { startMetricsListener } from "./metrics/metrics-listener";
 import { watchWeather } from "./weather/weather-cache";
@@ -26,6 +28,7 @@ import { startWeatherPoller } from "./weather/weather-poller";
 
 const CACHE_REFRESH_INTERVAL_MS = 250;
 const CACHE_RETRY_INTERVAL_MS = 2000;
+const MEDIA_EXPIRY_INTERVAL_MS = millisecondsInHour;
 
 /** Has a pool of its own without stall timeouts, because a migration may take minutes. */
 async function prepareDatabase(config: Config, logger: Logger, clock: Clock): Promise<void> {
@@ -85,6 +88,12 @@ export async function startServer(
       run: datasetWatcher.refreshCaches,
       getDelayMs: (failureCount) =>
         failureCount === 0 ? CACHE_REFRESH_INTERVAL_MS : CACHE_RETRY_INTERVAL_MS,
+    }),
+    startPeriodicTask({
+      name: "media expiry",
+      logger,
+      run: () => deleteExpiredMedia(database, clock.getNow()),
+      getDelayMs: () => MEDIA_EXPIRY_INTERVAL_MS,
     }),
     startFeedPoller(context, alertService.onFlightsChanged),
     startWeatherPoller(context),

@@ -8,7 +8,8 @@ import { create as parseFont, type Font } from "fontkit";
 import sharp from "sharp";
 
 import type { Database } from "../db/database";
-import { storeMedia } from "../media/media-store";
+import type { AirlineTable } from "../db/tables/flights";
+import { storeDrawing } from "../media/media-store";
 
 /** Three times the largest tile in the app. */
 export const LOGO_SIZE = 144;
@@ -93,7 +94,12 @@ export async function drawLogo(carrierCode: string, iconName?: string): Promise<
   return iconName === undefined ? drawMonogram(carrierCode) : await drawIcon(iconName);
 }
 
-/** Stores a result of `renderLogo` and returns its file name. */
-export function storeLogo(database: Database, logo: Buffer): Promise<string> {
-  return storeMedia(database, "png", [{ width: LOGO_SIZE, content: logo }]);
+/** Stores the result of `drawLogo` and returns the airline's columns for it. */
+export async function storeDrawnLogo(
+  database: Database,
+  { code, iconName }: Pick<AirlineTable, "code" | "iconName">,
+): Promise<Pick<AirlineTable, "logoFileName" | "isMonogram">> {
+  const content = await drawLogo(code, iconName ?? undefined);
+  const logoFileName = await storeDrawing(database, { width: LOGO_SIZE, content });
+  return { logoFileName, isMonogram: iconName === null };
 }

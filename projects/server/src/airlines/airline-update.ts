@@ -1,19 +1,10 @@
-import type { LocalizedText } from "@leylek/shared";
-
 import type { Database } from "../db/database";
 import { incrementDatasetRevision } from "../db/dataset-revisions";
 import type { AirlineTable } from "../db/tables/flights";
 import { recordListChanges } from "../flights/flight-lists";
 import { matchCarrier } from "../flights/flight-store";
 import { toStoredFlight } from "../flights/stored-flight";
-import { storeLogo } from "./airline-logo";
 import { listCarrierCodes } from "./airline-store";
-
-interface AirlineUpdate {
-  name?: LocalizedText;
-  /** A result of `renderLogo`. */
-  logo?: Buffer;
-}
 
 /**
  * Changes the airline with `code` and gives its flights and codeshares a new revision, so that the
@@ -22,20 +13,16 @@ interface AirlineUpdate {
 export async function updateAirline(
   transaction: Database,
   code: string,
-  { name, logo }: AirlineUpdate,
+  columns: Partial<Omit<AirlineTable, "version">>,
   now: Date,
 ): Promise<AirlineTable | undefined> {
   // The ingest locks the two datasets in this order too, which prevents a deadlock.
   await incrementDatasetRevision(transaction, "airlines", now);
   const revision = await incrementDatasetRevision(transaction, "flights", now);
 
-  const logoColumns = logo && {
-    logoFileName: await storeLogo(transaction, logo),
-    isMonogram: false,
-  };
   const airline = await transaction
     .updateTable("airlines")
-    .set((expression) => ({ name, ...logoColumns, version: expression("version", "+", 1) }))
+    .set((expression) => ({ ...columns, version: expression("version", "+", 1) }))
     .where("code", "=", code)
     .returningAll()
     .executeTakeFirst();

@@ -30,6 +30,7 @@ export async function storeFeedCarriers(
     iataCode: code.length === ICAO_CODE_LENGTH ? null : code,
     icaoCode: code.length === ICAO_CODE_LENGTH ? code : null,
     name: { en: name, tr: name },
+    iconName: null,
   }));
 
   const newCarriers = carriers.filter(({ code }) => !storedAirlines.has(code));

@@ -36,6 +36,16 @@ export async function incrementDatasetRevision(
   return revision;
 }
 
+/** Blocks other writers of `dataset` until `transaction` ends, without marking it as changed. */
+export async function lockDataset(transaction: Database, dataset: Dataset): Promise<void> {
+  await transaction
+    .selectFrom("datasetRevisions")
+    .select("dataset")
+    .where("dataset", "=", dataset)
+    .forUpdate()
+    .execute();
+}
+
 export async function readDatasetRevisions(
   database: Database,
 ): Promise<Map<string, DatasetRevision>> {

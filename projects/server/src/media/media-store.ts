@@ -22,29 +22,51 @@ async function insertRenditions(
   extension: string,
   contentType: string,
   renditions: Rendition[],
+  expiresAt: Date | null,
 ): Promise<string> {
   const digest = hash("sha256", Buffer.concat(renditions.map(({ content }) => content)));
   const fileName = `${digest.slice(0, FILE_NAME_HASH_LENGTH)}.${extension}`;
   await database
     .insertInto("media")
-    .values(renditions.map((rendition) => ({ ...rendition, fileName, contentType })))
-    .onConflict((conflict) => conflict.doNothing())
+    .values(renditions.map((rendition) => ({ ...rendition, fileName, contentType, expiresAt })))
+    .onConflict((conflict) =>
+      conflict
+        .columns(["fileName", "width"])
+        .doUpdateSet({ expiresAt })
+        .where("media.expiresAt", "is not", null),
+    )
     .execute();
   return fileName;
 }
 
-/** Stores the renditions of one image and returns its file name, which the content determines. */
+/**
+ * Stores the renditions of one image and returns its file name, which the content determines.
+ * `expiresAt` does not apply to a file that is already stored without an expiry.
+ */
 export function storeMedia(
   database: Database,
   format: "png" | "webp",
   renditions: Rendition[],
+  expiresAt: Date | null = null,
 ): Promise<string> {
-  return insertRenditions(database, format, `image/${format}`, renditions);
+  return insertRenditions(database, format, `image/${format}`, renditions, expiresAt);
 }
 
 /** Stores an SVG that `findMedia` returns as a PNG, so that only a requested one is rendered. */
 export function storeDrawing(database: Database, drawing: Rendition): Promise<string> {
-  return insertRenditions(database, "png", SVG_CONTENT_TYPE, [drawing]);
+  return insertRenditions(database, "png", SVG_CONTENT_TYPE, [drawing], null);
+}
+
+export async function clearMediaExpiry(database: Database, fileName: string): Promise<void> {
+  await database
+    .updateTable("media")
+    .set({ expiresAt: null })
+    .where("fileName", "=", fileName)
+    .execute();
+}
+
+export async function deleteExpiredMedia(database: Database, now: Date): Promise<void> {
+  await database.deleteFrom("media").where("expiresAt", "<=", now).execute();
 }
 
 /** Returns the rendition of `width` pixels, or the widest one when `width` is undefined. */

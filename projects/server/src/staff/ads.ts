@@ -7,9 +7,9 @@ import { adStore, type StoredAd } from "../ads/ad-store";
 import type { StoredRecord } from "../content/record-store";
 import type { ServerContext } from "../context";
 import { getMediaUrl } from "../media/media-store";
-import { readUploadedImage } from "./images";
+import { retainImage } from "./images";
 import { createRecordEditor } from "./record-editor";
-import { runStaffWrite, type StaffContext } from "./staff-write";
+import { runStaffWrite, type StaffContext, type StaffWrite } from "./staff-write";
 
 const adEditor = createRecordEditor({
   store: adStore,
@@ -38,8 +38,8 @@ function toStaffAd(
   };
 }
 
-async function checkCreative({ database }: ServerContext, input: AdInput): Promise<void> {
-  await readUploadedImage(database, "ad-creative", input.creativeFileName, "creativeFileName");
+function retainCreative({ transaction }: StaffWrite, input: AdInput): Promise<void> {
+  return retainImage(transaction, "ad-creative", input.creativeFileName, "creativeFileName");
 }
 
 export async function listAds(context: ServerContext): Promise<StaffAdList> {
@@ -55,9 +55,11 @@ export async function readAd(context: ServerContext, id: string): Promise<StaffA
 }
 
 export async function createAd(context: StaffContext, input: AdInput): Promise<StaffAd> {
-  await checkCreative(context, input);
   const id = randomUUID();
-  await runStaffWrite(context, "ads", (write) => adEditor.createRecord(write, { ...input, id }));
+  await runStaffWrite(context, "ads", async (write) => {
+    await retainCreative(write, input);
+    await adEditor.createRecord(write, { ...input, id });
+  });
   return readAd(context, id);
 }
 
@@ -66,8 +68,8 @@ export async function saveAd(
   id: string,
   { version, ...input }: AdUpdate,
 ): Promise<StaffAd> {
-  await checkCreative(context, input);
   await runStaffWrite(context, "ads", async (write) => {
+    await retainCreative(write, input);
     await adEditor.updateRecord(write, await adEditor.readVersion(write, id, version), input);
   });
   return readAd(context, id);

@@ -11,7 +11,7 @@ import type { Database } from "../db/database";
 import { HttpError } from "../http/http-error";
 import { getMediaUrl } from "../media/media-store";
 import { createConflictError } from "./edit-conflict";
-import { readUploadedImage } from "./images";
+import { retainImage } from "./images";
 import { runStaffWrite, type StaffContext } from "./staff-write";
 
 async function countFlightsByCarrier(database: Database): Promise<Map<string, number>> {
@@ -34,7 +34,8 @@ function selectAirline<Airline extends { code: string }>(
 
 export async function listAirlines({ config, database }: ServerContext): Promise<StaffAirlineList> {
   const flightCounts = await countFlightsByCarrier(database);
-  const airlines = (await readAirlines(database)).map(({ isMonogram, ...airline }) => ({
+  const rows = await readAirlines(database);
+  const airlines = rows.map(({ isMonogram, iconName, isEditedByStaff, ...airline }) => ({
     ...airline,
     logoUrl: getMediaUrl(config.PUBLIC_URL, airline.logoFileName),
     hasLogo: !isMonogram,
@@ -64,10 +65,11 @@ export async function saveAirline(
     const changedFields = listChangedFields(airline, { ...airline, name, logoFileName });
     if (changedFields.length === 0) return;
 
-    const logo = changedFields.includes("logoFileName")
-      ? await readUploadedImage(transaction, "logo", logoFileName, "logoFileName")
-      : undefined;
-    await updateAirline(transaction, code, { name, logo: logo?.content }, now);
+    const hasNewLogo = changedFields.includes("logoFileName");
+    if (hasNewLogo) await retainImage(transaction, "logo", logoFileName, "logoFileName");
+    const isMonogram = airline.isMonogram && !hasNewLogo;
+    const columns = { name, logoFileName, isMonogram, isEditedByStaff: true };
+    await updateAirline(transaction, code, columns, now);
     await recordChanges(write, [
       { ...entity, entityLabel: name.en, action: "update", changedFields },
     ]);

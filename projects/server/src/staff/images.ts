@@ -1,5 +1,6 @@
 import { AD_CREATIVE_SIZE, PHOTO_WIDTHS } from "@leylek/shared";
 import { type ImageKind, MAX_IMAGE_PIXELS, type UploadedImage } from "@leylek/shared/staff";
+import { addHours } from "date-fns/addHours";
 
 import { LOGO_SIZE } from "../airlines/airline-logo";
 import type { ServerContext } from "../context";
@@ -11,8 +12,10 @@ import {
   encodePhoto,
   InvalidImageError,
 } from "../media/image-pipeline";
-import { findMedia, getMediaUrl, type MediaFile, storeMedia } from "../media/media-store";
+import { clearMediaExpiry, findMedia, getMediaUrl, storeMedia } from "../media/media-store";
 import { InvalidInputError } from "./staff-input";
+
+const UNSAVED_UPLOAD_RETENTION_HOURS = 7 * 24;
 
 /** Each kind has a rendition of a `width` that no other kind has. */
 const IMAGE_KINDS = {
@@ -34,23 +37,29 @@ function rethrowForStaff(error: unknown): never {
 }
 
 export async function uploadImage(
-  { config, database }: ServerContext,
+  { config, clock, database }: ServerContext,
   kind: ImageKind,
   file: Buffer,
 ): Promise<UploadedImage> {
   const { encode, format } = IMAGE_KINDS[kind];
-  const fileName = await storeMedia(database, format, await encode(file).catch(rethrowForStaff));
+  const renditions = await encode(file).catch(rethrowForStaff);
+  const expiresAt = addHours(clock.getNow(), UNSAVED_UPLOAD_RETENTION_HOURS);
+  const fileName = await storeMedia(database, format, renditions, expiresAt);
   return { fileName, url: getMediaUrl(config.PUBLIC_URL, fileName) };
 }
 
-/** @throws InvalidInputError for `field`, unless `fileName` is a stored image of `kind`. */
-export async function readUploadedImage(
-  database: Database,
+/**
+ * Keeps an upload permanently. Call it in the transaction that saves the record which uses it.
+ * @throws InvalidInputError for `field`, unless `fileName` is a stored image of `kind`.
+ */
+export async function retainImage(
+  transaction: Database,
   kind: ImageKind,
   fileName: string,
   field: string,
-): Promise<MediaFile> {
-  const image = await findMedia(database, fileName, IMAGE_KINDS[kind].width);
+): Promise<void> {
+  // This comes first because its row locks block a concurrent deletion.
+  await clearMediaExpiry(transaction, fileName);
+  const image = await findMedia(transaction, fileName, IMAGE_KINDS[kind].width);
   if (!image) throw new InvalidInputError({ [field]: "Upload this image again." });
-  return image;
 }

@@ -7,7 +7,7 @@ import { sql } from "kysely";
 import { photoStore, type StoredPhoto } from "../content/content-stores";
 import type { Database } from "../db/database";
 import { getMediaUrl } from "../media/media-store";
-import { readUploadedImage } from "./images";
+import { retainImage } from "./images";
 import type { StaffWrite } from "./staff-write";
 
 const DIGEST_LENGTH = 16;
@@ -73,7 +73,7 @@ export async function storePhotos(
 
   const keys: string[] = [];
   for (const [index, photo] of photos.entries()) {
-    await readUploadedImage(write.transaction, "photo", photo.fileName, `photos.${index}.fileName`);
+    await retainImage(write.transaction, "photo", photo.fileName, `photos.${index}.fileName`);
     keys.push(await storePhoto(write, photo, storedPhotos));
   }
   const unresolvedKeys = previousKeys.filter((key) => !storedPhotos.some(({ id }) => id === key));

@@ -2,7 +2,7 @@ import type { StaffSession } from "@leylek/shared/staff";
 
 import type { ServerContext } from "../context";
 import type { Database } from "../db/database";
-import type { Dataset } from "../db/dataset-revisions";
+import { type Dataset, lockDataset } from "../db/dataset-revisions";
 
 export interface StaffContext extends ServerContext {
   staff: StaffSession;
@@ -24,12 +24,7 @@ export async function runStaffWrite<Result>(
   applyChange: (write: StaffWrite) => Promise<Result>,
 ): Promise<Result> {
   const result = await database.transaction().execute(async (transaction) => {
-    await transaction
-      .selectFrom("datasetRevisions")
-      .select("dataset")
-      .where("dataset", "=", dataset)
-      .forUpdate()
-      .execute();
+    await lockDataset(transaction, dataset);
     return applyChange({ transaction, staff, now: clock.getNow() });
   });
   // The change is committed, so the request must succeed. The periodic refresh tries again.

@@ -2,6 +2,7 @@ import { staffAirlineListSchema } from "@leylek/shared/staff";
 import { buildFeedRow } from "@leylek/simulators/feed";
 import { expect, it } from "vitest";
 
+import { seedAirlines } from "../../src/airlines/airline-seed";
 import { startFeedTestServer } from "../support/feed-test-server";
 import { setUpStaffServer } from "../support/staff-server";
 import { createImage } from "../support/test-images";
@@ -9,7 +10,7 @@ import { createImage } from "../support/test-images";
 const FLIGHTS_PATH = "/flights?direction=departure&day=today";
 const rows = [buildFeedRow(), buildFeedRow({ flightNumber: "XX0101", airlineCode: "XX" })];
 
-const { server, requestJson, requestError, uploadImage } = await setUpStaffServer(() =>
+const { server, database, requestJson, requestError, uploadImage } = await setUpStaffServer(() =>
   startFeedTestServer({ rows }),
 );
 await server.waitForFlight("XX0101");
@@ -44,6 +45,22 @@ it("carries an uploaded logo in the flight list", async () => {
 
   const { flights } = await server.getJson(FLIGHTS_PATH);
   expect(flights.find((flight) => flight.operatingCarrierCode === "TK").logoUrl).toBe(logo.url);
+});
+
+it("replaces a monogram with an uploaded logo", async () => {
+  const logo = await uploadImage("logo", createImage(96, 96).png());
+
+  const airline = await saveAirline("SU", { logoFileName: logo.fileName });
+
+  expect(airline).toMatchObject({ hasLogo: true, logoUrl: logo.url });
+});
+
+it("keeps a saved name when the airlines are seeded again", async () => {
+  await saveAirline("KL", { name: { en: "KLM Royal Dutch", tr: "" } });
+
+  await seedAirlines(database, server.clock.getNow());
+
+  expect((await requestJson("GET", "/airlines/KL")).name.en).toBe("KLM Royal Dutch");
 });
 
 it("keeps an airline among those without a logo when only its name changes", async () => {

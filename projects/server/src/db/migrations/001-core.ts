@@ -13,6 +13,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       width integer not null,
       content_type text not null,
       content bytea not null,
+      expires_at timestamptz,
       primary key (file_name, width)
     );
   `.execute(database);

@@ -8,7 +8,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       icao_code text unique,
       name jsonb not null,
       logo_file_name text not null,
-      is_monogram boolean not null
+      is_monogram boolean not null,
+      icon_name text,
+      is_edited_by_staff boolean not null,
+      version integer not null
     );
 
     create table flights (

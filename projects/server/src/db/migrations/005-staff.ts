@@ -72,8 +72,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on audit_entries (entity_type, entity_id);
 
-    alter table airlines add column version integer not null default 1;
-
     create table alert_counts (
       hour timestamptz primary key,
       sent_count integer not null,

@@ -17,6 +17,10 @@ export interface AirlineTable {
   name: LocalizedText;
   logoFileName: string;
   isMonogram: boolean;
+  /** The icon that content/airlines.json names. */
+  iconName: string | null;
+  /** When true, content/airlines.json no longer applies to the airline. */
+  isEditedByStaff: boolean;
   /** Starts at 1 and increases with each update. */
   version: number;
 }

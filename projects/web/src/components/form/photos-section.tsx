@@ -62,11 +62,12 @@ export function PhotosSection(): ReactElement {
               type="url"
               label="Licence link (optional)"
             />
-            <div className="col-span-full">
+            <div className="col-span-full space-y-2">
               <CheckboxField
                 name={`photos.${index}.credit.isIllustrative`}
                 label="Illustrative photo, taken somewhere else"
               />
+              <FieldError message={listError?.[index]?.fileName?.message} />
             </div>
           </div>
         </div>

@@ -16,6 +16,7 @@ const MAX_BODY_BYTES = 2048;
 const MAX_DEVICE_REQUESTS_PER_MINUTE = 120;
 // Thousands of travellers share the few addresses of the airport's Wi-Fi.
 const MAX_ADDRESS_REGISTRATIONS_PER_MINUTE = 2000;
+const MAX_ADDRESS_REQUESTS_PER_MINUTE = 10_000;
 
 const deviceIdSchema = z.uuid();
 export const tagParametersSchema = z.object({ flightId: z.string().regex(/^[\w-]{1,64}$/) });
@@ -60,6 +61,8 @@ export function createDeviceRouter(
   const router = Router();
   const parseJsonBody = json({ limit: MAX_BODY_BYTES });
   const limitRegistrations = limitRequestsPerMinute(MAX_ADDRESS_REGISTRATIONS_PER_MINUTE);
+  // A client chooses its device id. This limit comes first, so it also bounds the ids in memory.
+  router.use(limitRequestsPerMinute(MAX_ADDRESS_REQUESTS_PER_MINUTE));
   router.use(limitRequestsPerMinute(MAX_DEVICE_REQUESTS_PER_MINUTE, getDeviceId));
 
   router.put("/", limitRegistrations, parseJsonBody, async (request, response) => {

@@ -144,3 +144,9 @@ it("counts the registrations of an address against a limit of 2,000", async () =
 
   expect(response.headers.get("x-ratelimit-limit")).toBe("2000");
 });
+
+it("counts a tag request against its address's limit of 10,000 before reading the device id", async () => {
+  const response = await stack.server.request("/device/tags/unknown", { method: "DELETE" });
+
+  expect(response.headers.get("x-ratelimit-limit")).toBe("10000");
+});

@@ -71,6 +71,39 @@ it("gives separate tickets the advice and no verdict", async () => {
   expect(screen.queryByText(VERDICT)).toBeNull();
 });
 
+describe.each([
+  ["Boarding for TK0001 has ended", { status: "gate_closed" }, /^If you missed it/],
+  [
+    "Last call for TK0001",
+    { status: "boarding", passengerInstruction: "last_call" },
+    /^If you’re not on board/,
+  ],
+  [
+    "It’s past the time to be at the gate for TK0001",
+    { scheduledTime: "2027-01-09T14:15:00+03:00" },
+    /^If you’re not on board/,
+  ],
+])("a long connection at the stage %j", (expectedHeadline, departure, expectedAdvice) => {
+  const arrival = { status: "landed", scheduledTime: "2027-01-09T10:00:00+03:00" };
+
+  it("is at risk on Saved flights", async () => {
+    await renderOneBooking({ arrival, departure });
+
+    expect(screen.getByText(VERDICT)).toHaveTextContent("At risk");
+    expect(screen.getByText(expectedHeadline)).toBeOnTheScreen();
+    expect(screen.getByText(expectedAdvice)).toBeOnTheScreen();
+  });
+
+  it("is at risk on Home", async () => {
+    await renderOneBooking({ arrival, departure });
+
+    await pressTab("Home");
+
+    const name = `Your connection: At risk, ${expectedHeadline}`;
+    expect(await screen.findByRole("button", { name })).toBeOnTheScreen();
+  });
+});
+
 describe("a connection on one booking", () => {
   it.each([
     ["17:40", "Comfortable", "27–63 min to spare"],

@@ -55,6 +55,10 @@ export function formatConnectionAdvice(
   if (warning?.kind === "stale") {
     return t("connection.staleAdvice", { flightNumber: connection[warning.leg].savedNumber });
   }
+  if (warning?.kind === "gate_closed") return t("phase.missedAdvice");
+  if (warning?.kind === "last_call" || warning?.kind === "deadline_passed") {
+    return t("connection.boardingAdvice");
+  }
   if (warning) return t("connection.rebookingAdvice");
   if (bufferMinutes.maxMinutes < 0) return t("connection.deficitAdvice");
   if (bufferMinutes.minMinutes >= 0) return null;

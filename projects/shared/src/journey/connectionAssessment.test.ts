@@ -113,6 +113,40 @@ describe("a connection with a sufficient buffer", () => {
   });
 });
 
+describe("a connection with a sufficient buffer and a gate deadline of 14:20", () => {
+  function assessAt(clockTime: string, departure: Partial<Flight>, checkTime = clockTime) {
+    const feedCheckedAt = `2027-01-09T${checkTime}:00+03:00`;
+    return assessConnection(
+      { ...buildArrivalLeg({ status: "landed" }), feedCheckedAt },
+      { ...buildDepartureLeg(departure), feedCheckedAt },
+      new Date(`2027-01-09T${clockTime}:00+03:00`),
+    );
+  }
+
+  it.each<[string, Partial<Flight>, string, string | undefined]>([
+    ["14:19", { status: "boarding" }, "sufficient", undefined],
+    ["14:20", { status: "boarding" }, "insufficient", "deadline_passed"],
+    ["14:20", { estimatedTime: "2027-01-09T15:30:00+03:00" }, "sufficient", undefined],
+    [
+      "14:15",
+      { status: "boarding", passengerInstruction: "last_call" },
+      "insufficient",
+      "last_call",
+    ],
+    ["14:15", { status: "gate_closed" }, "insufficient", "gate_closed"],
+    ["14:40", { status: "gate_closed" }, "insufficient", "gate_closed"],
+    ["14:40", { status: "cancelled" }, "insufficient", "cancelled"],
+  ])("at %s with %j is %s, warning %s", (clockTime, departure, expectedVerdict, expectedKind) => {
+    const { verdict, warning } = assessAt(clockTime, departure);
+
+    expect([verdict, warning?.kind]).toEqual([expectedVerdict, expectedKind]);
+  });
+
+  it("is insufficient after the deadline on stale data too", () => {
+    expect(assessAt("14:25", {}, "13:00").verdict).toBe("insufficient");
+  });
+});
+
 describe("the city time after a 12:40 arrival", () => {
   it.each<[Partial<Flight>, number | null]>([
     [{ scheduledTime: "2027-01-09T20:39:00+03:00" }, null],

@@ -17,9 +17,19 @@ interface ConnectionStep extends MinuteRange {
 
 export type ConnectionVerdict = "sufficient" | "marginal" | "insufficient";
 
+/** In descending order of severity. */
+const WARNING_KINDS = [
+  "cancelled",
+  "diverted",
+  "gate_closed",
+  "last_call",
+  "deadline_passed",
+  "stale",
+] as const;
+
 /** The state of a leg that rules out the verdict `sufficient`, whatever the buffer. */
 interface ConnectionWarning {
-  kind: "cancelled" | "diverted" | "stale";
+  kind: (typeof WARNING_KINDS)[number];
   leg: Direction;
 }
 
@@ -35,7 +45,7 @@ export interface ConnectionAssessment {
   bufferMinutes: MinuteRange;
   /** The longest duration of `steps` has elapsed since landing, so the buffer is being used up. */
   hasTransferTimeElapsed: boolean;
-  /** The time still available in the city. Null under 8 h, and with a cancelled or diverted leg. */
+  /** The time still available in the city. Null under 8 h, and with a blocking warning. */
   cityMinutes: number | null;
 }
 
@@ -65,6 +75,10 @@ function getWarningKind(
 ): ConnectionWarning["kind"] | null {
   const status = getDisplayStatus(flight, now);
   if (status === "cancelled" || status === "diverted") return status;
+  if (flight.direction === "departure") {
+    if (status === "gate_closed" || status === "last_call") return status;
+    if (now.getTime() >= Date.parse(getGateDeadline(flight))) return "deadline_passed";
+  }
   return status === "no_recent_update" || isFlightDataStale(feedCheckedAt, now) ? "stale" : null;
 }
 
@@ -74,7 +88,7 @@ function findWarning(
   departure: ConnectionLeg,
   now: Date,
 ): ConnectionWarning | null {
-  for (const kind of ["cancelled", "diverted", "stale"] as const) {
+  for (const kind of WARNING_KINDS) {
     if (getWarningKind(arrival, now) === kind) return { kind, leg: "arrival" };
     if (getWarningKind(departure, now) === kind) return { kind, leg: "departure" };
   }
@@ -88,7 +102,7 @@ function subtractSteps(availableMinutes: number, steps: ConnectionStep[]): Minut
   };
 }
 
-/** True when a leg is cancelled or diverted, so that the times no longer apply. */
+/** True when the buffer no longer applies: a leg is disrupted, or the time to reach the gate is over. */
 export function isBlockingWarning(warning: ConnectionWarning | null): boolean {
   return warning !== null && warning.kind !== "stale";
 }

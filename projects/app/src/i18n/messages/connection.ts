@@ -40,6 +40,19 @@ export const connection = defineMessages({
     en: "Ask your airline to rebook your journey.",
     tr: "Yolculuğunuzun yeniden düzenlenmesi için havayolunuza başvurun.",
   },
+  gate_closed: {
+    en: "Boarding for {{flightNumber}} has ended",
+    tr: "{{flightNumber}} için biniş sona erdi",
+  },
+  last_call: { en: "Last call for {{flightNumber}}", tr: "{{flightNumber}} için son çağrı" },
+  deadline_passed: {
+    en: "It’s past the time to be at the gate for {{flightNumber}}",
+    tr: "{{flightNumber}} için kapıda olma saati geçti",
+  },
+  boardingAdvice: {
+    en: "If you’re not on board, go to the gate now. If you can’t, go to your airline’s transfer desk.",
+    tr: "Uçağa binmediyseniz hemen kapıya gidin. Yetişemiyorsanız havayolunuzun aktarma bankosuna başvurun.",
+  },
   staleNote: { en: "may be out of date", tr: "güncel olmayabilir" },
   staleAdvice: {
     en: "There’s no recent update for {{flightNumber}}, so these times may have changed.",

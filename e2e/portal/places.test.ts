@@ -62,6 +62,15 @@ test("serves uploaded photos in the chosen order, with their credits, under a ne
   expect((await fetch(photos[0])).headers.get("content-type")).toBe("image/webp");
 });
 
+test("cannot be saved while a photo is uploading", async ({ page, apiProxy }) => {
+  await startNewPlace(page, "Upload Café");
+  apiProxy.setFault("unresponsive", /images/);
+
+  await chooseFile(page, "Add a photo", await buildImageFile(800, 600));
+
+  await expect(getSaveButton(page)).toBeDisabled();
+});
+
 test("refuses an oversized photo without sending it", async ({ page, context }) => {
   await openForm(page, "/portal/places/new");
   await context.setOffline(true);

@@ -39,6 +39,14 @@ test.describe("after signing in", () => {
     );
   });
 
+  test("signing out of an expired session leads to the sign-in page", async ({ page, context }) => {
+    await context.clearCookies({ name: "leylek.session_token" });
+
+    await page.getByRole("button", { name: "Sign out" }).click();
+
+    await expect(page).toHaveURL("/portal/sign-in");
+  });
+
   test("signing out ends the session on the server", async ({ page, context }) => {
     const sessionCookies = await context.cookies();
 

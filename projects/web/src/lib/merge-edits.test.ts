@@ -22,3 +22,11 @@ it("does not mix the items of two arrays", () => {
 
   expect(merged).toEqual({ ids: ["b", "a"] });
 });
+
+it("keeps edited hours when the other side set open24", () => {
+  const base = { hours: null, open24: false };
+  const edited = { hours: [{ open: "06:00", close: "22:00" }], open24: false };
+  const stored = { hours: null, open24: true };
+
+  expect(mergeEdits(base, edited, stored)).toEqual(edited);
+});

@@ -1,4 +1,7 @@
-import { isEqual, isPlainObject, mapValues } from "es-toolkit";
+import { isEqual, isPlainObject, mapValues, pick } from "es-toolkit";
+
+/** The place form edits these as one field. */
+const OPENING_HOURS_KEYS = ["hours", "open24"];
 
 type Values = Record<string, unknown>;
 
@@ -8,9 +11,10 @@ type Values = Record<string, unknown>;
  */
 export function mergeEdits(base: Values, edited: Values, stored: Values): Values {
   return mapValues(stored, (storedValue, key) => {
+    const fieldKeys = OPENING_HOURS_KEYS.includes(key) ? OPENING_HOURS_KEYS : [key];
+    if (isEqual(pick(base, fieldKeys), pick(edited, fieldKeys))) return storedValue;
     const baseValue = base[key];
     const editedValue = edited[key];
-    if (isEqual(baseValue, editedValue)) return storedValue;
     if (isPlainObject(baseValue) && isPlainObject(editedValue) && isPlainObject(storedValue)) {
       return mergeEdits(baseValue, editedValue, storedValue);
     }

@@ -36,6 +36,7 @@ export async function signIn(input: SignInInput): Promise<ApiResult<never>> {
 
 export async function signOut(): Promise<ApiResult<never>> {
   const result = await fetchStaffApi({ method: "POST", path: "/api/auth/sign-out", body: {} });
+  if (result.error?.code === "unauthorized") redirect(SIGN_IN_PATH);
   if (result.error) return result;
   await relayCookies(result.data);
   redirect(SIGN_IN_PATH);

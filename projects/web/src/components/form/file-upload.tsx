@@ -1,10 +1,11 @@
 import { LoaderCircle, Upload } from "lucide-react";
-import { type ChangeEvent, type ReactElement, type Ref, useState, useTransition } from "react";
+import { type ChangeEvent, type ReactElement, type Ref, useState } from "react";
 
 import { type ApiError, type ApiResult, callAction } from "@/lib/api-result";
 import { formatMegabytes } from "@/lib/format";
 
 import { ErrorNotice } from "./error-notice";
+import { useUploadTransition } from "./upload-transition";
 
 interface FileUploadProps<Data> {
   label: string;
@@ -27,7 +28,7 @@ export function FileUpload<Data>({
   ref,
 }: FileUploadProps<Data>): ReactElement {
   const [error, setError] = useState<ApiError | null>(null);
-  const [isUploading, startUpload] = useTransition();
+  const [isUploading, startUpload] = useUploadTransition();
 
   function handleChange({ target }: ChangeEvent<HTMLInputElement>): void {
     const file = target.files?.[0];

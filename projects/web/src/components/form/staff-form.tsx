@@ -9,6 +9,7 @@ import { type ApiError, type ApiResult, callAction } from "@/lib/api-result";
 import { mergeEdits } from "@/lib/merge-edits";
 
 import { SaveBar } from "./save-bar";
+import { UploadTransitionContext } from "./upload-transition";
 import { useLeaveConfirmation } from "./use-leave-confirmation";
 
 interface StaffFormProps<Input, Saved> {
@@ -37,8 +38,9 @@ export function StaffForm<Input, Saved extends FieldValues>({
   const [saveError, setSaveError] = useState<ApiError | null>(null);
   // The transition also spans the page refresh that follows a save or an edit conflict.
   const [isSaving, startSaving] = useTransition();
+  const [isUploading, startUpload] = useTransition();
   const hasFieldErrors = Object.keys(errors).length > 0;
-  useLeaveConfirmation(isDirty);
+  useLeaveConfirmation(isDirty || isUploading);
 
   /** Loads `record` into the form, and applies the edits made since `baseValues` to it. */
   function rebaseEdits(baseValues: FieldValues, record: FieldValues): void {
@@ -76,11 +78,13 @@ export function StaffForm<Input, Saved extends FieldValues>({
       >
         {/* Text typed before hydration would not reach the form's state. */}
         <fieldset disabled={!isReady} className="flex min-w-0 flex-col gap-4">
-          {children}
+          <UploadTransitionContext value={[isUploading, startUpload]}>
+            {children}
+          </UploadTransitionContext>
           <SaveBar
             submitLabel={submitLabel}
             isDirty={isDirty}
-            isSaving={isSaving}
+            isSaving={isSaving || isUploading}
             hasFieldErrors={hasFieldErrors}
             saveError={saveError}
             onMerge={() => rebaseEdits(defaultValues, storedValues)}

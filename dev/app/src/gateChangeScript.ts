@@ -8,6 +8,7 @@ import {
   isFlightFinished,
   planAlert,
   type PushData,
+  serializeFlightState,
 } from "@leylek/shared";
 import axios from "axios";
 
@@ -53,7 +54,8 @@ async function changeGate(flight: Flight, tag: RecordedTag): Promise<ScriptedAle
   const changes = planAlert(getNotifiedState(flight), changedFlight, tag.alertTypes)?.changes ?? [];
   if (changes.length === 0) throw new Error(`The gate is now ${gate}, but gate alerts are off.`);
   const message = formatAlertMessage({ ...tag, flight: changedFlight, changes, now: new Date() });
-  return { ...message, flightId: flight.id, eventId: changedFlight.updatedAt };
+  const flightState = serializeFlightState(changedFlight);
+  return { ...message, flightId: flight.id, eventId: changedFlight.updatedAt, flightState };
 }
 
 /**

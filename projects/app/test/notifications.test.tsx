@@ -1,4 +1,5 @@
 import { buildSavedFlight } from "@leylek/fixtures/factories";
+import { serializeFlightState } from "@leylek/shared";
 import { act, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
@@ -20,6 +21,10 @@ const PUSH_DATA = { flightId: "tk0001", eventId: "event-1" };
 const GATE_CHANGE_TEXT = /^New gate F7\. It was A11/;
 const EXPLANATION_TITLE = "Know when your flight changes";
 const BANNER = { name: /^Notifications are off/ };
+
+function emitMessage(app, action, data = PUSH_DATA) {
+  return act(() => app.phone.notifications.messageEvents.emit(action, data));
+}
 
 describe("the permission", () => {
   function renderWithPermission(permission, dialogResult) {
@@ -116,10 +121,6 @@ describe("a push message", () => {
     return app;
   }
 
-  function emitMessage(app, action, data = PUSH_DATA) {
-    return act(() => app.phone.notifications.messageEvents.emit(action, data));
-  }
-
   it("opens Flight detail with the new gate from a cold start (acceptance check 6)", async () => {
     const app = await renderBeforeGateChange();
 
@@ -183,6 +184,95 @@ describe("a push message", () => {
 
     expect(screen.getByRole("heading", { name: "Leylek" })).toBeOnTheScreen();
   });
+
+  it.each([["{"], ['{"gate":"B5"}'], [7]])(
+    "opens its flight with the unreadable flightState %j",
+    async (flightState) => {
+      const app = await renderBeforeGateChange();
+
+      await emitMessage(app, "opened", { ...PUSH_DATA, flightState });
+
+      expect(await screen.findByRole("heading", { name: "XX5001 to New York" })).toBeOnTheScreen();
+    },
+  );
+});
+
+describe("the flight state of a push message, without a network", () => {
+  const PUSHED_FLIGHT = { ...MOVED_DEPARTURE, updatedAt: "2027-01-09T13:58:00+03:00" };
+  const NEW_GATE_ROW = { name: /to New York.*F7/ };
+
+  function buildPushData(flight = PUSHED_FLIGHT) {
+    return { ...PUSH_DATA, eventId: flight.updatedAt, flightState: serializeFlightState(flight) };
+  }
+
+  /** TK0001 is saved at gate A11, last fetched at 13:52. It is now 14:00. */
+  async function renderOffline(tab = "Home") {
+    const app = await renderSavedFlights([DEPARTURE]);
+    await pressTab(tab);
+    await waitForIdleNetwork();
+    app.goOffline();
+    await app.returnToApp("2027-01-09T14:00:00+03:00");
+    return app;
+  }
+
+  it("shows on Flight detail after a tap", async () => {
+    const app = await renderOffline();
+
+    await emitMessage(app, "opened", buildPushData());
+
+    expect(await screen.findByText(GATE_CHANGE_TEXT)).toBeOnTheScreen();
+  });
+
+  it.each(["Home", "Flights", "Saved"])("shows on %s in the foreground", async (tab) => {
+    const app = await renderOffline(tab);
+
+    await emitMessage(app, "received", buildPushData());
+
+    expect(await screen.findByRole("button", NEW_GATE_ROW)).toBeOnTheScreen();
+  });
+
+  it("persists across a restart", async () => {
+    const app = await renderOffline();
+    await emitMessage(app, "received", buildPushData());
+    await screen.findByRole("button", NEW_GATE_ROW);
+
+    await app.restart();
+
+    expect(await screen.findByRole("button", NEW_GATE_ROW)).toBeOnTheScreen();
+  });
+
+  it("is dated by the change, not by the tap", async () => {
+    const app = await renderOffline();
+
+    await emitMessage(app, "opened", buildPushData());
+
+    expect(await screen.findByText(/Last updated 13:58/)).toBeOnTheScreen();
+  });
+
+  it("is not overridden by an older message that arrives later", async () => {
+    const app = await renderOffline();
+    const olderFlight = { ...PUSHED_FLIGHT, gate: "B5", updatedAt: "2027-01-09T13:55:00+03:00" };
+    await emitMessage(app, "received", buildPushData());
+
+    await emitMessage(app, "received", buildPushData(olderFlight));
+    await app.restart();
+
+    expect(await screen.findByRole("button", NEW_GATE_ROW)).toBeOnTheScreen();
+  });
+
+  it("is replaced by a full response with the same updatedAt", async () => {
+    const app = await renderOffline();
+    await emitMessage(app, "received", buildPushData());
+    await waitForIdleNetwork();
+
+    app.server.setData({
+      flights: [{ ...PUSHED_FLIGHT, cityName: { en: "Newark", tr: "Newark" } }],
+      feedCheckedAt: "2027-01-09T13:57:59+03:00",
+    });
+    await app.reconnect();
+
+    expect(await screen.findByRole("button", { name: /to Newark.*F7/ })).toBeOnTheScreen();
+  });
 });
 
 describe("through the feed simulator, the real server and the push simulator", () => {
@@ -207,6 +297,8 @@ describe("through the feed simulator, the real server and the push simulator", (
     await app.restart(async () => {
       message = await backend.changeFlight({ gate: "F7" });
       app.phone.notifications.launchData = getContentData(message.payload);
+      // With the server stopped, the payload is the only source of the new gate.
+      await backend.stop();
     });
 
     expect(message).toMatchObject({

@@ -1,9 +1,9 @@
-import { findSavedFlight } from "@leylek/shared";
+import { findSavedFlight, parseFlightState } from "@leylek/shared";
 import { type NavigationContainerRef, StackActions } from "@react-navigation/native";
 import { noop, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 
-import { useSavedFlights } from "../context/SavedFlightsContext";
+import { useSavedFlights, useSavedFlightStore } from "../context/SavedFlightsContext";
 import { useServices } from "../context/ServicesContext";
 import { createResourceQuery } from "../services/api/fetchPolicy";
 import { FLIGHT_LIST_FILTER } from "../services/api/flightQueries";
@@ -11,7 +11,7 @@ import { getFlightDetailResource } from "../services/api/flightResources";
 import type { PushNotification } from "../services/push/types";
 import type { RootStackParamList } from "./types";
 
-/** Refreshes the flight of each push message, and opens it on a tap once `isReady`. */
+/** Applies the state of each push message, refetches its flight, and opens it on a tap once `isReady`. */
 export function usePushNotifications(
   navigation: NavigationContainerRef<RootStackParamList>,
   isReady: boolean,
@@ -19,6 +19,7 @@ export function usePushNotifications(
   const services = useServices();
   const queryClient = useQueryClient();
   const savedFlights = useSavedFlights();
+  const savedFlightStore = useSavedFlightStore();
 
   async function refreshFlight(flightId: string): Promise<void> {
     const query = createResourceQuery(getFlightDetailResource(flightId), services);
@@ -37,10 +38,14 @@ export function usePushNotifications(
     else navigation.dispatch(StackActions.push("FlightDetail", params));
   }
 
-  const handleNotification = useEffectEvent(({ flightId, action }: PushNotification) => {
-    void refreshFlight(flightId);
-    if (action === "opened") openFlight(flightId);
-  });
+  const handleNotification = useEffectEvent(
+    ({ flightId, flightState, action }: PushNotification) => {
+      const pushedState = flightState && parseFlightState(flightState);
+      if (pushedState) void savedFlightStore.applyPushedState(flightId, pushedState);
+      void refreshFlight(flightId);
+      if (action === "opened") openFlight(flightId);
+    },
+  );
 
   const { pushGateway } = services;
   useEffect(() => {

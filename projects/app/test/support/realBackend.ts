@@ -26,7 +26,7 @@ export async function startRealBackend() {
       return receiveMessage();
     },
     async stop() {
-      child.disconnect();
+      if (child.connected) child.disconnect();
       await exit;
     },
   };

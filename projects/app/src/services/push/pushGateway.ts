@@ -7,6 +7,11 @@ import { REQUEST_TIMEOUT_MS } from "../api/fetchPolicy";
 import { PUSH_REFUSAL_CODES, PushRefusalError } from "./pushRefusal";
 import type { NotificationAction, PushGateway } from "./types";
 
+// A message with an invalid `flightState` still opens its flight.
+const receivedDataSchema = pushDataSchema.extend({
+  flightState: pushDataSchema.shape.flightState.catch(undefined),
+});
+
 /** `data` is the custom data of a push message, as the system delivers it. */
 export type PushMessageHandler = (action: NotificationAction, data: unknown) => void;
 
@@ -69,7 +74,7 @@ export function createPushGateway(options: PushGatewayOptions): PushGateway {
       sendRequest(getDevice().deviceId, { method: "DELETE", url: getTagPath(flightId) }),
     onNotification: (handler) =>
       subscribeToMessages((action, data) => {
-        const pushData = pushDataSchema.safeParse(data).data;
+        const pushData = receivedDataSchema.safeParse(data).data;
         // At a cold start the system can report one tap twice.
         if (!pushData || openedEventIds.has(pushData.eventId)) return;
         if (action === "opened") openedEventIds.add(pushData.eventId);

@@ -2,6 +2,7 @@ import {
   findSavedFlight,
   isSavedFlightExpired,
   MAX_SAVED_FLIGHT_COUNT,
+  type PushedFlightState,
   type SavedFlight,
   savedFlightSchema,
 } from "@leylek/shared";
@@ -21,10 +22,19 @@ export interface SavedFlightStore {
   setAlertsOn: (flightId: string, alertsOn: boolean) => Promise<void>;
   /** Replaces each saved flight for which `copies` has one that is at least as new. */
   updateFlights: (copies: FlightCopy[]) => Promise<void>;
+  /** Does nothing unless `state` is newer than the saved flight. */
+  applyPushedState: (flightId: string, state: PushedFlightState) => Promise<void>;
 }
 
 export function readSavedFlights(database: LocalDatabase): Promise<SavedFlight[]> {
   return readJsonRows(database, "saved_flights", savedFlightSchema);
+}
+
+function mergeCopy(savedFlight: SavedFlight, copy: FlightCopy): SavedFlight {
+  const newest = { ...savedFlight, ...selectNewestCopy([copy, savedFlight]) };
+  // A response replaces the pushed state of the same change, even with an earlier `feedCheckedAt`.
+  const isSameChange = copy.flight.updatedAt === savedFlight.flight.updatedAt;
+  return isSameChange ? { ...newest, flight: copy.flight } : newest;
 }
 
 export function createSavedFlightStore(
@@ -65,7 +75,7 @@ export function createSavedFlightStore(
   }
 
   async function updateFlight(savedFlight: SavedFlight, copy: FlightCopy): Promise<void> {
-    const updatedFlight = { ...savedFlight, ...selectNewestCopy([copy, savedFlight]) };
+    const updatedFlight = mergeCopy(savedFlight, copy);
     if (JSON.stringify(updatedFlight) === JSON.stringify(savedFlight)) return;
     try {
       await writeFlight(updatedFlight);
@@ -101,6 +111,14 @@ export function createSavedFlightStore(
           const copy = copies.find(({ flight }) => flight.id === savedFlight.flight.id);
           if (copy) await updateFlight(savedFlight, copy);
         }
+      }),
+    applyPushedState: (flightId, state) =>
+      enqueue(async () => {
+        const savedFlight = findSavedFlight(savedFlights, flightId);
+        if (!savedFlight || state.updatedAt <= savedFlight.flight.updatedAt) return;
+        // `updatedAt` is the time of the feed read that produced `state`.
+        const flight = { ...savedFlight.flight, ...state };
+        await updateFlight(savedFlight, { flight, feedCheckedAt: state.updatedAt });
       }),
   };
 }

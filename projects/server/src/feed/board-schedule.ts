@@ -4,7 +4,9 @@ import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { parseRetryAfterMs } from "../http/retry-after";
 import { IncompleteBoardError } from "./board-paging";
 import type { BoardRead } from "./board-reader";
+import { hasMissingRow, selectExpectedRows } from "./expected-rows";
 import { FeedStatusError } from "./feed-client";
+import type { FeedRow } from "./feed-row";
 
 const FULL_READ_INTERVAL_MS = 10 * millisecondsInMinute;
 const MAX_BACKOFF_FACTOR = 8;
@@ -30,6 +32,7 @@ function getBackoffMs(error: Error, failureCount: number, intervalMs: number, no
 /** Each board backs off by skipping polls, so a failing board does not slow the others. */
 export function createBoardSchedule(pollIntervalMs: number): BoardSchedule {
   let lastFullReadAt: Date | null = null;
+  let expectedRows: FeedRow[] = [];
   let failureCount = 0;
   let remainingSkipCount = 0;
 
@@ -55,6 +58,9 @@ export function createBoardSchedule(pollIntervalMs: number): BoardSchedule {
         failureCount = 0;
         // A board that is empty at start-up must not wait 10 min for the rest of its flights.
         if (isFull && rows.length > 0) lastFullReadAt = startedAt;
+        // A long delay moves a flight beyond the range of a near read.
+        if (!isFull && hasMissingRow(rows, expectedRows)) lastFullReadAt = null;
+        expectedRows = selectExpectedRows(rows, startedAt);
       } else if (error instanceof IncompleteBoardError) {
         // The missing flights may have moved beyond the range of a near read.
         lastFullReadAt = null;

@@ -23,6 +23,10 @@ export interface TimeRange {
   end: Date;
 }
 
+export function getNearReadEnd(now: Date): Date {
+  return addHours(now, NEAR_READ_FUTURE_HOURS);
+}
+
 /** Starts 2 h ago, or earlier when a flight of `board` from before then is still pending. */
 export async function getNearReadRange(
   database: Database,
@@ -40,7 +44,7 @@ export async function getNearReadRange(
     .map((flight) => flight.scheduledTime);
   return {
     start: min([defaultStart, ...pendingTimes]),
-    end: addHours(now, NEAR_READ_FUTURE_HOURS),
+    end: getNearReadEnd(now),
   };
 }
 

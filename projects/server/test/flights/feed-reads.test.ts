@@ -78,6 +78,27 @@ it("starts a near read at the scheduled time of the oldest pending flight", asyn
   expect(getRequestedDates()).toEqual(["2027-01-09T08:00:00"]);
 });
 
+it("finds a flight that a delay moved beyond the near read at the next poll", async () => {
+  const otherRow = buildFeedRow({ flightNumber: "TK0003" });
+  await pollFeed([buildFeedRow(), otherRow]);
+  await pollFeed([buildFeedRow({ estimatedDatetime: "2027-01-10T01:20:00" }), otherRow]);
+
+  await pollFeed();
+
+  const [flight] = await api.getFlights();
+  expect(flight.estimatedTime).toBe("2027-01-10T01:20:00+03:00");
+});
+
+it("makes only one full read for a flight that the feed dropped", async () => {
+  await pollFeed([buildFeedRow(), buildFeedRow({ flightNumber: "TK0003" })]);
+  await pollFeed([buildFeedRow()]);
+  await pollFeed();
+
+  await pollFeed();
+
+  expect(getRequestedDates()).toEqual(["2027-01-09T11:52:00"]);
+});
+
 it("loads each row of overlapping pages once", async () => {
   await pollFeed(buildFeedRows(600, "2027-01-09T10:00:00"));
 

@@ -7,6 +7,9 @@ import { WEEKDAY_LABELS } from "./labels";
 // From yesterday, whose hours may run overnight, to the same weekday of next week.
 const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7];
 
+/** A 24-hour day in a week whose other days differ. */
+export const ALL_DAY_HOURS: DailyHours = { open: "00:00", close: "00:00" };
+
 type PlaceHours = Pick<Place, "hours" | "open24">;
 
 export type OpeningState =
@@ -29,6 +32,10 @@ interface OpeningInterval extends DailyHours {
 export function getAirportWeekdayIndex(now: Date): number {
   const sundayFirstIndex = new Date(getAirportDate(now)).getUTCDay();
   return (sundayFirstIndex + daysInWeek - 1) % daysInWeek;
+}
+
+export function isOpenAllDay({ open, close }: DailyHours): boolean {
+  return open === ALL_DAY_HOURS.open && close === ALL_DAY_HOURS.close;
 }
 
 function parseMinuteOfDay(clockTime: string): number {

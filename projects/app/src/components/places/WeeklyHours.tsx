@@ -1,4 +1,4 @@
-import { getAirportWeekdayIndex, type Place, WEEKDAY_LABELS } from "@leylek/shared";
+import { getAirportWeekdayIndex, isOpenAllDay, type Place, WEEKDAY_LABELS } from "@leylek/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -16,7 +16,8 @@ export default function WeeklyHours({ place }: { place: Place }): ReactElement {
   function formatHours(weekdayIndex: number): string {
     if (place.open24) return t("places.allDay");
     const hours = place.hours?.[weekdayIndex];
-    return hours ? `${hours.open}–${hours.close}` : t("places.closed");
+    if (!hours) return t("places.closed");
+    return isOpenAllDay(hours) ? t("places.allDay") : `${hours.open}–${hours.close}`;
   }
 
   return (

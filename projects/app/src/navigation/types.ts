@@ -1,4 +1,4 @@
-import type { ArticleSection, CityGuideSectionId } from "@leylek/shared";
+import type { ArticleSection, CityGuideSectionId, PlaceType } from "@leylek/shared";
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
@@ -8,8 +8,8 @@ export type TabParamList = {
   /** `shouldStartSearch` empties the search field and raises the keyboard. */
   Flights: { shouldStartSearch?: boolean } | undefined;
   Saved: undefined;
-  /** `nearFlightId` is the saved departure whose gate orders the list. */
-  ShopAndDine: { nearFlightId?: string } | undefined;
+  /** `nearFlightId` is the saved departure whose gate orders the list. `placeType` opens its tab. */
+  ShopAndDine: { nearFlightId?: string; placeType?: PlaceType } | undefined;
   Guide: undefined;
 };
 

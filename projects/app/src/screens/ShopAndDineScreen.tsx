@@ -34,6 +34,13 @@ export default function ShopAndDineScreen({
   const [selectedFilters, setSelectedFilters] = useState(INITIAL_FILTERS);
   const filters = useDeferredValue(selectedFilters);
 
+  // The screen stays mounted, so a link with `placeType` must replace the filters of the last visit.
+  const [appliedParams, setAppliedParams] = useState<typeof route.params>();
+  if (route.params?.placeType && route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    setSelectedFilters({ ...INITIAL_FILTERS, type: route.params.placeType });
+  }
+
   const places = useMemo(() => state.data?.places ?? [], [state.data]);
   const nearGateFilter = useNearGateFilter(route.params?.nearFlightId);
   const nearbyPlaces = nearGateFilter?.isSelected ? nearGateFilter.nearbyPlaces : undefined;
@@ -43,7 +50,7 @@ export default function ShopAndDineScreen({
   );
 
   function handleSelectNearFlight(nearFlightId: string | undefined): void {
-    navigation.setParams({ nearFlightId });
+    navigation.setParams({ nearFlightId, placeType: undefined });
   }
 
   function handleResetFilters(keptFilters: Partial<PlaceFilters>): void {

@@ -9,8 +9,9 @@ export const saved = defineMessages({
     en: "Swipe left to delete a flight. Past flights are removed after a day.",
     tr: "Bir uçuşu silmek için sola kaydırın. Geçmiş uçuşlar bir gün sonra kaldırılır.",
   },
-  departure: { en: "To {{city}}", tr: "{{city}} gidiş" },
-  arrival: { en: "From {{city}}", tr: "{{city}} geliş" },
+  // The direction comes first, because a row truncates the end of its title.
+  departure: { en: "To {{city}}", tr: "Gidiş: {{city}}" },
+  arrival: { en: "From {{city}}", tr: "Geliş: {{city}}" },
   save: { en: "Save", tr: "Kaydet" },
   isSaved: { en: "Saved", tr: "Kayıtlı" },
   unsave: { en: "Saved, tap to unsave", tr: "Kayıtlı, kaldırmak için dokunun" },

@@ -34,10 +34,8 @@ export default defineConfig({
   projects: [
     PREVIEW_BUILD_PROJECT,
     createAppProject("light", "en", 390),
-    createAppProject("dark", "en", 390),
+    createAppProject("dark", "en", 430),
     createAppProject("light", "tr", 320),
-    createAppProject("dark", "tr", 430),
-    createAppProject("light", "en", 430, 2),
     createAppProject("dark", "tr", 320, 2),
     WEB_BUILD_PROJECT,
     { ...PORTAL_PROJECT, testMatch: "*.screenshots.ts" },

@@ -240,6 +240,15 @@ describe("Place detail", () => {
     expect(screen.getByLabelText("Sunday, Closed")).toBeOnTheScreen();
   });
 
+  it("lists a day from midnight to midnight as 24 hours", async () => {
+    const hours = buildWeeklyHours("06:00", "22:00").with(0, { open: "00:00", close: "00:00" });
+    await renderPlace(buildPlace({ hours }));
+
+    await pressButton("Open now, Open until 22:00");
+
+    expect(screen.getByLabelText("Monday, 24 hours")).toBeOnTheScreen();
+  });
+
   it("keeps the zone, floor and gate when the location image fails", async () => {
     await renderPlace(buildPlace({ nearestGate: "F4" }));
 

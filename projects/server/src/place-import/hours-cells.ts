@@ -1,4 +1,9 @@
-import { type DailyHours, normalizeSearchText, type PlaceContent } from "@leylek/shared";
+import {
+  type DailyHours,
+  isOpenAllDay,
+  normalizeSearchText,
+  type PlaceContent,
+} from "@leylek/shared";
 import { minutesInDay, minutesInHour } from "date-fns/constants";
 
 import type { CellType } from "./cell-types";
@@ -79,7 +84,10 @@ export function getDayHours(
   weekdayIndex: number,
 ): DayHours {
   if (open24) return "all_day";
-  return hours ? (hours[weekdayIndex] ?? "closed") : "unknown";
+  if (!hours) return "unknown";
+  const dailyHours = hours[weekdayIndex];
+  if (!dailyHours) return "closed";
+  return isOpenAllDay(dailyHours) ? "all_day" : dailyHours;
 }
 
 export function formatDayHours(dayHours: DayHours): string {

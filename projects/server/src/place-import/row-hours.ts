@@ -1,12 +1,10 @@
-import type { DailyHours, PlaceContent } from "@leylek/shared";
+import { ALL_DAY_HOURS, type DailyHours, type PlaceContent } from "@leylek/shared";
 import { minutesInDay } from "date-fns/constants";
 
 import { BOOLEAN_CELL } from "./cell-types";
 import { type DayHours, getDayHours, RANGE_CELL, TIME_CELL, toDayHours } from "./hours-cells";
 import type { RowReader } from "./row-reader";
 import { EVERY_DAY_COLUMNS, type HoursColumns, WEEKDAY_COLUMNS } from "./sheet-columns";
-
-const WHOLE_DAY: DailyHours = { open: "00:00", close: "00:00" };
 
 type WeeklyHours = Pick<PlaceContent, "hours" | "open24">;
 
@@ -38,7 +36,7 @@ function readDayHours(reader: RowReader, columns: HoursColumns): DayHours | unde
 
 function toDailyHours(dayHours: DayHours): DailyHours | null {
   if (typeof dayHours === "object") return dayHours;
-  return dayHours === "all_day" ? WHOLE_DAY : null;
+  return dayHours === "all_day" ? ALL_DAY_HOURS : null;
 }
 
 /** Each day takes its own columns, else those for every day, else "Open 24 hours", else `stored`. */

@@ -8,6 +8,7 @@ import { type Column, NAME_COLUMNS } from "./sheet-columns";
 import type { SheetRow } from "./sheet-reader";
 
 const ID_PATTERN = /^[a-z\d][\w-]{0,63}$/;
+const ALTERNATIVES_FORMAT = new Intl.ListFormat("en-GB", { type: "disjunction" });
 
 export type RowMatch =
   | { kind: "stored"; place: StoredPlace }
@@ -46,6 +47,12 @@ function isUnchangedBy(row: SheetRow, place: StoredPlace): boolean {
   return fields !== undefined && isEqual(place, { ...place, ...fields });
 }
 
+/** A zone or a gate that either side lacks is no contradiction. */
+function isLocationMatch({ zone, gate }: RowIdentity, place: StoredPlace): boolean {
+  if (zone !== undefined && zone !== place.zone) return false;
+  return gate === undefined || place.nearestGate === null || gate === place.nearestGate;
+}
+
 function getOnlyPlace(places: StoredPlace[]): StoredPlace | undefined {
   return places.length === 1 ? places[0] : undefined;
 }
@@ -71,10 +78,14 @@ function rejectRow(column: Column, message: string): RowMatch {
 }
 
 /** An unmatched row adds a place, unless it may mean one of the unmatched `candidates`. */
-function classifyUnmatchedRow({ id, gate }: RowIdentity, candidates: StoredPlace[]): RowMatch {
+function classifyUnmatchedRow(
+  { id, zone, gate }: RowIdentity,
+  candidates: StoredPlace[],
+): RowMatch {
   if (id === undefined) {
     if (candidates.length === 0) return { kind: "new", id };
-    const message = `${candidates.length} places have this name. Add the zone, the nearest gate or the ID of the one you mean, or give a new place a new ID.`;
+    const missingCells = compact([!zone && "the zone", !gate && "the nearest gate", "the ID"]);
+    const message = `${candidates.length} places have this name. Add ${ALTERNATIVES_FORMAT.format(missingCells)} of the one you mean, or give a new place a new ID.`;
     return rejectRow("Name", message);
   }
   if (!ID_PATTERN.test(id)) {
@@ -91,7 +102,7 @@ function classifyUnmatchedRow({ id, gate }: RowIdentity, candidates: StoredPlace
   return rejectRow("ID", message);
 }
 
-/** Matches a row by its ID, or else by name and zone. No place is matched by two rows. */
+/** Matches a row by its ID, or else by name, zone and gate. No place is matched by two rows. */
 export function matchRows(rows: SheetRow[], places: StoredPlace[]): Map<SheetRow, RowMatch> {
   const identities = rows.map(identifyRow);
   const placesByName = indexPlacesByName(places);
@@ -106,10 +117,10 @@ export function matchRows(rows: SheetRow[], places: StoredPlace[]): Map<SheetRow
     rowNumbersByKey.set(getDuplicateKey(identity), identity.row.rowNumber);
   }
 
-  function listCandidates({ nameKeys, zone }: RowIdentity): StoredPlace[] {
-    const entries = nameKeys.flatMap((nameKey) => placesByName.get(nameKey) ?? []);
+  function listCandidates(identity: RowIdentity): StoredPlace[] {
+    const entries = identity.nameKeys.flatMap((nameKey) => placesByName.get(nameKey) ?? []);
     return uniq(entries.map(({ place }) => place)).filter(
-      (place) => unmatchedPlaces.has(place.id) && (zone === undefined || place.zone === zone),
+      (place) => unmatchedPlaces.has(place.id) && isLocationMatch(identity, place),
     );
   }
 

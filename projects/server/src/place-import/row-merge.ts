@@ -29,11 +29,17 @@ export function getNameKey(name: string): string {
   return normalizeSearchText(name) || name.normalize().toLowerCase();
 }
 
-/** A "Name" column sets both languages, unless it only spells a stored name in another way. */
+/** Keeps a Turkish name that differs from the English one. */
+function replaceName(stored: LocalizedText, name: string): LocalizedText {
+  const hasSingleName = stored.en === "" || stored.en === stored.tr;
+  return { en: name, tr: hasSingleName ? name : stored.tr };
+}
+
+/** A "Name" column renames the place, unless it only spells a stored name in another way. */
 function readName({ cells }: SheetRow, stored: LocalizedText): LocalizedText {
   const name = cells.get("Name");
   const isNewName = name && ![stored.en, stored.tr].map(getNameKey).includes(getNameKey(name));
-  const { en, tr } = isNewName ? { en: name, tr: name } : stored;
+  const { en, tr } = isNewName ? replaceName(stored, name) : stored;
   return { en: cells.get("Name (EN)") ?? en, tr: cells.get("Name (TR)") ?? tr };
 }
 

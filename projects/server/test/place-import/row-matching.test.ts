@@ -68,10 +68,44 @@ it("adds an outlet of a chain in another zone", async () => {
   expect(plan).toMatchObject({ addedCount: 1, changedCount: 0 });
 });
 
-it("moves the only outlet of a zone to the gate that its row gives", async () => {
-  const { places } = await planLines("Name,Zone,Gate", "Simit Sarayı,Pier A,A7");
+it.each([
+  ["one outlet", "Pier A,A7"],
+  ["two outlets", "Pier F,F7"],
+])("adds an outlet at another gate of a zone with %s", async (_description, location) => {
+  const plan = await planLines("Name,Category,Zone,Gate", `Simit Sarayı,bakery,${location}`);
 
-  expect(places).toMatchObject([{ id: "simit-a", nearestGate: "A7" }]);
+  expect(plan).toMatchObject({ addedCount: 1, changedCount: 0, rejectedCount: 0 });
+});
+
+it("sets the gate of the only outlet that has none", async () => {
+  const { places } = await planFile("Name,Gate\nPharmacy,F9", [{ ...PHARMACY, nearestGate: null }]);
+
+  expect(places).toMatchObject([{ id: "pharmacy", nearestGate: "F9" }]);
+});
+
+it("asks only for the ID when the zone and the gate match two outlets", async () => {
+  const outlets = ["first", "second"].map((id) => ({ ...PHARMACY, id, zone: "pier_f" }));
+
+  const { errors } = await planFile("Name,Zone,Gate,Floor\nPharmacy,Pier F,F7,5", outlets);
+
+  expect(errors[0].message).toContain("Add the ID of the one you mean");
+});
+
+it.each([
+  ["pharmacy", { en: "Chemist", tr: "Eczane" }],
+  ["simit-a", { en: "Chemist", tr: "Chemist" }],
+])("renames %s through the Name column to %j", async (id, expectedName) => {
+  const { places } = await planLines("ID,Name", `${id},Chemist`);
+
+  expect(places[0].name).toEqual(expectedName);
+});
+
+it("previews only Sunday when a 24-hour place closes on that day", async () => {
+  const { rows } = await planFile("ID,Pazar\npharmacy,KAPALI", [
+    { ...PHARMACY, hours: null, open24: true },
+  ]);
+
+  expect(rows[0].changes).toEqual([{ column: "Sunday", previousValue: "24h", value: "Closed" }]);
 });
 
 it("adds a second outlet in a zone when the file also lists the first", async () => {

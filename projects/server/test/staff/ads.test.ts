@@ -67,7 +67,7 @@ it("refuses to delete a newer version", async () => {
 });
 
 it.each([
-  ["linkUrl", "javascript:x()", "Enter a full web address that starts with https://."],
+  ["linkUrl", "javascript:x()", "Enter a web address, such as www.example.com."],
   ["endsAt", "2027-01-08T00:00", "Choose an end that is after the start."],
   ["startsAt", "2027-02-30T00:00", "Enter a date and a time."],
   ["startsAt", "0027-01-09T00:00", "Check the year."],

@@ -40,6 +40,8 @@ describe("an article", () => {
   it.each([
     ["body.en", { body: { en: "<script>x()</script>", tr: "" } }],
     ["mapPoints.0.lat", { mapPoints: [{ lat: 91, lng: 28.7, label: { en: "Taxi", tr: "" } }] }],
+    ["mapPoints.0.lat", { mapPoints: [{ lat: 28.98, lng: 28.7, label: { en: "Taxi", tr: "" } }] }],
+    ["mapPoints.0.lng", { mapPoints: [{ lat: 41, lng: 41.03, label: { en: "Taxi", tr: "" } }] }],
     ["mapPoints.0.label.en", { mapPoints: [{ lat: 41, lng: 28, label: { en: "", tr: "" } }] }],
   ])("is refused with an invalid %s", async (expectedField, overrides) => {
     const { fieldErrors } = await requestError("POST", "/articles", buildArticleInput(overrides));

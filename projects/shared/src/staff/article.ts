@@ -16,8 +16,8 @@ import {
 import { photoListInputSchema, staffPhotoSchema } from "./image";
 
 const MAX_MAP_POINT_COUNT = 30;
-const LATITUDE_MESSAGE = "Enter a latitude from -90 to 90, such as 41.2611.";
-const LONGITUDE_MESSAGE = "Enter a longitude from -180 to 180, such as 28.7426.";
+const LATITUDE_MESSAGE = "Enter a latitude near Istanbul, from 40 to 42, such as 41.2611.";
+const LONGITUDE_MESSAGE = "Enter a longitude near Istanbul, from 27 to 31, such as 28.7426.";
 const SORT_ORDER_MESSAGE = "Enter a whole number from 1 to 999.";
 
 // An empty editor holds `<p></p>`.
@@ -30,8 +30,8 @@ const htmlSchema = defineMultilineText(50_000).overwrite((html) =>
 );
 
 const mapPointInputSchema = z.object({
-  lat: z.number(LATITUDE_MESSAGE).min(-90, LATITUDE_MESSAGE).max(90, LATITUDE_MESSAGE),
-  lng: z.number(LONGITUDE_MESSAGE).min(-180, LONGITUDE_MESSAGE).max(180, LONGITUDE_MESSAGE),
+  lat: z.number(LATITUDE_MESSAGE).min(40, LATITUDE_MESSAGE).max(42, LATITUDE_MESSAGE),
+  lng: z.number(LONGITUDE_MESSAGE).min(27, LONGITUDE_MESSAGE).max(31, LONGITUDE_MESSAGE),
   label: defineRequiredLocalizedText(defineText(80), "label"),
 });
 

@@ -36,12 +36,17 @@ export function defineRequiredLocalizedText(text: z.ZodString, noun: string): Lo
   });
 }
 
-const LINK_MESSAGE = "Enter a full web address that starts with https://.";
+const LINK_MESSAGE = "Enter a web address, such as www.example.com.";
+const LEADING_HOSTNAME_PATTERN = /^[\p{L}\d-]+(\.[\p{L}\d-]+)+(:\d+)?([/?#]|$)/u;
 
-export const linkSchema = defineText(MAX_LINK_LENGTH).refine(
-  (link) => webUrlSchema.safeParse(link).success,
-  LINK_MESSAGE,
-);
+/** Prefixes https:// to an address that starts with a hostname. Other text is returned as it is. */
+export function addUrlScheme(address: string): string {
+  return LEADING_HOSTNAME_PATTERN.test(address) ? `https://${address}` : address;
+}
+
+export const linkSchema = defineText(MAX_LINK_LENGTH)
+  .overwrite(addUrlScheme)
+  .refine((link) => webUrlSchema.safeParse(link).success, LINK_MESSAGE);
 
 export const optionalLinkSchema = defineText(MAX_LINK_LENGTH)
   .nullable()

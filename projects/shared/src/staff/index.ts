@@ -3,6 +3,7 @@ export * from "./airline";
 export * from "./article";
 export * from "./audit";
 export * from "./error";
+export { addUrlScheme } from "./fields";
 export * from "./image";
 export * from "./place";
 export * from "./placeImport";

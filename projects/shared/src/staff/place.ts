@@ -18,10 +18,10 @@ import {
   versionSchema,
 } from "./fields";
 import { photoListInputSchema, staffPhotoSchema } from "./image";
+import { isNearTerminal } from "./terminalBounds";
 
 export const MAX_FEATURED_PLACE_COUNT = 12;
 const FLOOR_RANGE = { min: -5, max: 9 } as const;
-const MAX_COORDINATE_METERS = 999;
 
 const TIME_MESSAGE = "Enter a time such as 06:00.";
 const FLOOR_MESSAGE = `Enter a whole number from ${FLOOR_RANGE.min} to ${FLOOR_RANGE.max}.`;
@@ -47,9 +47,11 @@ const gateSchema = z
 
 const coordinateSchema = z
   .number(POSITION_MESSAGE)
-  .min(-MAX_COORDINATE_METERS, POSITION_MESSAGE)
-  .max(MAX_COORDINATE_METERS, POSITION_MESSAGE)
   .overwrite((meters) => Number(meters.toFixed(1)));
+
+const positionSchema = z
+  .object({ x: coordinateSchema, y: coordinateSchema })
+  .refine(isNearTerminal, { path: ["x"], error: POSITION_MESSAGE });
 
 /** The category determines the type, and `open24` overrides `hours`. */
 export const placeInputSchema = z.object({
@@ -63,7 +65,7 @@ export const placeInputSchema = z.object({
     .max(FLOOR_RANGE.max, FLOOR_MESSAGE)
     .nullable(),
   nearestGate: gateSchema,
-  position: z.object({ x: coordinateSchema, y: coordinateSchema }).nullable(),
+  position: positionSchema.nullable(),
   hours: z
     .array(z.object({ open: timeSchema, close: timeSchema }).nullable())
     .length(7, "Give hours for all seven days.")

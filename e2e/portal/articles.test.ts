@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { getAlert, openForm, saveForm } from "./support/page-actions";
+import { getAlert, getSaveButton, openForm, saveForm } from "./support/page-actions";
 import { staffTest as test } from "./support/portal-test";
 
 const SCRIPT_TEXT = "<script>alert(1)</script>";
@@ -69,6 +69,81 @@ test("an inserted table has a header row", async ({ page, readPublicApi }) => {
   expect(findArticle(await readPublicApi("/articles"), "Table article").body.en).toContain(
     "<table><thead><tr><th>Line</th><th>Fare</th></tr></thead><tbody>",
   );
+});
+
+test("a line that starts with an ordinal is saved as typed", async ({ page, readPublicApi }) => {
+  await startNewArticle(page, "Ordinal article");
+
+  await page.keyboard.type("2. katta, F7 yanında.");
+  await saveForm(page);
+
+  expect(findArticle(await readPublicApi("/articles"), "Ordinal article").body.en).toBe(
+    "<p>2. katta, F7 yanında.</p>",
+  );
+});
+
+const PASTE_CASES = [
+  {
+    title: "a pasted list that starts at 1 stays a list",
+    html: "<ol><li>Exit</li><li>Lift</li></ol>",
+    expectedHtml: "<ol><li>Exit</li><li>Lift</li></ol>",
+  },
+  {
+    title: "a pasted list that starts at 3 keeps its numbers",
+    html: '<ol start="3"><li>Exit</li><li>Lift</li><li value="7"><p>Gate</p></li></ol>',
+    expectedHtml: "<p>3. Exit</p><p>4. Lift</p><p>7. Gate</p>",
+  },
+  {
+    title: "a pasted table with merged cells keeps its columns",
+    html: '<table><tr><td rowspan="2">Bus</td><td colspan="2">275</td></tr><tr><td>300</td><td>150</td></tr></table>',
+    expectedHtml:
+      "<table><tbody><tr><td>Bus</td><td>275</td><td>275</td></tr><tr><td>Bus</td><td>300</td><td>150</td></tr></tbody></table>",
+  },
+];
+
+for (const { title, html, expectedHtml } of PASTE_CASES) {
+  test(title, async ({ page, readPublicApi }) => {
+    await startNewArticle(page, title);
+
+    await pasteHtml(page, html);
+    await saveForm(page);
+
+    expect(findArticle(await readPublicApi("/articles"), title).body.en).toBe(expectedHtml);
+  });
+}
+
+test("a new article accepts no text while it is saving", async ({ page }) => {
+  await startNewArticle(page, "Pending article");
+  await page.keyboard.type("Fares");
+  // The handler never answers, so the save stays pending.
+  await page.route("**/portal/articles/new", () => {});
+  await getSaveButton(page).click();
+  await expect(getSaveButton(page)).toHaveAttribute("aria-disabled", "true");
+  const editor = page.locator(".rich-text").first();
+
+  await editor.click({ force: true });
+  await page.keyboard.type("rise");
+
+  await expect(editor).toHaveText("Fares");
+});
+
+test("a conflict in the text shows the line that the other editor changed", async ({
+  page,
+  context,
+}) => {
+  const otherPage = await context.newPage();
+  await openForm(page, "/portal/city-guide/see/edit");
+  await openForm(otherPage, "/portal/city-guide/see/edit");
+  await getEditor(otherPage).pressSequentially("Theirs. ");
+  await saveForm(otherPage);
+  await getEditor(page).pressSequentially("Mine. ");
+  await getSaveButton(page).click();
+
+  await page.getByRole("button", { name: "Merge changes" }).click();
+
+  const conflict = page.getByRole("group", { name: "Their change to Text (EN)" });
+  await expect(conflict.getByRole("insertion")).toHaveText([/^Theirs\. /]);
+  await expect(getSaveButton(page)).toBeDisabled();
 });
 
 test("Escape moves the focus from the text to the toolbar", async ({ page }) => {
@@ -152,7 +227,7 @@ test("serves a map point added to the city guide", async ({ page, readPublicApi 
   const point = page.getByRole("group", { name: /^Point / }).last();
   await point.getByLabel("Label (English)").fill("Galata Bridge");
   await point.getByLabel("Latitude").clear();
-  await point.getByLabel("Latitude").pressSequentially("41.0201");
+  await point.getByLabel("Latitude").pressSequentially("41,0201");
   await point.getByLabel("Longitude").fill("28.9731");
   await saveForm(page);
 

@@ -36,6 +36,18 @@ test("leads with the shared codeshare number and links to the app", async ({ pag
   );
 });
 
+test("keeps the gate beside the time at 320 px", async ({ page, backend }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  const row = buildDepartureRow({ flightNumber: "TK0320", gate: "G1B", counter: "B-C" });
+
+  await page.goto(`/en/${await publishFlight(backend, row)}`);
+
+  const values = page.getByRole("definition");
+  const timeBox = await values.filter({ hasText: "Istanbul time" }).boundingBox();
+  const gateBox = await values.filter({ hasText: "G1B" }).boundingBox();
+  expect(gateBox.y).toBe(timeBox.y);
+});
+
 test("switches to Turkish", async ({ page, backend }) => {
   await page.goto(
     `/en/${await publishFlight(backend, buildDepartureRow({ flightNumber: "TK0002" }))}`,

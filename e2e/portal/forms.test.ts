@@ -72,6 +72,32 @@ test("merging after an edit conflict saves both edits", async ({
   });
 });
 
+for (const [choice, expectedText] of [
+  ["Use theirs", "Stored: Use theirs"],
+  ["Keep mine", "Edited: Keep mine"],
+]) {
+  test(`${choice} resolves a field that both editors changed`, async ({
+    page,
+    context,
+    typedText,
+    readPublicApi,
+  }) => {
+    await page.getByLabel("Description (Turkish)").fill(`Edited: ${choice}`);
+    await saveInOtherTab(context, `Stored: ${choice}`);
+    await getSaveButton(page).click();
+    await page.getByRole("button", { name: "Merge changes" }).click();
+
+    await page.getByRole("button", { name: choice }).click();
+    await saveForm(page);
+
+    const { places } = await readPublicApi("/places");
+    expect(places.find(({ id }) => id === "hafiz-mustafa").description).toEqual({
+      en: typedText,
+      tr: expectedText,
+    });
+  });
+}
+
 test("a form can be saved twice in a row", async ({ page, typedText, readPublicApi }) => {
   await saveForm(page);
   await page.getByLabel("Description (English)").fill(`${typedText} again`);

@@ -134,6 +134,26 @@ test("sets the position where the diagram is clicked", async ({ page }) => {
   await expect(page.getByText(/^2[12]\d m east and 2[45]\d m north/)).toBeVisible();
 });
 
+test("refuses a position far from the terminal", async ({ page }) => {
+  await startNewPlace(page, "Runway Café");
+
+  await page.getByRole("application").click({ position: { x: 15, y: 15 } });
+  await page.getByRole("button", { name: "Save" }).click();
+
+  await expect(page.getByText("Choose a position in or next to the terminal.")).toBeVisible();
+});
+
+test("a saved 24-hour day reads as 24h", async ({ page }) => {
+  await startNewPlace(page, "Monday Café");
+  await page.getByLabel("By day").check();
+
+  await page.getByLabel("24h on Monday").check();
+  await saveForm(page);
+  await page.waitForURL(/edit$/);
+
+  await expect(page.getByLabel("24h on Monday")).toBeChecked();
+});
+
 test("stops serving a hidden place", async ({ page, readPublicApi }) => {
   await openForm(page, "/portal/places/ptt/edit");
 

@@ -1,4 +1,11 @@
-import { formatAirportDate, formatAirportTime, getAirportDate } from "@leylek/shared";
+import {
+  type DailyHours,
+  formatAirportDate,
+  formatAirportTime,
+  getAirportDate,
+  isOpenAllDay,
+  type TerminalPoint,
+} from "@leylek/shared";
 
 export function formatNumber(value: number): string {
   return value.toLocaleString("en-GB");
@@ -22,4 +29,15 @@ export function formatDateTime(isoTime: string): string {
 /** Rounds up, so that a file just over a limit never reads the same as the limit. */
 export function formatMegabytes(byteCount: number): string {
   return `${Math.ceil(byteCount / 100_000) / 10} MB`;
+}
+
+export function formatDailyHours(hours: DailyHours | null): string {
+  if (!hours) return "Closed";
+  return isOpenAllDay(hours) ? "24 hours" : `${hours.open}–${hours.close}`;
+}
+
+export function formatPosition({ x, y }: TerminalPoint): string {
+  const eastWest = `${Math.round(Math.abs(x))} m ${x < 0 ? "west" : "east"}`;
+  const northSouth = `${Math.round(Math.abs(y))} m ${y > 0 ? "south" : "north"}`;
+  return `${eastWest} and ${northSouth} of passport control.`;
 }

@@ -1,9 +1,10 @@
+import { OrderedList } from "@tiptap/extension-list";
 import { Table, TableCell, TableHeader, TableRow } from "@tiptap/extension-table";
 import { StarterKit } from "@tiptap/starter-kit";
 
 import { parseLinkAddress } from "./link-address";
 
-// The server drops colspan and rowspan, so a pasted merged cell must show as a single one.
+// The server drops colspan and rowspan, so the editor must not hold them either.
 const UNMERGED_CELL = {
   addAttributes: () => ({
     colspan: { default: 1, rendered: false, parseHTML: () => 1 },
@@ -17,6 +18,7 @@ export const EDITOR_EXTENSIONS = [
     code: false,
     codeBlock: false,
     horizontalRule: false,
+    orderedList: false,
     strike: false,
     underline: false,
     // It would change a document that ends in a list or a table as soon as it has the focus.
@@ -28,6 +30,12 @@ export const EDITOR_EXTENSIONS = [
       HTMLAttributes: { target: null, rel: null },
       isAllowedUri: (address) => parseLinkAddress(address) !== null,
     },
+  }),
+  // Turkish writes an ordinal as "2.", so neither typed nor pasted plain text may become a list.
+  OrderedList.extend({
+    addAttributes: () => ({}),
+    addInputRules: () => [],
+    addProseMirrorPlugins: () => [],
   }),
   Table.extend({
     renderHTML: () => ["table", ["tbody", 0]],

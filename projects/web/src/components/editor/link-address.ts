@@ -1,3 +1,4 @@
+import { addUrlScheme } from "@leylek/shared/staff";
 import * as z from "zod";
 
 const PHONE_NUMBER_PATTERN = /^\+?\d{3,15}$/;
@@ -10,6 +11,5 @@ export function parseLinkAddress(text: string): string | null {
   const phoneNumber = address.replace(/[\s()-]/g, "");
   if (PHONE_NUMBER_PATTERN.test(phoneNumber)) return `tel:${phoneNumber}`;
 
-  const url = /^https?:\/\//i.test(address) ? address : `https://${address}`;
-  return z.httpUrl().safeParse(url).data ?? null;
+  return z.httpUrl().safeParse(addUrlScheme(address)).data ?? null;
 }

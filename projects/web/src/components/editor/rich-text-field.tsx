@@ -17,6 +17,7 @@ import type { NamedFieldProps } from "@/components/form/text-fields";
 import { toArticleHtml, toEditorHtml } from "./article-html";
 import { EditorToolbar } from "./editor-toolbar";
 import { EDITOR_EXTENSIONS } from "./extensions";
+import { normalizePastedHtml } from "./pasted-html";
 
 interface RichTextEditorProps extends ControllerRenderProps<Record<string, string>> {
   label: string;
@@ -37,6 +38,7 @@ function RichTextEditor({
     content: toEditorHtml(value),
     immediatelyRender: false,
     editorProps: {
+      transformPastedHTML: normalizePastedHtml,
       attributes: {
         ...attributes,
         role: "textbox",

@@ -80,9 +80,7 @@ export function FlightDetails(props: FlightDetailsProps): ReactElement {
       {phase.kind !== "no_recent_update" && <PickupCard flight={flight} language={language} />}
       <CodeshareCard flight={flight} shownNumber={carrier.flightNumber} language={language} />
 
-      <p className="text-center text-detail text-secondary">
-        {messages.istanbulTime} · {lastUpdated}
-      </p>
+      <p className="text-center text-detail text-secondary">{lastUpdated}</p>
       <div className="sticky bottom-0 -mx-4 mt-auto grid min-h-19 bg-background px-4 py-3">
         <a
           href={`leylek://${getFlightPath(flight.id, carrier.flightNumber)}`}

@@ -17,7 +17,13 @@ import { MESSAGES } from "@/components/public/messages";
 import { TerminalDiagram } from "@/components/terminal-diagram";
 
 const ASPECT_RATIO = 16 / 9;
-const ROUTE_PHASES: FlightPhaseKind[] = ["gate", "gate_changed", "boarding", "last_call"];
+const ROUTE_PHASES: FlightPhaseKind[] = [
+  "long_delay",
+  "gate",
+  "gate_changed",
+  "boarding",
+  "last_call",
+];
 
 interface GateRouteCardProps {
   gate: string | null;

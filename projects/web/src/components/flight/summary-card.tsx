@@ -36,17 +36,20 @@ export function SummaryCard({ flight, phase, now, language }: SummaryCardProps):
   return (
     <section className="card space-y-3 p-4">
       <FlightRoute flight={flight} language={language} />
-      <dl aria-live="polite" className="flex flex-wrap justify-between gap-2 border-t pt-3">
+      <dl aria-live="polite" className="grid grid-cols-[1fr_auto] gap-x-2 gap-y-3 border-t pt-3">
         <div>
           <dt className="caption">{messages[flight.direction]}</dt>
-          <dd
-            className={clsx(
-              "mt-1 text-display tabular-nums",
-              isLate && "text-warning",
-              isCancelled && "text-secondary line-through",
-            )}
-          >
-            {formatAirportTime(time)}
+          <dd className="mt-1 flex flex-wrap items-baseline gap-x-2">
+            <span
+              className={clsx(
+                "text-display tabular-nums",
+                isLate && "text-warning",
+                isCancelled && "text-secondary line-through",
+              )}
+            >
+              {formatAirportTime(time)}
+            </span>
+            <span className="text-detail font-medium text-secondary">{messages.istanbulTime}</span>
           </dd>
           {isOnAnotherDate && (
             <dd className="text-detail font-bold">{formatAirportDate(time, language)}</dd>
@@ -57,14 +60,8 @@ export function SummaryCard({ flight, phase, now, language }: SummaryCardProps):
             </dd>
           )}
         </div>
-        {!isCancelled && flight.checkInCounters && (
-          <div>
-            <dt className="caption">{messages.checkIn}</dt>
-            <dd className="mt-2.5 text-2xl font-black tracking-tight">{flight.checkInCounters}</dd>
-          </div>
-        )}
         {!isCancelled && (
-          <div className="flex flex-col items-end gap-1">
+          <div className="flex flex-col items-end gap-1 text-right">
             <dt className="caption">{messages[assignment.kind]}</dt>
             {assignment.value ? (
               <dd
@@ -78,6 +75,12 @@ export function SummaryCard({ flight, phase, now, language }: SummaryCardProps):
             ) : (
               <dd className="mt-2.5 font-medium text-secondary">{messages.notAnnounced}</dd>
             )}
+          </div>
+        )}
+        {!isCancelled && flight.checkInCounters && (
+          <div className="col-span-full flex items-center justify-between gap-2 rounded-xl bg-surface-variant px-3 py-1.5">
+            <dt className="caption">{messages.checkIn}</dt>
+            <dd className="text-xl font-black tracking-tight">{flight.checkInCounters}</dd>
           </div>
         )}
       </dl>

@@ -9,6 +9,7 @@ import {
 } from "react";
 
 import { TerminalDiagram } from "@/components/terminal-diagram";
+import { formatPosition } from "@/lib/format";
 
 export const PICKER_VIEW_BOX = getTerminalViewBox([TERMINAL_LAYOUT.metroStation], 5 / 4);
 const STEP_METERS = 10;
@@ -26,12 +27,6 @@ function clampToViewBox({ x, y }: TerminalPoint): TerminalPoint {
     x: Math.round(clamp(x, PICKER_VIEW_BOX.x, PICKER_VIEW_BOX.x + PICKER_VIEW_BOX.width)),
     y: Math.round(clamp(y, PICKER_VIEW_BOX.y, PICKER_VIEW_BOX.y + PICKER_VIEW_BOX.height)),
   };
-}
-
-function describePosition({ x, y }: TerminalPoint): string {
-  const eastWest = `${Math.round(Math.abs(x))} m ${x < 0 ? "west" : "east"}`;
-  const northSouth = `${Math.round(Math.abs(y))} m ${y > 0 ? "south" : "north"}`;
-  return `${eastWest} and ${northSouth} of passport control.`;
 }
 
 interface PositionPickerProps {
@@ -87,7 +82,7 @@ export function PositionPicker({
       </TerminalDiagram>
       <p id={descriptionId} className="text-detail text-secondary">
         <span role="status" className="block font-medium text-primary">
-          {position && describePosition(position)}
+          {position && formatPosition(position)}
         </span>
         Click the diagram or use the arrow keys. Hold Shift for larger steps.
       </p>

@@ -15,10 +15,14 @@ interface SaveBarProps {
   hasFieldErrors: boolean;
   saveError: ApiError | null;
   onMerge: () => void;
+  /** One element for each unresolved conflict. Any of them blocks the save. */
+  conflictElements: ReactElement[];
 }
 
 export function SaveBar(props: SaveBarProps): ReactElement {
-  const { submitLabel, isDirty, isSaving, hasFieldErrors, saveError, onMerge } = props;
+  const { submitLabel, isDirty, isSaving, hasFieldErrors, saveError, onMerge, conflictElements } =
+    props;
+  const hasFieldConflicts = conflictElements.length > 0;
   const isConflict = saveError?.code === "edit_conflict";
 
   return (
@@ -33,8 +37,17 @@ export function SaveBar(props: SaveBarProps): ReactElement {
             </Button>
           }
         >
-          Merge to load their changes into this form. Where you both changed a field, yours stays.
+          Merge to load their changes into this form. Where you both changed a field, you choose.
         </Notice>
+      )}
+      {hasFieldConflicts && (
+        <div className="max-h-[40vh] space-y-2 overflow-y-auto">
+          <Notice tone="warning" title="You both changed the same field.">
+            Choose which version to save. To keep both, copy their change into the form, then choose
+            Keep mine.
+          </Notice>
+          {conflictElements}
+        </div>
       )}
       {saveError && !isConflict && <ErrorNotice error={saveError} />}
       <div className="flex items-center justify-between gap-3">
@@ -46,7 +59,13 @@ export function SaveBar(props: SaveBarProps): ReactElement {
           )}
           {hasFieldErrors && <Chip tone="danger">Check the marked fields</Chip>}
         </p>
-        <Button type="submit" variant="primary" isBusy={isSaving} className="min-w-28">
+        <Button
+          type="submit"
+          variant="primary"
+          disabled={hasFieldConflicts}
+          isBusy={isSaving}
+          className="min-w-28"
+        >
           {submitLabel}
         </Button>
       </div>

@@ -1,13 +1,14 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useRouter } from "next/navigation";
 import { type ReactElement, type ReactNode, useState, useTransition } from "react";
-import { type FieldValues, FormProvider, useForm } from "react-hook-form";
+import { type FieldValues, FormProvider, get, set, useForm } from "react-hook-form";
 import { toast } from "sonner";
 import type * as z from "zod";
 
 import { type ApiError, type ApiResult, callAction } from "@/lib/api-result";
-import { mergeEdits } from "@/lib/merge-edits";
+import { getValuePaths, mergeEdits } from "@/lib/merge-edits";
 
+import { type Conflict, type ConflictChoice, FieldConflict } from "./field-conflict";
 import { SaveBar } from "./save-bar";
 import { UploadTransitionContext } from "./upload-transition";
 import { useLeaveConfirmation } from "./use-leave-confirmation";
@@ -20,6 +21,8 @@ interface StaffFormProps<Input, Saved> {
   /** Without it, the form stays open after a save. */
   getPathAfterSave?: (saved: Saved) => string;
   submitLabel?: string;
+  /** Names the items of a list of ids when that list has a conflict. */
+  namesById?: Record<string, string>;
   children: ReactNode;
 }
 
@@ -30,24 +33,48 @@ export function StaffForm<Input, Saved extends FieldValues>({
   saveAction,
   getPathAfterSave,
   submitLabel = "Save",
+  namesById,
   children,
 }: StaffFormProps<Input, Saved>): ReactElement {
   const router = useRouter();
   const form = useForm({ resolver: zodResolver(schema), defaultValues: storedValues });
   const { defaultValues = {}, errors, isDirty, isReady } = form.formState;
   const [saveError, setSaveError] = useState<ApiError | null>(null);
+  const [conflicts, setConflicts] = useState<Conflict[]>([]);
   // The transition also spans the page refresh that follows a save or an edit conflict.
   const [isSaving, startSaving] = useTransition();
   const [isUploading, startUpload] = useTransition();
   const hasFieldErrors = Object.keys(errors).length > 0;
   useLeaveConfirmation(isDirty || isUploading);
 
-  /** Loads `record` into the form, and applies the edits made since `baseValues` to it. */
-  function rebaseEdits(baseValues: FieldValues, record: FieldValues): void {
-    const mergedValues = mergeEdits(baseValues, form.getValues(), record);
+  /** Shows `values` as unsaved edits of `record`. */
+  function loadRecord(record: FieldValues, values: FieldValues): void {
     form.reset(record);
-    form.reset(mergedValues, { keepDefaultValues: true });
+    form.reset(values, { keepDefaultValues: true });
     setSaveError(null);
+  }
+
+  function mergeStoredValues(): void {
+    const { values, conflictPaths } = mergeEdits(defaultValues, form.getValues(), storedValues);
+    setConflicts(
+      conflictPaths.map((path) => ({
+        path,
+        baseRecord: defaultValues,
+        storedRecord: storedValues,
+      })),
+    );
+    loadRecord(storedValues, values);
+  }
+
+  function resolveConflict(conflict: Conflict, choice: ConflictChoice): void {
+    if (choice === "stored") {
+      const values = structuredClone(form.getValues());
+      for (const path of getValuePaths(conflict.path)) {
+        set(values, path, get(conflict.storedRecord, path));
+      }
+      loadRecord(conflict.storedRecord, values);
+    }
+    setConflicts(conflicts.filter(({ path }) => path !== conflict.path));
   }
 
   async function saveInput(input: Input): Promise<void> {
@@ -60,7 +87,7 @@ export function StaffForm<Input, Saved extends FieldValues>({
       }
       return;
     }
-    rebaseEdits(submittedValues, result.data);
+    loadRecord(result.data, mergeEdits(submittedValues, form.getValues(), result.data).values);
     toast.success("Saved");
     if (getPathAfterSave) startSaving(() => router.replace(getPathAfterSave(result.data)));
   }
@@ -79,7 +106,13 @@ export function StaffForm<Input, Saved extends FieldValues>({
         {/* Text typed before hydration would not reach the form's state. */}
         <fieldset disabled={!isReady} className="flex min-w-0 flex-col gap-4">
           <UploadTransitionContext value={[isUploading, startUpload]}>
-            {children}
+            {/* The redirect after a save would discard text typed during it. */}
+            <div
+              inert={isSaving && getPathAfterSave !== undefined}
+              className="flex flex-col gap-4 transition-opacity inert:opacity-60"
+            >
+              {children}
+            </div>
           </UploadTransitionContext>
           <SaveBar
             submitLabel={submitLabel}
@@ -87,7 +120,15 @@ export function StaffForm<Input, Saved extends FieldValues>({
             isSaving={isSaving || isUploading}
             hasFieldErrors={hasFieldErrors}
             saveError={saveError}
-            onMerge={() => rebaseEdits(defaultValues, storedValues)}
+            onMerge={mergeStoredValues}
+            conflictElements={conflicts.map((conflict) => (
+              <FieldConflict
+                key={conflict.path}
+                conflict={conflict}
+                namesById={namesById}
+                onResolve={(choice) => resolveConflict(conflict, choice)}
+              />
+            ))}
           />
         </fieldset>
       </form>

@@ -1,6 +1,8 @@
 import type { Language } from "@leylek/shared";
-import type { ComponentType, ReactElement } from "react";
+import { type ComponentType, type ReactElement, useState } from "react";
 import { useController } from "react-hook-form";
+
+import { parseNumberText } from "@/lib/number-text";
 
 import { Field } from "./field";
 
@@ -51,23 +53,24 @@ export function TextAreaField({ name, ...props }: NamedFieldProps): ReactElement
   );
 }
 
-/** An empty input is null. Text that is no number is NaN, which every schema refuses. */
-function readNumber({ value, valueAsNumber, validity }: HTMLInputElement): number | null {
-  return value === "" && !validity.badInput ? null : valueAsNumber;
-}
-
+/** A text input, since `type="number"` drops a decimal comma in an English browser. */
 export function NumberField({ name, ...props }: NamedFieldProps): ReactElement {
   const { field, fieldState } = useController<Record<string, number | null>>({ name });
+  const [typedText, setTypedText] = useState("");
+  // The diagram, a save or a merge can replace the form's value.
+  const isTypedValue = Object.is(parseNumberText(typedText), field.value);
   return (
     <Field {...props} error={fieldState.error?.message}>
       {(attributes) => (
         <input
           {...attributes}
           {...field}
-          type="number"
-          step="any"
-          value={field.value === null || Number.isNaN(field.value) ? "" : field.value}
-          onChange={(event) => field.onChange(readNumber(event.target))}
+          value={isTypedValue ? typedText : (field.value ?? "")}
+          onChange={({ target }) => {
+            setTypedText(target.value);
+            field.onChange(parseNumberText(target.value));
+          }}
+          autoComplete="off"
           className="control"
         />
       )}

@@ -1,6 +1,8 @@
 import type { Tone } from "@leylek/shared";
 import type { AuditEntry } from "@leylek/shared/staff";
-import { capitalize, lowerCase, uniq } from "es-toolkit";
+import { uniq } from "es-toolkit";
+
+import { formatFieldPath } from "@/lib/field-labels";
 
 export const ACTIONS: Record<AuditEntry["action"], { label: string; tone: Tone }> = {
   create: { label: "Created", tone: "success" },
@@ -20,28 +22,6 @@ export const ENTITY_LABELS: Record<AuditEntry["entityType"], string> = {
   ad: "Ad",
   airline: "Airline",
 };
-
-/** The fields whose label is not their name in words. */
-const FIELD_LABELS: Record<string, string> = {
-  altText: "What the banner says",
-  body: "Text",
-  creativeFileName: "Banner",
-  dutyFree: "Duty-free",
-  endsAt: "End",
-  featuredRank: "Featured order",
-  isHidden: "Visibility",
-  linkUrl: "Link",
-  logoFileName: "Logo",
-  open24: "Hours",
-  sortOrder: "Order",
-  startsAt: "Start",
-};
-
-function formatFieldPath(path: string): string {
-  const [field = "", language] = path.split(".");
-  const label = FIELD_LABELS[field] ?? capitalize(lowerCase(field));
-  return language ? `${label} (${language.toUpperCase()})` : label;
-}
 
 /** Returns "Name (EN), Nearest gate" for `name.en` and `nearestGate`. */
 export function formatChangedFields(paths: string[]): string {

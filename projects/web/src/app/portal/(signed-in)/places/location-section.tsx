@@ -14,7 +14,7 @@ import { Button } from "@/components/ui/button";
 
 export function LocationSection(): ReactElement {
   const zone = useWatch<{ zone: Zone | "" }, "zone">({ name: "zone" });
-  const { field, fieldState } = useController<PlaceInput, "position">({ name: "position" });
+  const { field, formState } = useController<PlaceInput, "position">({ name: "position" });
 
   return (
     <SectionCard
@@ -39,7 +39,7 @@ export function LocationSection(): ReactElement {
           <Button icon={MapPinOff} disabled={!field.value} onClick={() => field.onChange(null)}>
             Clear position
           </Button>
-          <FieldError message={fieldState.error?.message} />
+          <FieldError message={formState.errors.position?.x?.message} />
         </div>
         <PositionPicker label="Position" position={field.value} onChange={field.onChange}>
           {zone && (

@@ -20,7 +20,7 @@ import { ButtonLink } from "@/components/ui/button";
 import { Chip, VisibilityChip } from "@/components/ui/chip";
 import { Thumbnail } from "@/components/ui/media-image";
 import { StateMessage } from "@/components/ui/state-message";
-import { formatDate } from "@/lib/format";
+import { formatDailyHours, formatDate } from "@/lib/format";
 import { listQuerySchema, paginateRows, type SearchParams } from "@/lib/list-query";
 import { getEditPath } from "@/lib/portal-paths";
 import { loadStaffData } from "@/lib/staff-api";
@@ -44,7 +44,7 @@ function isFilterMatch(place: StaffPlace, filter: string): boolean {
 function describeHours({ open24, hours }: StaffPlace): string {
   if (open24) return "24 hours";
   if (!hours) return "Not listed";
-  const [monday, ...otherDays] = hours.map((day) => (day ? `${day.open}–${day.close}` : "Closed"));
+  const [monday, ...otherDays] = hours.map(formatDailyHours);
   return monday && otherDays.every((day) => day === monday) ? monday : "Varies by day";
 }
 

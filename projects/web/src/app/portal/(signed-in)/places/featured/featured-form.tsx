@@ -128,6 +128,7 @@ export function FeaturedForm({ places, featuredPlaceIds }: FeaturedFormProps): R
       schema={featuredOrderInputSchema}
       storedValues={{ placeIds: featuredPlaceIds, previousPlaceIds: featuredPlaceIds }}
       saveAction={saveFeaturedOrder}
+      namesById={Object.fromEntries(places.map(({ id, name }) => [id, name]))}
     >
       <FeaturedFields places={places} />
     </StaffForm>

@@ -20,6 +20,10 @@ const SHEET_COLUMNS = [
   { name: "Duty-free, Hidden", content: "Yes or No." },
   { name: "X, Y", content: "Metres east and south of passport control." },
   { name: "Version", content: "From an export. It stops an old sheet from undoing a newer edit." },
+  {
+    name: "Any blank cell",
+    content: "Clears the field in a row with an ID. Otherwise it changes nothing.",
+  },
 ];
 
 const COLUMNS: Column<(typeof SHEET_COLUMNS)[number]>[] = [

@@ -99,6 +99,45 @@ describe("search matching", () => {
   });
 });
 
+describe("word and airport name matching", () => {
+  const flights = [
+    buildNumberedFlight("LO0136", { ...LONDON, airportCode: "LGW" }),
+    buildNumberedFlight("TK0001", { codeshares: [buildCodeshare()] }),
+    buildNumberedFlight("TK0029", { airportCode: "EWR", cityName: { en: "Newark", tr: "Newark" } }),
+    buildNumberedFlight("TK0136", { airportCode: "CDG", cityName: { en: "Paris", tr: "Paris" } }),
+    buildNumberedFlight("TK1979", LONDON),
+  ];
+
+  it.each([
+    ["turkish london", ["TK1979"]],
+    ["Türk Hava Yolları, Londra", ["TK1979"]],
+    ["turkish l", ["TK1979"]],
+    ["polish 136", ["LO0136"]],
+    ["to paris", ["TK0136"]],
+    ["thy from london", ["TK1979"]],
+    ["london lhr", ["TK1979"]],
+    ["heathrow", ["TK1979"]],
+    ["london heathrow", ["TK1979"]],
+    ["gatwick", ["LO0136"]],
+    ["nyc", ["TK0001", "TK0029"]],
+    ["to new york", ["TK0001", "TK0029"]],
+  ])("for %j finds %j", (query, expectedIds) => {
+    expect(findIds(flights, query)).toEqual(expectedIds);
+  });
+
+  it.each(["polish paris", "to from", "tk 5001"])("for %j finds nothing", (query) => {
+    expect(findIds(flights, query)).toEqual([]);
+  });
+
+  it("does not match words when the whole query matches", () => {
+    const toronto = { airportCode: "YYZ", cityName: { en: "Toronto", tr: "Toronto" } };
+    const rome = { airportCode: "FCO", cityName: { en: "Rome", tr: "Roma" } };
+    const flights = [buildNumberedFlight("TK0017", toronto), buildNumberedFlight("TK1861", rome)];
+
+    expect(findIds(flights, "to ro")).toEqual(["TK0017"]);
+  });
+});
+
 describe("codeshare matching", () => {
   const flight = buildFlight({
     codeshares: [
@@ -111,24 +150,28 @@ describe("codeshare matching", () => {
     ["XX5001", "XX5001"],
     ["5001", "XX5001"],
     ["example", "XX5001"],
+    ["example york", "XX5001"],
     ["yy 1", "YY0001"],
   ])("for %j returns one result with the codeshare %s", (query, flightNumber) => {
     expect(findResults([flight], query)).toMatchObject([{ codeshare: { flightNumber } }]);
   });
 
-  it.each(["0001", "air", "new york"])("for %j prefers the operating carrier", (query) => {
-    expect(findResults([flight], query)).toEqual([{ flight, codeshare: null }]);
-  });
+  it.each(["0001", "air", "new york", "to york"])(
+    "for %j prefers the operating carrier",
+    (query) => {
+      expect(findResults([flight], query)).toEqual([{ flight, codeshare: null }]);
+    },
+  );
 });
 
 describe("search order", () => {
-  it("ranks an exact number before an earlier prefix match", () => {
+  it.each(["tk7", "turkish 7"])("for %j ranks an exact number before a prefix match", (query) => {
     const flights = [
       buildNumberedFlight("TK0070", { scheduledTime: "2027-01-09T09:00:00+03:00" }),
       buildNumberedFlight("TK0007", { scheduledTime: "2027-01-09T15:00:00+03:00" }),
     ];
 
-    expect(findIds(flights, "tk7")).toEqual(["TK0007", "TK0070"]);
+    expect(findIds(flights, query)).toEqual(["TK0007", "TK0070"]);
   });
 
   it("ranks a number prefix before an earlier name match", () => {

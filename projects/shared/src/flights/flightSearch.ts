@@ -4,6 +4,7 @@ import type { FlightSearchIndex, FlightSearchResult, SearchEntry } from "./fligh
 const MIN_QUERY_LENGTH = 2;
 const CARRIER_CODE_LENGTHS = [2, 3];
 const NUMBER_PATTERN = /^\d+[a-z]?$/;
+const STOP_WORDS = ["to", "from"];
 
 /** Lower ranks are listed first. */
 const MATCH_RANKS = { exactNumber: 0, numberPrefix: 1, name: 2 };
@@ -44,6 +45,36 @@ function findMatches(index: FlightSearchIndex, text: string): MatchGroup[] {
   return [...matchNumber(index.entries, text), ...carrierMatches, ...nameMatches];
 }
 
+function listQueryWords(query: string): string[] {
+  const words = query.split(/[\s,]+/).map(normalizeSearchText);
+  return [...new Set(words)].filter((word) => word !== "" && !STOP_WORDS.includes(word));
+}
+
+function filterMatches(matchGroups: MatchGroup[], keptEntries: SearchEntry[]): MatchGroup[] {
+  const keptEntrySet = new Set(keptEntries);
+  return matchGroups.map(({ entries, rank }) => ({
+    entries: entries.filter((entry) => keptEntrySet.has(entry)),
+    rank,
+  }));
+}
+
+function listEntries(matchGroups: MatchGroup[]): SearchEntry[] {
+  return matchGroups.flatMap((group) => group.entries);
+}
+
+/**
+ * Returns the matches of each of `words`, reduced to the entries that all of them match. An
+ * airline and a number thus have to belong together: "tk 9" does not find a codeshare XX9000.
+ */
+function findWordMatches(index: FlightSearchIndex, words: string[]): MatchGroup[] {
+  const [firstMatches = [], ...otherMatches] = words.map((word) => findMatches(index, word));
+  let commonEntries = listEntries(firstMatches);
+  for (const matchGroups of otherMatches) {
+    commonEntries = listEntries(filterMatches(matchGroups, commonEntries));
+  }
+  return filterMatches([firstMatches, ...otherMatches].flat(), commonEntries);
+}
+
 /** A match on the flight itself wins over one on a codeshare; otherwise the lower rank wins. */
 function isBetterMatch(entry: SearchEntry, rank: number, other: Match): boolean {
   const isOperating = entry.result.codeshare === null;
@@ -81,7 +112,8 @@ export function isSearchQuery(query: string): boolean {
 
 /**
  * Returns one result for each matching flight: exact numbers, then number prefixes, then names.
- * Within each rank, relevant flights come first and the order is the scheduled one.
+ * Within each rank, relevant flights come first and the order is the scheduled one. When the whole
+ * query matches nothing, its words are matched, and a flight takes the rank of its best word.
  */
 export function searchFlights(
   index: FlightSearchIndex,
@@ -91,6 +123,8 @@ export function searchFlights(
   const text = normalizeSearchText(query);
   if (!isSearchQuery(text)) return [];
 
-  const matches = selectBestMatches(findMatches(index, text), index.flightCount);
-  return orderResults(matches, now.getTime());
+  const textMatches = findMatches(index, text);
+  const hasTextMatch = textMatches.some((group) => group.entries.length > 0);
+  const matchGroups = hasTextMatch ? textMatches : findWordMatches(index, listQueryWords(query));
+  return orderResults(selectBestMatches(matchGroups, index.flightCount), now.getTime());
 }

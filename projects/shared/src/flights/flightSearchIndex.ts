@@ -1,5 +1,6 @@
 import type { Airline, CodeshareRef, Flight } from "../models";
 import { listSearchTerms } from "../text";
+import { AIRPORT_ALIASES } from "./airportAliases";
 import { findAirline, getOperatingCarrier } from "./carriers";
 import { sortFlights } from "./flightListing";
 import { getRelevanceEndMs } from "./flightTiming";
@@ -47,12 +48,16 @@ function createEntry(
 function addToGroup(
   groups: Map<string, EntryGroup>,
   key: string,
-  names: string[],
+  listNames: () => string[],
   entry: SearchEntry,
 ): void {
   const group = groups.get(key);
   if (group) group.entries.push(entry);
-  else groups.set(key, { names, entries: [entry] });
+  else groups.set(key, { names: listNames(), entries: [entry] });
+}
+
+function listAirportNames({ airportCode, cityName }: Flight): string[] {
+  return [airportCode, cityName.en, cityName.tr, ...(AIRPORT_ALIASES[airportCode] ?? [])];
 }
 
 export function createFlightSearchIndex(
@@ -71,10 +76,9 @@ export function createFlightSearchIndex(
   for (const entry of entries) {
     const { flight, codeshare } = entry.result;
     const { carrierCode, airlineName } = codeshare ?? getOperatingCarrier(flight);
-    addToGroup(carrierGroups, carrierCode, [airlineName], entry);
-    if (codeshare) continue;
-    const airportNames = [flight.airportCode, flight.cityName.en, flight.cityName.tr];
-    addToGroup(airportGroups, airportNames.join(), airportNames, entry);
+    addToGroup(carrierGroups, carrierCode, () => [airlineName], entry);
+    const airportKey = flight.airportCode + flight.cityName.en;
+    addToGroup(airportGroups, airportKey, () => listAirportNames(flight), entry);
   }
 
   const entriesByCarrier = new Map<string, SearchEntry[]>();

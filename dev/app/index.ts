@@ -1,3 +1,4 @@
+import "./src/browserScreens.css";
 import "./src/browserSwitch.css";
 
 import { registerRootComponent } from "expo";

@@ -22,6 +22,10 @@ test("schedule and search", async ({ page, launchApp, captureScreen }) => {
   await page.getByRole("searchbox").fill("londra");
   await captureScreen("flights-search-city", page.getByText(/ · LHR$/));
 
+  await page.getByRole("searchbox").fill("turkish heathrow");
+  await page.getByRole("tab", { name: /Tomorrow|Yarın/, selected: false }).click();
+  await captureScreen("flights-search-narrowed", page.getByText(/ · LHR$/));
+
   await page.getByRole("searchbox").fill("PC1234");
   await captureScreen("flights-no-results", page.getByText(/Sabiha Gökçen/));
 });

@@ -239,3 +239,82 @@ describe("search", () => {
     expect(await screen.findByText(/9 Jan and 10 Jan.*Sabiha Gökçen \(SAW\)/)).toBeOnTheScreen();
   });
 });
+
+describe("a day or direction during a search", () => {
+  const ALL_NUMBERS = ["TK0001", "TK0002", "TK0003"];
+
+  function expectFlightNumbers(expectedNumbers) {
+    return waitFor(() => expect(listFlightNumbers()).toEqual(expectedNumbers));
+  }
+
+  async function renderSearch() {
+    await renderFlights([
+      buildFlight(),
+      buildDeparture("TK0002", "09T18:00", { direction: "arrival" }),
+      buildDeparture("TK0003", "10T07:00"),
+    ]);
+    await typeSearch("new");
+    await expectFlightNumbers(ALL_NUMBERS);
+  }
+
+  it.each([
+    ["Today", ["TK0001", "TK0002"]],
+    ["Tomorrow", ["TK0003"]],
+    ["Departures", ["TK0001", "TK0003"]],
+    ["Arrivals", ["TK0002"]],
+  ])("%s keeps the query and narrows its results", async (tab, expectedNumbers) => {
+    await renderSearch();
+
+    await pressTab(tab);
+
+    await expectFlightNumbers(expectedNumbers);
+    expect(screen.getByRole("searchbox")).toHaveDisplayValue("new");
+  });
+
+  it("is not marked as selected until it is tapped", async () => {
+    await renderSearch();
+
+    expect(screen.getByRole("tab", { name: "Today" })).not.toBeSelected();
+    expect(screen.getByRole("tab", { name: "Departures" })).not.toBeSelected();
+  });
+
+  it("is cleared by a second tap", async () => {
+    await renderSearch();
+    await pressTab("Tomorrow");
+
+    await pressTab("Tomorrow");
+
+    await expectFlightNumbers(ALL_NUMBERS);
+  });
+
+  it("still applies while the query is extended", async () => {
+    await renderSearch();
+    await pressTab("Tomorrow");
+
+    await typeSearch("new york");
+
+    await expectFlightNumbers(["TK0003"]);
+  });
+
+  it.each([
+    ["cleared", ["", "new"]],
+    ["replaced", ["tk"]],
+  ])("is reset when the query is %s", async (_change, queries) => {
+    await renderSearch();
+    await pressTab("Tomorrow");
+
+    for (const query of queries) await typeSearch(query);
+
+    await expectFlightNumbers(ALL_NUMBERS);
+  });
+
+  it("can be cleared when it leaves no results", async () => {
+    await renderSearch();
+    await pressTab("Tomorrow");
+    await pressTab("Arrivals");
+
+    await pressButton("Search all flights");
+
+    await expectFlightNumbers(ALL_NUMBERS);
+  });
+});

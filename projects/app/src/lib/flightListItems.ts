@@ -5,9 +5,15 @@ import {
   type FlightSearchResult,
   isFlightLate,
   isFlightPending,
+  selectTodayFlights,
+  selectTomorrowFlights,
 } from "@leylek/shared";
 
 const ISO_DATE_LENGTH = 10;
+
+export const DAY_SELECTORS = { today: selectTodayFlights, tomorrow: selectTomorrowFlights };
+
+export type FlightDay = keyof typeof DAY_SELECTORS;
 
 export type FlightListItem = { key: string; hasNowMarker?: boolean } & (
   | { type: "header"; time: string; direction?: Direction }

@@ -18,6 +18,7 @@ import NoConnectionView from "../components/status/NoConnectionView";
 import Screen from "../components/ui/Screen";
 import { useNow } from "../context/NowContext";
 import { useFlightLists } from "../hooks/useFlightLists";
+import { NO_SEARCH_FILTERS, useFlightSearch } from "../hooks/useFlightSearch";
 import type { TabScreenProps } from "../navigation/types";
 import { useOpenFlight } from "../navigation/useAppNavigation";
 import { SCREEN_GUTTER, SPACING } from "../theme/layout";
@@ -31,7 +32,7 @@ export default function FlightsScreen({
   const now = useNow();
   const openFlight = useOpenFlight();
   const [filters, setFilters] = useState(INITIAL_FILTERS);
-  const [typedQuery, setTypedQuery] = useState("");
+  const { typedQuery, searchFilters, changeQuery, changeSearchFilters } = useFlightSearch();
   const query = useDeferredValue(typedQuery);
 
   const isSearching = isSearchQuery(query);
@@ -45,17 +46,27 @@ export default function FlightsScreen({
     if (!shouldStartSearch) return;
     // The field can take the focus only after the tab has been attached.
     const frameId = requestAnimationFrame(() => {
-      setTypedQuery("");
+      changeQuery("");
       searchFieldRef.current?.focus();
       navigation.setParams({ shouldStartSearch: undefined });
     });
     return () => cancelAnimationFrame(frameId);
-  }, [shouldStartSearch, navigation]);
+  }, [shouldStartSearch, navigation, changeQuery]);
 
-  // Search spans both days and directions, so choosing one of those returns to its schedule.
   function handleChangeFilters(changes: Partial<FlightFilters>): void {
     setFilters({ ...filters, ...changes });
-    if (changes.scope === undefined) setTypedQuery("");
+    if (!isSearching) return;
+    // A direction or day narrows the search, and a second tap on it widens the search again.
+    const { direction, day } = changes;
+    if (direction) {
+      changeSearchFilters({ direction: direction === searchFilters.direction ? null : direction });
+    }
+    if (day) changeSearchFilters({ day: day === searchFilters.day ? null : day });
+  }
+
+  function handleClearFilters(): void {
+    setFilters({ ...filters, scope: "all" });
+    changeSearchFilters(NO_SEARCH_FILTERS);
   }
 
   function renderList(): ReactElement {
@@ -69,10 +80,11 @@ export default function FlightsScreen({
         <FlightSearchResults
           flights={lists.flights}
           query={query}
+          filters={searchFilters}
           scope={filters.scope}
           incompleteView={lists.hasAllLists ? null : incompleteView}
           onRefresh={lists.refresh}
-          onClearScope={() => handleChangeFilters({ scope: "all" })}
+          onClearFilters={handleClearFilters}
           onOpenFlight={openFlight}
         />
       );
@@ -95,10 +107,11 @@ export default function FlightsScreen({
     <Screen>
       <FlightsHeader
         filters={filters}
+        searchFilters={isSearching ? searchFilters : null}
         query={typedQuery}
         searchFieldRef={searchFieldRef}
         onChangeFilters={handleChangeFilters}
-        onChangeQuery={setTypedQuery}
+        onChangeQuery={changeQuery}
       />
       {hasData && (
         <FlightDataBanner

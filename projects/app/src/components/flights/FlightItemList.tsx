@@ -1,6 +1,7 @@
 import { getOperatingCarrier } from "@leylek/shared";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
+import { Keyboard } from "react-native";
 
 import { useAirlineNames } from "../../hooks/useAirlines";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
@@ -72,7 +73,7 @@ export default function FlightItemList({
       ListFooterComponent={Divider}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
     />
   );
 }

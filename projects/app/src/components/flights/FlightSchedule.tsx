@@ -1,21 +1,14 @@
-import {
-  type Flight,
-  isFlightInScope,
-  selectTodayFlights,
-  selectTomorrowFlights,
-} from "@leylek/shared";
+import { type Flight, isFlightInScope } from "@leylek/shared";
 import PlaneOff from "lucide-react-native/icons/plane-off";
 import { type ReactElement, useMemo, useState } from "react";
 
 import { useNow } from "../../context/NowContext";
 import { useLocalization } from "../../i18n/useLocalization";
-import { buildSchedule } from "../../lib/flightListItems";
+import { buildSchedule, DAY_SELECTORS } from "../../lib/flightListItems";
 import StateView from "../ui/StateView";
 import EarlierFlightsToggle from "./EarlierFlightsToggle";
 import FlightItemList from "./FlightItemList";
 import type { FlightFilters } from "./FlightsHeader";
-
-const DAY_SELECTORS = { today: selectTodayFlights, tomorrow: selectTomorrowFlights };
 
 interface FlightScheduleProps {
   /** The flights of one direction. */

@@ -14,9 +14,10 @@ import { type ReactElement, useMemo } from "react";
 
 import { useNow } from "../../context/NowContext";
 import { useAirlines } from "../../hooks/useAirlines";
+import type { SearchFilters } from "../../hooks/useFlightSearch";
 import { useStableArray } from "../../hooks/useStableArray";
 import { useLocalization } from "../../i18n/useLocalization";
-import { buildSearchItems } from "../../lib/flightListItems";
+import { buildSearchItems, DAY_SELECTORS } from "../../lib/flightListItems";
 import StateView from "../ui/StateView";
 import FlightItemList from "./FlightItemList";
 
@@ -24,21 +25,23 @@ interface FlightSearchResultsProps {
   /** The flights of both directions. */
   flights: Flight[];
   query: string;
+  filters: SearchFilters;
   scope: ScopeFilter;
   /** Replaces "No flights found" while a list that might hold the flight is missing. */
   incompleteView: ReactElement | null;
   onRefresh: () => Promise<unknown>;
-  onClearScope: () => void;
+  onClearFilters: () => void;
   onOpenFlight: (flightId: string, flightNumber: string) => void;
 }
 
 export default function FlightSearchResults({
   flights,
   query,
+  filters: { direction, day },
   scope,
   incompleteView,
   onRefresh,
-  onClearScope,
+  onClearFilters,
   onOpenFlight,
 }: FlightSearchResultsProps): ReactElement {
   const { t, language } = useLocalization();
@@ -47,7 +50,12 @@ export default function FlightSearchResults({
 
   // The selection seldom changes with `now`, so the index outlives a clock tick.
   const searchableFlights = useStableArray(
-    useMemo(() => selectSearchableFlights(flights, now), [flights, now]),
+    useMemo(() => {
+      const selectFlights = day ? DAY_SELECTORS[day] : selectSearchableFlights;
+      return selectFlights(flights, now).filter(
+        (flight) => !direction || flight.direction === direction,
+      );
+    }, [flights, direction, day, now]),
   );
   const searchIndex = useMemo(
     () => createFlightSearchIndex(searchableFlights, airlines),
@@ -59,10 +67,10 @@ export default function FlightSearchResults({
   }, [searchIndex, query, scope, now]);
 
   if (items.length > 0) {
-    // The key returns the list to its best match when the scope changes.
+    // The key returns the list to its best match when a filter changes.
     return (
       <FlightItemList
-        key={scope}
+        key={[direction, day, scope].join()}
         items={items}
         query={query}
         onRefresh={onRefresh}
@@ -78,15 +86,20 @@ export default function FlightSearchResults({
     language,
     "dayMonth",
   );
+  const isNarrowed = direction !== null || day !== null;
   return (
     <StateView
       icon={SearchX}
       title={t("flightList.noResultsTitle")}
-      message={t("flightList.noResultsMessage", { today, tomorrow })}
+      message={
+        isNarrowed
+          ? t("flightList.noNarrowedResultsMessage")
+          : t("flightList.noResultsMessage", { today, tomorrow })
+      }
       action={
-        scope === "all"
-          ? undefined
-          : { label: t("flightList.searchAllScopes"), onPress: onClearScope }
+        isNarrowed || scope !== "all"
+          ? { label: t("flightList.searchAllFlights"), onPress: onClearFilters }
+          : undefined
       }
     />
   );

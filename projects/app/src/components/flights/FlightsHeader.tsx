@@ -4,8 +4,10 @@ import PlaneTakeoff from "lucide-react-native/icons/plane-takeoff";
 import type { ComponentRef, ReactElement, Ref } from "react";
 import { StyleSheet, type TextInput, View } from "react-native";
 
+import type { SearchFilters } from "../../hooks/useFlightSearch";
 import { useTimeZoneNote } from "../../hooks/useTimeZoneNote";
 import { useLocalization } from "../../i18n/useLocalization";
+import type { FlightDay } from "../../lib/flightListItems";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import Divider from "../ui/Divider";
 import FilterChipRow from "../ui/FilterChipRow";
@@ -15,12 +17,14 @@ import SegmentedControl from "../ui/SegmentedControl";
 
 export interface FlightFilters {
   direction: Direction;
-  day: "today" | "tomorrow";
+  day: FlightDay;
   scope: ScopeFilter;
 }
 
 interface FlightsHeaderProps {
   filters: FlightFilters;
+  /** During a search, they replace the direction and day of `filters`. */
+  searchFilters: SearchFilters | null;
   query: string;
   searchFieldRef: Ref<ComponentRef<typeof TextInput>>;
   onChangeFilters: (changes: Partial<FlightFilters>) => void;
@@ -29,6 +33,7 @@ interface FlightsHeaderProps {
 
 export default function FlightsHeader({
   filters,
+  searchFilters,
   query,
   searchFieldRef,
   onChangeFilters,
@@ -36,6 +41,7 @@ export default function FlightsHeader({
 }: FlightsHeaderProps): ReactElement {
   const { t } = useLocalization();
   const timeZoneNote = useTimeZoneNote();
+  const selection = searchFilters ?? filters;
   return (
     <View>
       <ScreenHeader title={t("flightList.title")} subtitle={timeZoneNote}>
@@ -45,7 +51,7 @@ export default function FlightsHeader({
             { value: "today", label: t("common.today") },
             { value: "tomorrow", label: t("common.tomorrow") },
           ]}
-          selectedValue={filters.day}
+          selectedValue={selection.day}
           onSelect={(day) => onChangeFilters({ day })}
         />
       </ScreenHeader>
@@ -55,7 +61,7 @@ export default function FlightsHeader({
             { value: "departure", label: t("flightList.departure"), icon: PlaneTakeoff },
             { value: "arrival", label: t("flightList.arrival"), icon: PlaneLanding },
           ]}
-          selectedValue={filters.direction}
+          selectedValue={selection.direction}
           onSelect={(direction) => onChangeFilters({ direction })}
         />
         <SearchField

@@ -1,7 +1,7 @@
 import type { NearbyPlace, Place } from "@leylek/shared";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useScrollReset } from "../../hooks/useScrollReset";
@@ -52,7 +52,7 @@ export default function PlaceList({
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
     />
   );
 }

@@ -9,6 +9,6 @@ export interface SelectionOption<Value extends string> {
 /** The props of a control that selects one of several options. */
 export interface SelectionProps<Value extends string> {
   options: SelectionOption<Value>[];
-  selectedValue: Value;
+  selectedValue: Value | null;
   onSelect: (value: Value) => void;
 }

@@ -24,5 +24,9 @@ export const flightList = defineMessages({
     en: "Search covers today and tomorrow ({{today}} and {{tomorrow}}). Your flight may use Istanbul’s other airport, Sabiha Gökçen (SAW).",
     tr: "Arama bugünü ve yarını kapsar ({{today}} ve {{tomorrow}}). Uçuşunuz İstanbul’un diğer havalimanı Sabiha Gökçen’i (SAW) kullanıyor olabilir.",
   },
-  searchAllScopes: { en: "Search all flights", tr: "Tüm uçuşlarda ara" },
+  noNarrowedResultsMessage: {
+    en: "Nothing matches for the day or direction you chose.",
+    tr: "Seçtiğiniz gün veya yön için eşleşen uçuş yok.",
+  },
+  searchAllFlights: { en: "Search all flights", tr: "Tüm uçuşlarda ara" },
 });

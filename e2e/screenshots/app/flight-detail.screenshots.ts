@@ -112,6 +112,26 @@ test.describe("on a phone in another time zone", () => {
   });
 });
 
+test("a long delay, then a later flight on a slow network", async ({
+  page,
+  launchApp,
+  captureScreen,
+}) => {
+  const server = await launchApp({
+    data: DATA,
+    savedFlightIds: ["long-delay-with-gate"],
+  });
+  await captureScreen("home-long-delay", page.getByText(/°$/));
+
+  await page.getByRole("button", { name: /^TK1985 / }).click();
+  const laterFlightRow = page.getByRole("button", { name: /^TK1971 / });
+  await captureScreen("flight-detail-long-delay-saved", laterFlightRow);
+
+  server.setScenario({ delayMs: 60_000 });
+  await laterFlightRow.click();
+  await captureScreen("flight-detail-updating", page.getByText(/Updating…|Yenileniyor…/));
+});
+
 test("loading, no connection and not found", async ({ page, launchApp, captureScreen }) => {
   const server = await launchApp({
     path: "/flights/expired",

@@ -47,6 +47,20 @@ const CONNECTION_STATES = [
   },
 ];
 
+const INBOUND_STATES = [
+  { name: "at-risk", arrival: { estimatedTime: toIsoTime("13:50") }, text: /^TK0011 / },
+  {
+    name: "unconfirmed",
+    arrival: { scheduledTime: toIsoTime("10:40"), estimatedTime: null },
+    text: /Can’t confirm|Doğrulanamıyor/,
+  },
+  {
+    name: "landed",
+    arrival: { status: "baggage", estimatedTime: null, carousel: "18A" },
+    text: /Comfortable|Rahat/,
+  },
+];
+
 function serveFlights(server, sample, flights) {
   server.setData({ flights: flights.map((flight) => assignLogos(flight, sample.data.airlines)) });
 }
@@ -101,6 +115,39 @@ test("every connection state", async ({ page, sample, launchApp, captureScreen }
   await page.getByRole("tab", { name: /Shop & Dine|Mağaza & Yemek/ }).click();
   await getButton(/ · F7$/).click();
   await captureScreen("places-near-gate", page.getByText(/\d+ m$/));
+});
+
+test("the legs of a connection", async ({ page, sample, launchApp, captureScreen }) => {
+  const laterFlight = buildFlight({
+    id: "tk0011",
+    operatingFlightNumber: "TK0011",
+    scheduledTime: toIsoTime("18:45"),
+  });
+  const server = await launchApp({
+    path: "/saved",
+    now: toIsoTime("12:52"),
+    data: { flights: [ARRIVAL, DEPARTURE, laterFlight] },
+    savedFlightIds: [ARRIVAL.id, DEPARTURE.id],
+  });
+  const getButton = (name) => page.getByRole("button", { name });
+  const verdictLink = getButton(/^(Your connection|Aktarmanız): /);
+  const refreshedSubtitle = page.getByText(/(Jan|Cts) · (Turkish Airlines|Türk Hava Yolları)$/);
+  await getButton(/one booking|tek rezervasyon/).dispatchEvent("click");
+  await page.getByRole("tab", { name: /Home|Ana sayfa/ }).click();
+  await captureScreen("home-inbound", verdictLink);
+
+  await getButton(/^TK0001 /).click();
+  await captureScreen("flight-detail-onward", refreshedSubtitle);
+
+  await getButton(/^(Back|Geri)$/).click();
+  await getButton(/^TK0333 /).click();
+  await captureScreen("flight-detail-inbound", refreshedSubtitle);
+
+  for (const { name, arrival, text } of INBOUND_STATES) {
+    serveFlights(server, sample, [{ ...ARRIVAL, ...arrival }, DEPARTURE, laterFlight]);
+    await refreshUntil(page, () => getButton(text).isVisible());
+    await captureScreen(`flight-detail-inbound-${name}`, verdictLink);
+  }
 });
 
 test("every phase on Home", async ({ page, sample, launchApp, captureScreen }) => {

@@ -8,7 +8,7 @@ import { deleteSavedFlight, renderSavedFlights } from "./support/savedFlights";
 const ARRIVAL = buildArrival({ scheduledTime: "2027-01-09T18:05:00+03:00" });
 const DEPARTURE = buildFlight({ scheduledTime: "2027-01-09T19:50:00+03:00", gate: "F7" });
 const QUESTION = "Is this a connection?";
-const VERDICT = /^(Comfortable|Tight|At risk)$/;
+const VERDICT = /^(Comfortable|Tight|At risk|Can’t confirm)$/;
 
 async function renderQuestion({ arrival, departure } = {}) {
   const app = await renderSavedFlights([
@@ -152,7 +152,7 @@ describe("a connection on one booking", () => {
     await app.returnToApp("2027-01-09T14:00:00+03:00");
 
     expect(await screen.findByText(/^There’s no recent update for LH1300/)).toBeOnTheScreen();
-    expect(screen.getByText(VERDICT)).toHaveTextContent("Tight");
+    expect(screen.getByText(VERDICT)).toHaveTextContent("Can’t confirm");
   });
 
   it("shows its verdict on Home", async () => {

@@ -72,6 +72,29 @@ it("announces a gate change at the next refresh", async () => {
   expect(await screen.findByText(/^New gate F7\. It was A11/)).toBeOnTheScreen();
 });
 
+describe("a cached flight", () => {
+  it("says that it is updating while the server is slow", async () => {
+    const { server } = await renderFlights([FLIGHT]);
+    await findFlightRow("TK0001");
+    server.setScenario({ delayMs: 60_000 });
+
+    await openFlight("TK0001");
+
+    expect(await screen.findByText("Sat 9 Jan · Updating…")).toBeOnTheScreen();
+  });
+
+  it("does not say so again during a later poll", async () => {
+    const { server } = await renderFlights([FLIGHT]);
+    await openFlight("TK0001");
+    await screen.findByText("Sat 9 Jan · Turkish Airlines");
+    server.setScenario({ delayMs: 60_000 });
+
+    await advancePolling();
+
+    expect(screen.queryByText(/Updating…/)).toBeNull();
+  });
+});
+
 it("shares the number, time, status and gate (acceptance check 8)", async () => {
   const { phone } = await renderFlights([FLIGHT]);
   await openFlight("TK0001");

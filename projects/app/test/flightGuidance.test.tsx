@@ -83,6 +83,19 @@ describe("Near your gate", () => {
     expect(await screen.findByRole("button", { name: "Near your gate · F7" })).toBeSelected();
   });
 
+  it("opens the tab of most previewed places, also after an earlier visit", async () => {
+    const cafes = ["first", "second"].map((id) => buildPlace({ id, nearestGate: "F2" }));
+    await renderSavedFlights([DEPARTURE], { data: { places: [...PLACES, ...cafes] } });
+    await pressTab("Shop & Dine");
+    await pressTab("Home");
+    await openFlight("TK0001");
+
+    await pressButton("See all, Near your gate");
+
+    await screen.findByRole("button", { name: "Near your gate · F7" });
+    expect(await screen.findAllByText("Example Café")).toHaveLength(2);
+  });
+
   it("offers no filter once boarding starts", async () => {
     await renderSavedFlights([{ ...DEPARTURE, status: "boarding" }], OPTIONS);
 
@@ -101,6 +114,15 @@ it.each([
   await renderFlightDetail(buildFlight({ scope }), { data: { articles: [article] } });
 
   expect(listLabels(/^Duty stamp/)).toHaveLength(expectedCount);
+});
+
+it("starts a saved row with its direction in Turkish", async () => {
+  const arrival = buildArrival({ cityName: { en: "Diyarbakır", tr: "Diyarbakır" } });
+  await renderSavedFlights([arrival], { languageCode: "tr" });
+
+  await pressTab("Kayıtlı");
+
+  expect(await screen.findByText("Geliş: Diyarbakır")).toBeOnTheScreen();
 });
 
 it("shows no pickup time for an arrival without a recent update", async () => {

@@ -5,6 +5,7 @@ import { renderFlightDetail } from "./support/renderFlightDetail";
 
 const MORNING = "2027-01-09T11:00:00+03:00";
 const LATE = { estimatedTime: "2027-01-09T15:35:00+03:00" };
+const LONG_DELAY = { status: "delayed", estimatedTime: "2027-01-09T21:45:00+03:00" };
 
 it.each([
   ["Tomorrow, Sun 10 Jan", buildFlight({ scheduledTime: "2027-01-10T14:50:00+03:00" })],
@@ -20,6 +21,9 @@ it.each([
     "Last call at gate F7",
     buildFlight({ gate: "F7", status: "boarding", passengerInstruction: "last_call" }),
   ],
+  ["Delayed by 6 h 55 min", buildFlight({ ...LONG_DELAY, gate: "D16" })],
+  ["Lands in 13 min", buildArrival({ scheduledTime: "2027-01-09T14:05:00+03:00" })],
+  ["Due to land at 13:50", buildArrival({ scheduledTime: "2027-01-09T13:50:00+03:00" })],
   ["Bags at carousel 14", buildArrival({ status: "baggage", carousel: "14" })],
   ["This flight is cancelled", buildFlight({ status: "cancelled" })],
 ])("leads with %j", async (expectedTitle, flight) => {
@@ -80,6 +84,29 @@ it("keeps the check-in deadline when the gate is announced early", async () => {
   await renderFlightDetail(buildFlight({ checkInCounters: "F-H", gate: "F7" }), { now: MORNING });
 
   expect(screen.getByText("Check-in at F–H usually closes at 13:50.")).toBeOnTheScreen();
+});
+
+describe("a long delay", () => {
+  it.each([null, "D16"])("keeps the scheduled check-in deadline with gate %j", async (gate) => {
+    await renderFlightDetail(buildFlight({ ...LONG_DELAY, gate }), { now: MORNING });
+
+    expect(
+      screen.getByText("Check-in usually closes at 13:50. The delay doesn’t extend it."),
+    ).toBeOnTheScreen();
+  });
+
+  it("does not send the traveller to the gate", async () => {
+    await renderFlightDetail(buildFlight({ ...LONG_DELAY, gate: "D16" }));
+
+    expect(screen.queryByLabelText(/Go to gate$/)).toBeNull();
+  });
+
+  it("puts the disruption help above the route", async () => {
+    await renderFlightDetail(buildFlight({ ...LONG_DELAY, gate: "D16" }));
+
+    const [firstSection] = screen.getAllByLabelText(/^(Rights that may apply|Route: )/);
+    expect(firstSection).toHaveAccessibleName(/^Rights that may apply/);
+  });
 });
 
 describe("a departure at 00:40 on Sunday", () => {

@@ -49,3 +49,11 @@ export function useConnections(): ConnectionsState {
     },
   };
 }
+
+/** Returns the connection on one booking that has the flight `flightId` as a leg. */
+export function useBookedConnection(flightId: string): SavedConnection | undefined {
+  return useConnections().confirmed.find(
+    ({ answer, arrival, departure }) =>
+      answer === "one_booking" && [arrival.flight.id, departure.flight.id].includes(flightId),
+  );
+}

@@ -1,5 +1,6 @@
 import { findSavedFlight, type FlightChangeEvent } from "@leylek/shared";
 import { useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
 
 import { useSavedFlights } from "../context/SavedFlightsContext";
 import { type FlightCopy, selectNewestCopy } from "../lib/feedCheckTimes";
@@ -12,6 +13,8 @@ interface FlightState {
   changeEvents: FlightChangeEvent[];
   isOffline: boolean;
   isNotFound: boolean;
+  /** True until the first request for the flight succeeds or fails. Later polls do not set it. */
+  isUpdating: boolean;
   refresh: () => Promise<unknown>;
 }
 
@@ -19,13 +22,24 @@ interface FlightState {
 export function useFlight(flightId: string): FlightState {
   const queryClient = useQueryClient();
   const savedFlight = findSavedFlight(useSavedFlights(), flightId);
-  const { data, feedCheckedAt, isOffline, isNotFound, refresh } = useResource(
+  const { data, feedCheckedAt, isOffline, isNotFound, isFetching, refresh } = useResource(
     getFlightDetailResource(flightId),
   );
+  const [refreshedFlightId, setRefreshedFlightId] = useState<string>();
+  if (!isFetching && refreshedFlightId !== flightId) setRefreshedFlightId(flightId);
+  const isUpdating = refreshedFlightId !== flightId && !isOffline;
+
   const copy = selectNewestCopy([
     data && { flight: data.flight, feedCheckedAt },
     ...findListedCopies(queryClient, flightId),
     savedFlight,
   ]);
-  return { copy, changeEvents: data?.changeEvents ?? [], isOffline, isNotFound, refresh };
+  return {
+    copy,
+    changeEvents: data?.changeEvents ?? [],
+    isOffline,
+    isNotFound,
+    isUpdating,
+    refresh,
+  };
 }

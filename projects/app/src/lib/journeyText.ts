@@ -65,10 +65,22 @@ export function formatGateAdvice(
   return joinDetails(instruction, t("phase.walkEstimate", { duration }));
 }
 
+/** Bags from abroad clear customs here when the domestic destination has no customs office. */
+export function formatBaggageAdvice(
+  { scope, carousel }: Flight,
+  departure: Flight,
+  { t, localize }: Localization,
+): string {
+  const mayNeedCustoms = scope === "international" && departure.scope === "domestic";
+  if (!mayNeedCustoms) return t("phase.throughBaggage", { city: localize(departure.cityName) });
+  const advice = t("phase.customsBaggage");
+  return carousel === null ? advice : `${advice} ${t("phase.customsCarousel", { carousel })}`;
+}
+
 /** Returns "New gate F7. It was A11." while a changed gate or carousel still matters. */
 export function formatChangeNotice(
   flight: Flight,
-  { gateChange }: FlightPhase,
+  { gateChange, onwardLeg }: FlightPhase,
   { t }: Localization,
 ): string | null {
   if (gateChange) {
@@ -79,6 +91,6 @@ export function formatChangeNotice(
     return `${t("flight.newGate", { value: gate })} ${t(previousKey, { value: previousGate })}`;
   }
   const { kind, value, previousValue } = getFlightAssignment(flight);
-  if (kind === "gate" || previousValue === null) return null;
+  if (kind === "gate" || previousValue === null || onwardLeg) return null;
   return `${t("flight.newCarousel", { value })} ${t("flight.previousValue", { value: previousValue })}`;
 }

@@ -2,7 +2,10 @@ import {
   type Flight,
   type FlightPhase,
   formatAirportDate,
+  formatAirportTime,
+  formatDuration,
   getAirportDate,
+  getDelayMinutes,
   getEffectiveTime,
   getPickupWindow,
   STATUS_LABELS,
@@ -24,6 +27,7 @@ const FIXED_TITLE_KEYS = {
   gate_closed: "phase.gateClosedTitle",
   departed: "phase.departedTitle",
   landed: "phase.landedTitle",
+  transfer: "phase.transferTitle",
   cancelled: "phase.cancelledTitle",
   diverted: "phase.divertedTitle",
   no_recent_update: "phase.noUpdateTitle",
@@ -56,6 +60,16 @@ export function formatPhaseTitle(
       const time = getEffectiveTime(flight);
       return joinLabelParts(getRelativeDayName(time, now, t), formatAirportDate(time, language));
     }
+    case "long_delay":
+      return t("phase.longDelayTitle", {
+        duration: formatDuration(getDelayMinutes(flight), language),
+      });
+    case "approaching":
+      return phase.countdownMinutes === null
+        ? t("phase.dueTitle", { time: formatAirportTime(getEffectiveTime(flight)) })
+        : t("phase.arrivalCountdown", {
+            duration: formatDuration(phase.countdownMinutes, language),
+          });
     case "check_in": {
       const counters = flight.checkInCounters && formatCounters(flight.checkInCounters);
       return counters === null
@@ -77,7 +91,12 @@ export function formatPhaseTitle(
   }
 }
 
-function formatPickupAdvice(arrival: Flight, { t }: Localization): string | null {
+function formatArrivalAdvice(
+  arrival: Flight,
+  phase: FlightPhase,
+  { t }: Localization,
+): string | null {
+  if (phase.onwardLeg) return t("phase.inboundAdvice");
   const pickupWindow = getPickupWindow(arrival);
   return pickupWindow && t("phase.pickupEstimate", { window: formatPickupWindow(pickupWindow) });
 }
@@ -88,10 +107,13 @@ export function formatPhaseAdvice(
   phase: FlightPhase,
   localization: Localization,
 ): string | null {
+  const { t } = localization;
   switch (phase.kind) {
+    case "long_delay":
+      return t("phase.longDelayAdvice", { time: formatAirportTime(getEffectiveTime(flight)) });
     case "upcoming":
       return flight.direction === "arrival"
-        ? formatPickupAdvice(flight, localization)
+        ? formatArrivalAdvice(flight, phase, localization)
         : formatCheckInAdvice(flight, phase, localization);
     case "check_in":
       return formatCheckInAdvice(flight, phase, localization);
@@ -102,10 +124,13 @@ export function formatPhaseAdvice(
     case "boarding":
     case "last_call":
       return formatGateAdvice(flight, null, localization);
+    case "approaching":
     case "landed":
     case "carousel":
-      return formatPickupAdvice(flight, localization);
+      return formatArrivalAdvice(flight, phase, localization);
+    case "transfer":
+      return null;
     default:
-      return localization.t(FIXED_ADVICE_KEYS[phase.kind]);
+      return t(FIXED_ADVICE_KEYS[phase.kind]);
   }
 }

@@ -1,14 +1,17 @@
 import {
+  assessConnection,
   findSavedFlight,
   getCarrierByNumber,
   getFlightPhase,
   isDepartureDisrupted,
+  type PlaceType,
 } from "@leylek/shared";
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import FlightAlertsCard from "../components/alerts/FlightAlertsCard";
+import VerdictLink from "../components/connection/VerdictLink";
 import CodeshareCard from "../components/flightDetail/CodeshareCard";
 import DepartureTips from "../components/flightDetail/DepartureTips";
 import DisruptionHelp from "../components/flightDetail/DisruptionHelp";
@@ -29,6 +32,7 @@ import Screen from "../components/ui/Screen";
 import { useNow } from "../context/NowContext";
 import { useSavedFlights } from "../context/SavedFlightsContext";
 import { useServices } from "../context/ServicesContext";
+import { useBookedConnection } from "../hooks/useConnections";
 import { useFlight } from "../hooks/useFlight";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { useLocalization } from "../i18n/useLocalization";
@@ -50,9 +54,12 @@ export default function FlightDetailScreen({
   const now = useNow();
   const openPlace = useOpenPlace();
   const { shareText, webUrl } = useServices();
-  const { copy, changeEvents, isOffline, isNotFound, refresh } = useFlight(route.params.flightId);
+  const { copy, changeEvents, isOffline, isNotFound, isUpdating, refresh } = useFlight(
+    route.params.flightId,
+  );
   const refreshControl = usePullToRefresh(refresh);
   const savedFlight = findSavedFlight(useSavedFlights(), route.params.flightId);
+  const connection = useBookedConnection(route.params.flightId);
 
   if (!copy) {
     return (
@@ -70,14 +77,22 @@ export default function FlightDetailScreen({
 
   const { flight, feedCheckedAt } = copy;
   const carrier = getCarrierByNumber(flight, route.params.flightNumber);
-  const phase = getFlightPhase(flight, now, feedCheckedAt);
+  const phase = getFlightPhase(flight, now, feedCheckedAt, connection?.departure);
+  const isConnectionAtRisk =
+    connection !== undefined &&
+    assessConnection(connection.arrival, connection.departure, now).verdict === "insufficient";
+  // While boarding, the route to the gate matters more than another flight.
+  const isBoarding = phase.kind === "boarding" || phase.kind === "last_call";
 
   function openArticle(articleId: string): void {
     navigation.navigate("Article", { articleId });
   }
 
-  function handleSeeAllPlaces(): void {
-    navigation.popTo("Tabs", { screen: "ShopAndDine", params: { nearFlightId: flight.id } });
+  function handleSeeAllPlaces(placeType: PlaceType): void {
+    navigation.popTo("Tabs", {
+      screen: "ShopAndDine",
+      params: { nearFlightId: flight.id, placeType },
+    });
   }
 
   function handleShare(): void {
@@ -85,12 +100,28 @@ export default function FlightDetailScreen({
     shareText(formatShareText(options, localization)).catch(reportError);
   }
 
+  const disruptionHelp = (isDepartureDisrupted(flight) || isConnectionAtRisk) && (
+    <DisruptionHelp
+      flight={connection?.departure.flight ?? flight}
+      inboundLeg={connection?.arrival}
+      onOpenFlight={(flightId) => navigation.push("FlightDetail", { flightId })}
+      onOpenRights={() => openArticle(RIGHTS_ARTICLE_ID)}
+    />
+  );
+
   return (
     <Screen>
-      <FlightDetailHeader flight={flight} carrier={carrier} />
+      <FlightDetailHeader flight={flight} carrier={carrier} isUpdating={isUpdating} />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
         <FlightPhaseCard flight={flight} phase={phase} />
+        {connection && (
+          <VerdictLink
+            connection={connection}
+            onPress={() => navigation.popTo("Tabs", { screen: "Saved" })}
+          />
+        )}
+        {!isBoarding && disruptionHelp}
         {savedFlight && <FlightAlertsCard savedFlight={savedFlight} />}
         <GateRouteCard flight={flight} phase={phase} />
         <PickupCard
@@ -99,13 +130,7 @@ export default function FlightDetailScreen({
           onOpenParking={() => openArticle(MEETING_ARTICLE_ID)}
           onOpenTransport={() => navigation.navigate("Services", { section: "transport" })}
         />
-        {isDepartureDisrupted(flight) && (
-          <DisruptionHelp
-            flight={flight}
-            onOpenFlight={(flightId) => navigation.push("FlightDetail", { flightId })}
-            onOpenRights={() => openArticle(RIGHTS_ARTICLE_ID)}
-          />
-        )}
+        {isBoarding && disruptionHelp}
         <CodeshareCard flight={flight} leadingNumber={carrier.flightNumber} />
         <DepartureTips flight={flight} phase={phase} onOpenArticle={openArticle} />
         <NearGateSection

@@ -2,7 +2,7 @@ import { buildArrival, buildFlight } from "@leylek/fixtures/factories";
 import { describe, expect, it } from "vitest";
 
 import type { Flight } from "../models";
-import { assessConnection } from "./connectionAssessment";
+import { assessConnection, getDisplayVerdict } from "./connectionAssessment";
 
 const FEED_CHECKED_AT = "2027-01-09T12:00:00+03:00";
 const NOW = new Date(FEED_CHECKED_AT);
@@ -182,5 +182,18 @@ describe("a layover from a 12:40 landing to a 21:40 departure", () => {
     ["13:54", true],
   ])("at %s sets hasTransferTimeElapsed to %j", (clockTime, expected) => {
     expect(assessAt(clockTime).hasTransferTimeElapsed).toBe(expected);
+  });
+});
+
+describe("getDisplayVerdict on stale data", () => {
+  it.each([
+    ["12:52", "unconfirmed"],
+    ["12:53", "marginal"],
+    ["13:44", "insufficient"],
+  ])("shows a landing at %s as %s", (clockTime, expectedVerdict) => {
+    const arrival = buildArrivalLeg({ estimatedTime: `2027-01-09T${clockTime}:00+03:00` });
+    const departure = { ...buildDepartureLeg(), feedCheckedAt: null };
+
+    expect(getDisplayVerdict(assessConnection(arrival, departure, NOW))).toBe(expectedVerdict);
   });
 });

@@ -16,6 +16,7 @@ interface ConnectionStep extends MinuteRange {
 }
 
 export type ConnectionVerdict = "sufficient" | "marginal" | "insufficient";
+export type DisplayVerdict = ConnectionVerdict | "unconfirmed";
 
 /** In descending order of severity. */
 const WARNING_KINDS = [
@@ -111,6 +112,15 @@ function getVerdict(buffer: MinuteRange, warning: ConnectionWarning | null): Con
   if (isBlockingWarning(warning) || buffer.maxMinutes < 0) return "insufficient";
   const isSufficient = warning === null && buffer.minMinutes >= JOURNEY_MINUTES.sufficientBuffer;
   return isSufficient ? "sufficient" : "marginal";
+}
+
+/** Returns `unconfirmed` when stale data alone lowered the verdict. */
+export function getDisplayVerdict({
+  verdict,
+  bufferMinutes,
+}: ConnectionAssessment): DisplayVerdict {
+  const isLowered = verdict === "marginal" && getVerdict(bufferMinutes, null) === "sufficient";
+  return isLowered ? "unconfirmed" : verdict;
 }
 
 function getCityMinutes(layoverMinutes: number, elapsedMinutes: number): number | null {

@@ -1,4 +1,4 @@
-import { buildFlight } from "@leylek/fixtures/factories";
+import { buildArrival, buildFlight } from "@leylek/fixtures/factories";
 import { describe, expect, it } from "vitest";
 
 import type { Flight } from "../models";
@@ -37,6 +37,18 @@ describe("findLaterFlights", () => {
     ];
 
     expect(listLaterIds(candidates)).toEqual(["gatwick", "heathrow"]);
+  });
+
+  it.each([
+    ["16:01", 1],
+    ["16:02", 0],
+  ])("after a landing at %s lists %i flights at 17:00", (clockTime, expectedCount) => {
+    const flight = buildArrival({ scheduledTime: `2027-01-09T${clockTime}:00+03:00` });
+    const inboundLeg = { flight, feedCheckedAt: NOW.toISOString() };
+
+    const flights = findLaterFlights([buildCandidate()], CANCELLED_FLIGHT, NOW, inboundLeg);
+
+    expect(flights).toHaveLength(expectedCount);
   });
 
   it("counts Newark as an airport of New York", () => {

@@ -23,6 +23,10 @@ export const JOURNEY_MINUTES = {
   checkInCloseLead: { international: 60, domestic: 45 },
   /** Be at the gate this long before departure. Turkish Airlines' rule. */
   gateLead: { standard: 20, extraScreening: 30 },
+  /** The gate replaces a long delay on the phase card from this long before departure. */
+  gatePhaseLead: 90,
+  /** The landing replaces the date on the phase card from this long before it. */
+  approachPhaseLead: minutesInHour,
 
   /** The longest scheduled interval between an arrival and a departure that may be a connection. */
   maxConnection: 24 * minutesInHour,

@@ -31,7 +31,9 @@ describe("the phase kind", () => {
   });
 
   it.each<[string, string, Partial<Flight>]>([
-    ["upcoming", "17:50", { carousel: "14" }],
+    ["upcoming", "17:04", { carousel: "14" }],
+    ["approaching", "17:05", { carousel: "14" }],
+    ["approaching", "18:10", {}],
     ["landed", "18:10", { status: "landed" }],
     ["carousel", "18:10", { status: "landed", carousel: "14" }],
     ["carousel", "18:40", { status: "baggage", carousel: "14" }],
@@ -101,8 +103,8 @@ describe("check-in for a 14:50 departure that is delayed to 18:00", () => {
   });
 
   it.each([
-    ["13:49", { kind: "check_in", checkInDeadline: "2027-01-09T13:50:00+03:00" }],
-    ["13:50", { kind: "awaiting_gate", checkInDeadline: null }],
+    ["13:49", { kind: "long_delay", checkInDeadline: "2027-01-09T13:50:00+03:00" }],
+    ["13:50", { kind: "long_delay", checkInDeadline: null }],
   ])("at %s is %j", (clockTime, expectedPhase) => {
     expect(getPhaseAt(flight, clockTime)).toMatchObject(expectedPhase);
   });
@@ -129,5 +131,45 @@ describe("the gate change", () => {
     const flight = buildFlight({ status, gate: "F7", previousGate: "A11" });
 
     expect(getPhaseAt(flight, "14:10").gateChange).toEqual(expectedChange);
+  });
+});
+
+describe("a delayed 14:50 departure from gate F7", () => {
+  it.each<[string, string, Partial<Flight>, string]>([
+    ["16:49", "13:52", {}, "gate"],
+    ["16:50", "13:52", {}, "long_delay"],
+    ["16:50", "15:19", {}, "long_delay"],
+    ["16:50", "15:20", {}, "gate"],
+    ["16:50", "13:52", { passengerInstruction: "go_to_gate" }, "gate"],
+  ])(
+    "expected at %s is, at %s with %j, in phase %s",
+    (estimate, clockTime, overrides, expectedKind) => {
+      const estimatedTime = `2027-01-09T${estimate}:00+03:00`;
+      const flight = buildFlight({ status: "delayed", gate: "F7", estimatedTime, ...overrides });
+
+      expect(getPhaseAt(flight, clockTime).kind).toBe(expectedKind);
+    },
+  );
+});
+
+describe("a connection on one booking", () => {
+  const TIME = "2027-01-09T12:00:00+03:00";
+  const onwardLeg = { flight: buildFlight({ checkInCounters: "F-H" }), feedCheckedAt: TIME };
+
+  it.each([
+    ["on_time", { kind: "upcoming", onwardLeg }],
+    ["baggage", { kind: "transfer", onwardLeg }],
+    ["diverted", { kind: "diverted", onwardLeg: null }],
+  ] as const)("sets the phase of an arrival with status %s", (status, expectedPhase) => {
+    const arrival = buildArrival({ status, carousel: "14" });
+
+    expect(getFlightPhase(arrival, new Date(TIME), TIME, onwardLeg)).toMatchObject(expectedPhase);
+  });
+
+  it("skips check-in for the departure", () => {
+    expect(getFlightPhase(onwardLeg.flight, new Date(TIME), TIME, onwardLeg)).toMatchObject({
+      kind: "awaiting_gate",
+      checkInDeadline: null,
+    });
   });
 });

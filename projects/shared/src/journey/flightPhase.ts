@@ -1,14 +1,23 @@
-import { getDisplayStatus, getEffectiveTime, isFlightDataStale, isFlightPending } from "../flights";
+import {
+  getDelayMinutes,
+  getDisplayStatus,
+  getEffectiveTime,
+  isFlightDataStale,
+  isFlightPending,
+} from "../flights";
 import type { Flight } from "../models";
 import { getAirportDate, getAirportMidnight } from "../time";
+import type { ConnectionLeg } from "./connectionAssessment";
 import { getCheckInDeadline, getGateDeadline } from "./deadlines";
 import { getMinutesBetween, JOURNEY_MINUTES } from "./durations";
 import { type GateChange, getGateChange } from "./gateChange";
 
 /** The fact that leads the phase card. */
 export type FlightPhaseKind =
-  /** The date and time: an arrival that has not landed, or a departure before check-in. */
+  /** The date and time: an arrival over an hour away, or a departure before check-in. */
   | "upcoming"
+  /** A departure that is 2 h or more late, until it is time to go to the gate. */
+  | "long_delay"
   | "check_in"
   /** Check-in has closed, or passengers are called, and the feed has no gate. */
   | "awaiting_gate"
@@ -18,9 +27,13 @@ export type FlightPhaseKind =
   | "last_call"
   | "gate_closed"
   | "departed"
+  /** An arrival that is due within the hour, or overdue. */
+  | "approaching"
   /** Landed, and the feed has no carousel. */
   | "landed"
   | "carousel"
+  /** Landed, with an onward flight on the same booking. */
+  | "transfer"
   | "cancelled"
   | "diverted"
   | "no_recent_update";
@@ -42,14 +55,37 @@ export interface FlightPhase {
   checkInDeadline: string | null;
   /** ISO time; null from that time on, and from the last call. */
   gateDeadline: string | null;
+  /** The departure that an arrival connects to. Its gate replaces the carousel. */
+  onwardLeg: ConnectionLeg | null;
+  /** True for the departure of a connection, whose passengers checked in at their origin. */
+  isOnwardLeg: boolean;
 }
+
+const INBOUND_PHASE_KINDS = new Set<FlightPhaseKind>(["upcoming", "approaching", "transfer"]);
 
 function isBeforeDeadline(deadline: string, now: Date): boolean {
   return now.getTime() < Date.parse(deadline);
 }
 
+export function hasLongDelay(flight: Flight): boolean {
+  return getDelayMinutes(flight) >= JOURNEY_MINUTES.disruptionDelay;
+}
+
+function getRemainingMinutes(flight: Flight, now: Date): number {
+  return getMinutesBetween(now, getEffectiveTime(flight));
+}
+
+function getPreLandingKind(arrival: Flight, now: Date): FlightPhaseKind {
+  const isWithinLead = getRemainingMinutes(arrival, now) <= JOURNEY_MINUTES.approachPhaseLead;
+  return isWithinLead ? "approaching" : "upcoming";
+}
+
 function getPreBoardingKind(departure: Flight, now: Date): FlightPhaseKind {
   const { gate, checkInCounters, passengerInstruction, scheduledTime } = departure;
+  const isGateDue =
+    passengerInstruction === "go_to_gate" ||
+    getRemainingMinutes(departure, now) <= JOURNEY_MINUTES.gatePhaseLead;
+  if (hasLongDelay(departure) && !isGateDue) return "long_delay";
   if (gate !== null) return getGateChange(departure) ? "gate_changed" : "gate";
   if (passengerInstruction === "go_to_gate") return "awaiting_gate";
   if (!isBeforeDeadline(getCheckInDeadline(departure), now)) return "awaiting_gate";
@@ -73,12 +109,21 @@ function getPhaseKind(flight: Flight, now: Date): FlightPhaseKind {
     case "baggage":
       return flight.carousel === null ? "landed" : "carousel";
     default:
-      return flight.direction === "arrival" ? "upcoming" : getPreBoardingKind(flight, now);
+      return flight.direction === "arrival"
+        ? getPreLandingKind(flight, now)
+        : getPreBoardingKind(flight, now);
   }
 }
 
+/** A connecting passenger skips baggage reclaim and check-in. */
+function getConnectingPhaseKind(flight: Flight, now: Date): FlightPhaseKind {
+  const kind = getPhaseKind(flight, now);
+  if (kind === "landed" || kind === "carousel") return "transfer";
+  return kind === "check_in" ? "awaiting_gate" : kind;
+}
+
 function getCountdownMinutes(flight: Flight, now: Date): number | null {
-  const minutes = getMinutesBetween(now, getEffectiveTime(flight));
+  const minutes = getRemainingMinutes(flight, now);
   return minutes > 0 && minutes <= JOURNEY_MINUTES.countdownHorizon ? minutes : null;
 }
 
@@ -101,13 +146,18 @@ export function isBeforeBoarding(flight: Flight, now: Date): boolean {
   );
 }
 
-/** `feedCheckedAt` is the time of the feed read that `flight` reflects. */
+/**
+ * `feedCheckedAt` is the time of the feed read that `flight` reflects. `onwardLeg` is the departure
+ * of the connection on one booking that `flight` is either leg of.
+ */
 export function getFlightPhase(
   flight: Flight,
   now: Date,
   feedCheckedAt: string | null,
+  onwardLeg: ConnectionLeg | null = null,
 ): FlightPhase {
-  const kind = getPhaseKind(flight, now);
+  const kind = onwardLeg ? getConnectingPhaseKind(flight, now) : getPhaseKind(flight, now);
+  const isOnwardLeg = onwardLeg?.flight.id === flight.id;
   const isActive = isFlightPending(flight, now) && kind !== "gate_closed";
   const isActiveDeparture = isActive && flight.direction === "departure";
   const checkInDeadline = getCheckInDeadline(flight);
@@ -115,7 +165,7 @@ export function getFlightPhase(
 
   const hasCountdown = isActive && !isFlightDataStale(feedCheckedAt, now);
   const hasCheckInDeadline =
-    isBeforeBoarding(flight, now) && isBeforeDeadline(checkInDeadline, now);
+    !isOnwardLeg && isBeforeBoarding(flight, now) && isBeforeDeadline(checkInDeadline, now);
   const hasGateDeadline =
     isActiveDeparture && kind !== "last_call" && isBeforeDeadline(gateDeadline, now);
   return {
@@ -125,5 +175,7 @@ export function getFlightPhase(
     gateChange: isActiveDeparture ? getGateChange(flight) : null,
     checkInDeadline: hasCheckInDeadline ? checkInDeadline : null,
     gateDeadline: hasGateDeadline ? gateDeadline : null,
+    onwardLeg: !isOnwardLeg && INBOUND_PHASE_KINDS.has(kind) ? onwardLeg : null,
+    isOnwardLeg,
   };
 }

@@ -2,15 +2,17 @@ import {
   assessConnection,
   type ConnectionAnswer,
   formatDuration,
+  isCancelledOrDiverted,
   isConnectionConfirmed,
 } from "@leylek/shared";
 import Landmark from "lucide-react-native/icons/landmark";
+import PlaneTakeoff from "lucide-react-native/icons/plane-takeoff";
 import { type ReactElement, useState } from "react";
 
 import { useNow } from "../../context/NowContext";
 import type { ConnectionsState, SavedConnection } from "../../hooks/useConnections";
 import { useLocalization } from "../../i18n/useLocalization";
-import { useAppNavigation } from "../../navigation/useAppNavigation";
+import { useAppNavigation, useOpenFlight } from "../../navigation/useAppNavigation";
 import SwipeableFlightRow from "../saved/SwipeableFlightRow";
 import Card from "../ui/Card";
 import Divider from "../ui/Divider";
@@ -29,8 +31,9 @@ export default function ConnectionCard({
   connection,
   onAnswer,
 }: ConnectionCardProps): ReactElement {
-  const { t, language } = useLocalization();
+  const { t, language, localize } = useLocalization();
   const navigation = useAppNavigation();
+  const openFlight = useOpenFlight();
   const now = useNow();
   const [isEditing, setIsEditing] = useState(false);
   const { id, arrival, departure, answer } = connection;
@@ -41,11 +44,25 @@ export default function ConnectionCard({
 
   function renderCheck(): ReactElement {
     const assessment = assessConnection(arrival, departure, now);
-    const { cityMinutes } = assessment;
+    const { verdict, cityMinutes } = assessment;
+    const hasLaterFlightsLink =
+      verdict === "insufficient" && !isCancelledOrDiverted(arrival.flight);
     return (
       <>
         <ConnectionSummary connection={connection} assessment={assessment} />
         <Divider />
+        {hasLaterFlightsLink && (
+          <>
+            <LinkRow
+              icon={PlaneTakeoff}
+              hue="blue"
+              title={t("journey.laterFlights", { city: localize(departure.flight.cityName) })}
+              detail={t("connection.laterFlightsDetail")}
+              onPress={() => openFlight(departure.flight.id, departure.savedNumber)}
+            />
+            <Divider />
+          </>
+        )}
         {cityMinutes !== null && (
           <>
             <LinkRow

@@ -1,6 +1,7 @@
 import {
   type ConnectionAssessment,
   formatDuration,
+  getDisplayVerdict,
   isBlockingWarning,
   JOURNEY_MINUTES,
 } from "@leylek/shared";
@@ -32,7 +33,8 @@ export default function ConnectionSummary({
 }: ConnectionSummaryProps): ReactElement {
   const localization = useLocalization();
   const { t, language } = localization;
-  const { verdict, warning, layoverMinutes } = assessment;
+  const { warning, layoverMinutes } = assessment;
+  const verdict = getDisplayVerdict(assessment);
   const hasLayover = layoverMinutes >= 0 && !isBlockingWarning(warning);
   const caption = joinDetails(
     t("connection.title"),

@@ -33,8 +33,8 @@ export default function DepartureTips({
   const tips = ARTICLE_IDS[flight.scope].flatMap((articleId) =>
     articles.filter(({ id }) => id === articleId),
   );
-  if (flight.direction === "arrival" || !TIP_PHASE_KINDS.has(phase.kind) || tips.length === 0)
-    return null;
+  if (flight.direction === "arrival" || phase.isOnwardLeg) return null;
+  if (!TIP_PHASE_KINDS.has(phase.kind) || tips.length === 0) return null;
 
   return (
     <>

@@ -1,4 +1,9 @@
-import { findLaterFlights, type Flight } from "@leylek/shared";
+import {
+  type ConnectionLeg,
+  findLaterFlights,
+  type Flight,
+  isCancelledOrDiverted,
+} from "@leylek/shared";
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -21,19 +26,26 @@ const MAX_FLIGHT_COUNT = 5;
 
 interface DisruptionHelpProps {
   flight: Flight;
+  /** The arrival that connects to `flight`. */
+  inboundLeg?: ConnectionLeg;
   onOpenFlight: (flightId: string, flightNumber: string) => void;
   onOpenRights: () => void;
 }
 
 export default function DisruptionHelp({
   flight,
+  inboundLeg,
   onOpenFlight,
   onOpenRights,
 }: DisruptionHelpProps): ReactElement {
   const { t, localize } = useLocalization();
   const now = useNow();
   const lists = useFlightLists(["departure"]);
-  const laterFlights = findLaterFlights(lists.flights, flight, now).slice(0, MAX_FLIGHT_COUNT);
+  const laterFlights = findLaterFlights(lists.flights, flight, now, inboundLeg).slice(
+    0,
+    MAX_FLIGHT_COUNT,
+  );
+  const isInboundInterrupted = inboundLeg && isCancelledOrDiverted(inboundLeg.flight);
 
   /** Returns null while the lists load. */
   function getListNote(): string | null {
@@ -80,7 +92,7 @@ export default function DisruptionHelp({
           onPress={onOpenRights}
         />
       </Card>
-      {flight.status !== "departed" && (
+      {flight.status !== "departed" && !isInboundInterrupted && (
         <>
           <SectionHeader title={t("journey.laterFlights", { city: localize(flight.cityName) })} />
           {renderLaterFlights()}

@@ -18,13 +18,16 @@ const LOGO_SIZE = 40;
 interface FlightDetailHeaderProps {
   flight: Flight;
   carrier: CodeshareRef;
+  /** "Updating…" then replaces the airline, so that the layout does not move. */
+  isUpdating: boolean;
 }
 
 export default function FlightDetailHeader({
   flight,
   carrier,
+  isUpdating,
 }: FlightDetailHeaderProps): ReactElement {
-  const { language } = useLocalization();
+  const { t, language } = useLocalization();
   const getAirlineName = useAirlineNames();
   const layoutMode = useLayoutMode();
   return (
@@ -32,7 +35,7 @@ export default function FlightDetailHeader({
       title={formatFlightTitle(flight, carrier.flightNumber, language)}
       subtitle={joinDetails(
         formatAirportDate(flight.scheduledTime, language),
-        getAirlineName(carrier),
+        isUpdating ? t("flight.updating") : getAirlineName(carrier),
       )}
     >
       {layoutMode !== "stacked" && <AirlineLogo carrier={carrier} size={LOGO_SIZE} />}

@@ -1,11 +1,16 @@
+import Luggage from "lucide-react-native/icons/luggage";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useLayoutMode } from "../../hooks/useLayoutMode";
+import { useLocalization } from "../../i18n/useLocalization";
+import { formatBaggageAdvice } from "../../lib/journeyText";
 import { SPACING } from "../../theme/layout";
+import AdviceNote from "../journey/AdviceNote";
 import AssignmentFact from "../journey/AssignmentFact";
 import CheckInFact from "../journey/CheckInFact";
 import FactRow from "../journey/FactRow";
+import OnwardGateFact from "../journey/OnwardGateFact";
 import type { PhaseProps } from "../journey/phaseAppearance";
 import PhaseHeadline from "../journey/PhaseHeadline";
 import PhaseNotes from "../journey/PhaseNotes";
@@ -18,7 +23,11 @@ import FlightRoute from "./FlightRoute";
 
 /** With little space, the route and the counters move below the time, the gate and the status. */
 export default function FlightPhaseCard({ flight, phase }: PhaseProps): ReactElement {
+  const localization = useLocalization();
   const isRegular = useLayoutMode() === "regular";
+  const { kind, onwardLeg } = phase;
+  // The headline of an approaching arrival is its countdown.
+  const countdownMinutes = kind === "approaching" ? null : phase.countdownMinutes;
   const route = <FlightRoute flight={flight} />;
 
   return (
@@ -35,11 +44,20 @@ export default function FlightPhaseCard({ flight, phase }: PhaseProps): ReactEle
           <FactRow>
             <TimeFact flight={flight} />
             {isRegular && <CheckInFact flight={flight} phase={phase} />}
-            <AssignmentFact flight={flight} phase={phase} />
+            {onwardLeg ? (
+              <OnwardGateFact leg={onwardLeg} />
+            ) : (
+              <AssignmentFact flight={flight} phase={phase} />
+            )}
           </FactRow>
-          <PhaseStatusLine flight={flight} countdownMinutes={phase.countdownMinutes} />
+          <PhaseStatusLine flight={flight} countdownMinutes={countdownMinutes} />
         </View>
         <PhaseNotes flight={flight} phase={phase} />
+        {onwardLeg && (
+          <AdviceNote icon={Luggage}>
+            {formatBaggageAdvice(flight, onwardLeg.flight, localization)}
+          </AdviceNote>
+        )}
         <PhaseProgress flight={flight} phase={phase} />
         {!isRegular && (
           <>

@@ -18,6 +18,7 @@ import Caption from "../ui/Caption";
 import Card from "../ui/Card";
 
 const ROUTE_PHASE_KINDS = new Set<FlightPhaseKind>([
+  "long_delay",
   "gate",
   "gate_changed",
   "boarding",

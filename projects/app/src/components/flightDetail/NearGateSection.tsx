@@ -1,4 +1,4 @@
-import type { Flight } from "@leylek/shared";
+import type { Flight, PlaceType } from "@leylek/shared";
 import type { ReactElement } from "react";
 
 import { usePlacesNearGate } from "../../hooks/usePlacesNearGate";
@@ -12,7 +12,12 @@ interface NearGateSectionProps {
   flight: Flight;
   onOpenPlace: (placeId: string) => void;
   /** Shop & Dine has its filter for saved flights only. */
-  onSeeAll?: () => void;
+  onSeeAll?: (placeType: PlaceType) => void;
+}
+
+/** The first type wins a tie. Undefined when `types` is empty. */
+function findMajorityType(types: PlaceType[]): PlaceType | undefined {
+  return types.find((type) => types.filter((other) => other === type).length >= types.length / 2);
 }
 
 export default function NearGateSection({
@@ -21,13 +26,17 @@ export default function NearGateSection({
   onSeeAll,
 }: NearGateSectionProps): ReactElement | null {
   const { t } = useLocalization();
-  const nearbyPlaces = usePlacesNearGate(flight);
-  if (nearbyPlaces.length === 0) return null;
+  const nearbyPlaces = usePlacesNearGate(flight).slice(0, MAX_PLACE_COUNT);
+  const placeType = findMajorityType(nearbyPlaces.map(({ place }) => place.type));
+  if (placeType === undefined) return null;
 
   return (
     <>
-      <SectionHeader title={t("journey.nearGate")} onSeeAll={onSeeAll} />
-      {nearbyPlaces.slice(0, MAX_PLACE_COUNT).map(({ place, distanceMeters }) => (
+      <SectionHeader
+        title={t("journey.nearGate")}
+        onSeeAll={onSeeAll && (() => onSeeAll(placeType))}
+      />
+      {nearbyPlaces.map(({ place, distanceMeters }) => (
         <PlaceRow
           key={place.id}
           place={place}

@@ -26,7 +26,7 @@ export default function PickupCard({
 }: PickupCardProps): ReactElement | null {
   const { t, language } = useLocalization();
   const pickupWindow = getPickupWindow(flight);
-  if (!pickupWindow || phase.kind === "no_recent_update") return null;
+  if (!pickupWindow || phase.kind === "no_recent_update" || phase.onwardLeg) return null;
 
   return (
     <Card isPadded={false}>

@@ -21,6 +21,8 @@ const INACTIVE_PHASE_KINDS = new Set<FlightPhaseKind>([
 interface AssignmentFactProps extends PhaseProps {
   /** Adds a replaced gate or carousel to the caption. */
   hasPreviousValue?: boolean;
+  /** Replaces "Gate" or "Carousel". */
+  caption?: string;
 }
 
 /** The gate of a departure or the carousel of an arrival. */
@@ -28,10 +30,11 @@ export default function AssignmentFact({
   flight,
   phase,
   hasPreviousValue = false,
+  caption,
 }: AssignmentFactProps): ReactElement | null {
   const { t } = useLocalization();
   const { kind, value, previousValue } = getFlightAssignment(flight);
-  const name = t(`flight.${kind}`);
+  const name = caption ?? t(`flight.${kind}`);
 
   if (INACTIVE_PHASE_KINDS.has(phase.kind)) {
     if (value === null) return null;

@@ -17,7 +17,8 @@ export default function CheckInFact({
   const { t } = useLocalization();
   const counters = flight.checkInCounters && formatCounters(flight.checkInCounters);
   const isClosed = phase.checkInDeadline === null;
-  if (flight.direction === "arrival" || phase.kind === "cancelled") return null;
+  if (flight.direction === "arrival" || phase.kind === "cancelled" || phase.isOnwardLeg)
+    return null;
   if (counters === null && isClosed) return null;
 
   return (

@@ -7,6 +7,7 @@ import AppText from "../ui/AppText";
 import AssignmentFact from "./AssignmentFact";
 import CheckInFact from "./CheckInFact";
 import Fact from "./Fact";
+import OnwardGateFact from "./OnwardGateFact";
 import type { PhaseProps } from "./phaseAppearance";
 
 /** The one fact beside the time on Home: a later date, the counters, the gate or the carousel. */
@@ -18,6 +19,7 @@ export default function LeadingFact({ flight, phase }: PhaseProps): ReactElement
   if (phase.kind === "check_in")
     return <CheckInFact flight={flight} phase={phase} layout="trailing" />;
   if (phase.kind !== "upcoming" || isToday) {
+    if (phase.onwardLeg) return <OnwardGateFact leg={phase.onwardLeg} />;
     return <AssignmentFact flight={flight} phase={phase} hasPreviousValue />;
   }
   return (

@@ -10,6 +10,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useNow } from "../../context/NowContext";
 import { useAirlineNames } from "../../hooks/useAirlines";
+import { useBookedConnection } from "../../hooks/useConnections";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { getRelativeDayName } from "../../lib/dayLabels";
@@ -50,8 +51,9 @@ export default function NextFlightCard({
   const now = useNow();
   const getAirlineName = useAirlineNames();
   const layoutMode = useLayoutMode();
+  const connection = useBookedConnection(flight.id);
 
-  const phase = getFlightPhase(flight, now, feedCheckedAt);
+  const phase = getFlightPhase(flight, now, feedCheckedAt, connection?.departure);
   const { icon, tone } = PHASE_APPEARANCES[phase.kind];
   const phaseTitle = formatPhaseTitle(flight, phase, now, localization);
   const advice = formatPhaseAdvice(flight, phase, localization);
@@ -85,8 +87,8 @@ export default function NextFlightCard({
           </View>
           {layoutMode === "regular" && <FlightStatusChip flight={flight} />}
         </View>
-        {tone === "danger" && (
-          <AppText variant="heading" color="danger">
+        {(tone === "danger" || phase.kind === "long_delay") && (
+          <AppText variant="heading" color={tone === "danger" ? "danger" : "warning"}>
             {phaseTitle}
           </AppText>
         )}

@@ -1,6 +1,7 @@
 import { formatAirportDate } from "@leylek/shared";
 import Luggage from "lucide-react-native/icons/luggage";
 import Moon from "lucide-react-native/icons/moon";
+import Signpost from "lucide-react-native/icons/signpost";
 import type { ReactElement } from "react";
 
 import { useLocalization } from "../../i18n/useLocalization";
@@ -8,13 +9,13 @@ import { formatCheckInAdvice } from "../../lib/journeyText";
 import AdviceNote from "./AdviceNote";
 import type { PhaseProps } from "./phaseAppearance";
 
-/** The night of a departure, and its check-in deadline when an early gate leads the card. */
+/** What the headline leaves out for a departure: its night, its check-in deadline or the transfer. */
 export default function PhaseNotes({ flight, phase }: PhaseProps): ReactElement {
   const localization = useLocalization();
   const { t, language } = localization;
   const { departureNight } = phase;
-  const checkInAdvice =
-    flight.gate === null ? null : formatCheckInAdvice(flight, phase, localization);
+  const isCheckInLeading = phase.kind === "upcoming" || phase.kind === "check_in";
+  const checkInAdvice = isCheckInLeading ? null : formatCheckInAdvice(flight, phase, localization);
   return (
     <>
       {departureNight && (
@@ -26,6 +27,9 @@ export default function PhaseNotes({ flight, phase }: PhaseProps): ReactElement 
         </AdviceNote>
       )}
       {checkInAdvice !== null && <AdviceNote icon={Luggage}>{checkInAdvice}</AdviceNote>}
+      {phase.isOnwardLeg && phase.gateDeadline !== null && (
+        <AdviceNote icon={Signpost}>{t("phase.onwardAdvice")}</AdviceNote>
+      )}
     </>
   );
 }

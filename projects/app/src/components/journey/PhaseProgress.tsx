@@ -17,18 +17,20 @@ interface Step {
   phaseKinds: FlightPhaseKind[];
 }
 
-const STEPS: Record<Direction, Step[]> = {
+const LANDING_STEPS: Step[] = [
+  { labelKey: "phase.expectedStep", phaseKinds: ["upcoming", "approaching"] },
+  { labelKey: "phase.landedStep", phaseKinds: ["landed"] },
+];
+
+const STEPS: Record<Direction | "transfer", Step[]> = {
   departure: [
     { labelKey: "phase.checkInStep", phaseKinds: ["check_in"] },
     { labelKey: "phase.gateStep", phaseKinds: ["awaiting_gate", "gate", "gate_changed"] },
     { labelKey: "phase.boardingStep", phaseKinds: ["boarding", "last_call", "gate_closed"] },
     { labelKey: "phase.departedStep", phaseKinds: ["departed"] },
   ],
-  arrival: [
-    { labelKey: "phase.expectedStep", phaseKinds: ["upcoming"] },
-    { labelKey: "phase.landedStep", phaseKinds: ["landed"] },
-    { labelKey: "phase.baggageStep", phaseKinds: ["carousel"] },
-  ],
+  arrival: [...LANDING_STEPS, { labelKey: "phase.baggageStep", phaseKinds: ["carousel"] }],
+  transfer: [...LANDING_STEPS, { labelKey: "phase.transferStep", phaseKinds: ["transfer"] }],
 };
 
 /** A departure before check-in has no current step. An interrupted flight shows no steps. */
@@ -36,7 +38,7 @@ export default function PhaseProgress({ flight, phase }: PhaseProps): ReactEleme
   const styles = useStyles();
   const { t } = useLocalization();
   const labelVariant = useLayoutMode() === "regular" ? "chip" : "micro";
-  const steps = STEPS[flight.direction];
+  const steps = STEPS[phase.onwardLeg ? "transfer" : flight.direction];
   // A gate can be announced while check-in is still open.
   const isCheckInOpen =
     phase.checkInDeadline !== null && flight.passengerInstruction === "check_in_open";

@@ -12,6 +12,7 @@ import Luggage from "lucide-react-native/icons/luggage";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import PlaneLanding from "lucide-react-native/icons/plane-landing";
 import PlaneTakeoff from "lucide-react-native/icons/plane-takeoff";
+import Signpost from "lucide-react-native/icons/signpost";
 import Split from "lucide-react-native/icons/split";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
@@ -23,6 +24,7 @@ export interface PhaseProps {
 
 export const PHASE_APPEARANCES: Record<FlightPhaseKind, { icon: LucideIcon; tone: Tone }> = {
   upcoming: { icon: CalendarClock, tone: "neutral" },
+  long_delay: { icon: ClockAlert, tone: "warning" },
   check_in: { icon: Luggage, tone: "success" },
   awaiting_gate: { icon: Hourglass, tone: "neutral" },
   gate: { icon: Footprints, tone: "info" },
@@ -31,8 +33,10 @@ export const PHASE_APPEARANCES: Record<FlightPhaseKind, { icon: LucideIcon; tone
   last_call: { icon: Megaphone, tone: "danger" },
   gate_closed: { icon: DoorClosed, tone: "neutral" },
   departed: { icon: PlaneTakeoff, tone: "neutral" },
+  approaching: { icon: PlaneLanding, tone: "info" },
   landed: { icon: PlaneLanding, tone: "success" },
   carousel: { icon: BaggageClaim, tone: "success" },
+  transfer: { icon: Signpost, tone: "info" },
   cancelled: { icon: CircleX, tone: "danger" },
   diverted: { icon: Split, tone: "danger" },
   no_recent_update: { icon: ClockAlert, tone: "neutral" },

@@ -17,6 +17,7 @@ export const connection = defineMessages({
   sufficient: { en: "Comfortable", tr: "Rahat" },
   marginal: { en: "Tight", tr: "Süre dar" },
   insufficient: { en: "At risk", tr: "Riskli" },
+  unconfirmed: { en: "Can’t confirm", tr: "Doğrulanamıyor" },
 
   surplus: { en: "{{duration}} to spare", tr: "{{duration}} pay var" },
   possibleSurplus: { en: "Up to {{duration}} to spare", tr: "En çok {{duration}} pay var" },
@@ -73,6 +74,7 @@ export const connection = defineMessages({
     en: "On separate tickets you collect your bags and check in again. From abroad, that means entering Türkiye: check whether you need a visa.",
     tr: "Ayrı biletlerde bagajınızı alıp yeniden check-in yaparsınız. Yurt dışından geliyorsanız Türkiye’ye giriş yapacağınız için vize kuralları geçerlidir.",
   },
+  laterFlightsDetail: { en: "In case you need to rebook", tr: "Uçuş değişikliği gerekirse" },
   cityTime: { en: "About {{duration}} in the city", tr: "Şehirde ~{{duration}}" },
   longLayover: { en: "A long wait", tr: "Aktarma süreniz uzun" },
   layoverTips: { en: "Read the layover tips", tr: "Aktarma önerilerini okuyun" },

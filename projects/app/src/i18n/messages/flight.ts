@@ -19,6 +19,7 @@ export const flight = defineMessages({
   previousValue: { en: "It was {{value}}.", tr: "Önceki: {{value}}." },
   mainTerminal: { en: "Main terminal", tr: "Ana terminal" },
   updatedAt: { en: "Updated {{time}}", tr: "Güncelleme {{time}}" },
+  updating: { en: "Updating…", tr: "Yenileniyor…" },
   share: { en: "Share", tr: "Paylaş" },
   notFoundTitle: { en: "Flight not found", tr: "Uçuş bulunamadı" },
   notFoundMessage: {

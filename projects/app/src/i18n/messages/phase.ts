@@ -2,6 +2,7 @@ import { defineMessages } from "../defineMessages";
 
 export const phase = defineMessages({
   tonightTitle: { en: "Tonight, after midnight", tr: "Bu gece yarısından sonra" },
+  longDelayTitle: { en: "Delayed by {{duration}}", tr: "{{duration}} gecikmeli" },
   checkInTitle: { en: "Check-in counters {{counters}}", tr: "Check-in kontuarı {{counters}}" },
   checkInOpenTitle: { en: "Check-in has opened", tr: "Check-in başladı" },
   awaitingGateTitle: { en: "Waiting for the gate", tr: "Kapı bilgisi bekleniyor" },
@@ -12,6 +13,8 @@ export const phase = defineMessages({
   lastCallTitle: { en: "Last call at gate {{gate}}", tr: "Son çağrı: kapı {{gate}}" },
   gateClosedTitle: { en: "Boarding has ended", tr: "Biniş sona erdi" },
   departedTitle: { en: "This flight has left", tr: "Uçak kalktı" },
+  dueTitle: { en: "Due to land at {{time}}", tr: "Beklenen iniş {{time}}" },
+  transferTitle: { en: "Follow the transfer signs", tr: "Aktarma tabelalarını izleyin" },
   landedTitle: { en: "Landed in Istanbul", tr: "Uçak İstanbul’a indi" },
   carouselTitle: { en: "Bags at carousel {{carousel}}", tr: "Bagaj bandı {{carousel}}" },
   cancelledTitle: { en: "This flight is cancelled", tr: "Uçuş iptal edildi" },
@@ -37,6 +40,30 @@ export const phase = defineMessages({
   pickupEstimate: {
     en: "In the arrivals hall around {{window}}",
     tr: "Gelen yolcu salonuna tahmini çıkış {{window}}",
+  },
+  longDelayAdvice: {
+    en: "Now leaves at {{time}}. That may change again.",
+    tr: "Yeni kalkış saati {{time}}. Yeniden değişebilir.",
+  },
+  inboundAdvice: {
+    en: "After landing, follow the transfer signs.",
+    tr: "İnişten sonra aktarma tabelalarını izleyin.",
+  },
+  onwardAdvice: {
+    en: "You’re connecting: follow the transfer signs.",
+    tr: "Bu uçuş için aktarma tabelalarını izleyin.",
+  },
+  throughBaggage: {
+    en: "Bags usually go straight on to {{city}}.",
+    tr: "Bagajınız genellikle {{city}} uçuşuna aktarılır.",
+  },
+  customsBaggage: {
+    en: "Ask the airline whether to collect your bags here for customs.",
+    tr: "Bagajınızı gümrük için burada alıp almayacağınızı havayoluna sorun.",
+  },
+  customsCarousel: {
+    en: "If so, use carousel {{carousel}}.",
+    tr: "Alacaksanız: bant {{carousel}}.",
   },
   missedAdvice: {
     en: "If you missed it, go to your airline’s desk.",
@@ -66,6 +93,7 @@ export const phase = defineMessages({
   tonight: { en: "Tonight", tr: "Bu gece" },
   departureCountdown: { en: "Departs in {{duration}}", tr: "Kalkışa {{duration}}" },
   arrivalCountdown: { en: "Lands in {{duration}}", tr: "İnişe {{duration}}" },
+  onwardGate: { en: "Next gate", tr: "Sonraki kapı" },
   previousValue: { en: "was {{value}}", tr: "önceki {{value}}" },
 
   progress: {
@@ -78,5 +106,6 @@ export const phase = defineMessages({
   departedStep: { en: "Departed", tr: "Kalkış" },
   expectedStep: { en: "Expected", tr: "Bekleniyor" },
   landedStep: { en: "Landed", tr: "İniş" },
+  transferStep: { en: "Transfer", tr: "Aktarma" },
   baggageStep: { en: "Baggage", tr: "Bagaj" },
 });

@@ -33,8 +33,9 @@ export function assignLogos(flight, airlines) {
 function areVisibleImagesLoaded() {
   return [...document.images].every((image) => {
     const { top, left, bottom, right } = image.getBoundingClientRect();
-    const isVisible = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
-    return image.complete || !isVisible;
+    const isInViewport = bottom > 0 && right > 0 && top < innerHeight && left < innerWidth;
+    // A covered screen keeps its layout, but never loads its lazy images.
+    return image.complete || !isInViewport || !image.checkVisibility();
   });
 }
 

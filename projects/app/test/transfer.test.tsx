@@ -101,3 +101,13 @@ it.each([
     await waitFor(() => expect(listFlightNumbers()).toEqual(["TK0011"]));
   },
 );
+
+it("warns on the phase card when the connection is at risk", async () => {
+  await renderConnection({ arrival: { estimatedTime: "2027-01-09T20:05:00+03:00" } });
+
+  await openFlight("TK0001");
+
+  expect(
+    await screen.findByText(/^Your connection is at risk\. Tell the cabin crew/),
+  ).toBeOnTheScreen();
+});

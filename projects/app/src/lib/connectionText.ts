@@ -1,4 +1,5 @@
 import {
+  assessConnection,
   type ConnectionAssessment,
   formatAirportTime,
   formatDuration,
@@ -65,4 +66,15 @@ export function formatConnectionAdvice(
   return t("connection.possibleDeficit", {
     duration: formatDuration(-bufferMinutes.minMinutes, language),
   });
+}
+
+/** Returns null unless `connection` is at risk. */
+export function formatRiskAdvice(
+  connection: SavedConnection,
+  now: Date,
+  localization: Localization,
+): string | null {
+  const assessment = assessConnection(connection.arrival, connection.departure, now);
+  if (assessment.verdict !== "insufficient") return null;
+  return formatConnectionAdvice(connection, assessment, localization);
 }

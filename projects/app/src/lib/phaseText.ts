@@ -34,6 +34,7 @@ const FIXED_TITLE_KEYS = {
 } as const;
 
 const FIXED_ADVICE_KEYS = {
+  long_delay: "phase.longDelayAdvice",
   gate_closed: "phase.missedAdvice",
   departed: "phase.missedAdvice",
   cancelled: "phase.cancelledAdvice",
@@ -107,10 +108,7 @@ export function formatPhaseAdvice(
   phase: FlightPhase,
   localization: Localization,
 ): string | null {
-  const { t } = localization;
   switch (phase.kind) {
-    case "long_delay":
-      return t("phase.longDelayAdvice", { time: formatAirportTime(getEffectiveTime(flight)) });
     case "upcoming":
       return flight.direction === "arrival"
         ? formatArrivalAdvice(flight, phase, localization)
@@ -131,6 +129,6 @@ export function formatPhaseAdvice(
     case "transfer":
       return null;
     default:
-      return t(FIXED_ADVICE_KEYS[phase.kind]);
+      return localization.t(FIXED_ADVICE_KEYS[phase.kind]);
   }
 }

@@ -1,5 +1,4 @@
 import {
-  assessConnection,
   findSavedFlight,
   getCarrierByNumber,
   getFlightPhase,
@@ -36,6 +35,7 @@ import { useBookedConnection } from "../hooks/useConnections";
 import { useFlight } from "../hooks/useFlight";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { useLocalization } from "../i18n/useLocalization";
+import { formatRiskAdvice } from "../lib/connectionText";
 import { formatShareText } from "../lib/flightFacts";
 import { reportError } from "../lib/reportError";
 import type { StackScreenProps } from "../navigation/types";
@@ -78,9 +78,7 @@ export default function FlightDetailScreen({
   const { flight, feedCheckedAt } = copy;
   const carrier = getCarrierByNumber(flight, route.params.flightNumber);
   const phase = getFlightPhase(flight, now, feedCheckedAt, connection?.departure);
-  const isConnectionAtRisk =
-    connection !== undefined &&
-    assessConnection(connection.arrival, connection.departure, now).verdict === "insufficient";
+  const riskAdvice = connection ? formatRiskAdvice(connection, now, localization) : null;
   // While boarding, the route to the gate matters more than another flight.
   const isBoarding = phase.kind === "boarding" || phase.kind === "last_call";
 
@@ -100,7 +98,7 @@ export default function FlightDetailScreen({
     shareText(formatShareText(options, localization)).catch(reportError);
   }
 
-  const disruptionHelp = (isDepartureDisrupted(flight) || isConnectionAtRisk) && (
+  const disruptionHelp = (isDepartureDisrupted(flight) || riskAdvice !== null) && (
     <DisruptionHelp
       flight={connection?.departure.flight ?? flight}
       inboundLeg={connection?.arrival}
@@ -114,7 +112,7 @@ export default function FlightDetailScreen({
       <FlightDetailHeader flight={flight} carrier={carrier} isUpdating={isUpdating} />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
-        <FlightPhaseCard flight={flight} phase={phase} />
+        <FlightPhaseCard flight={flight} phase={phase} riskAdvice={riskAdvice} />
         {connection && (
           <VerdictLink
             connection={connection}

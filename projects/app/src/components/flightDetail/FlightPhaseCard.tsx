@@ -1,4 +1,5 @@
 import Luggage from "lucide-react-native/icons/luggage";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -21,8 +22,17 @@ import Card from "../ui/Card";
 import Divider from "../ui/Divider";
 import FlightRoute from "./FlightRoute";
 
+interface FlightPhaseCardProps extends PhaseProps {
+  /** What to do about the flight's connection. Null unless it is at risk. */
+  riskAdvice: string | null;
+}
+
 /** With little space, the route and the counters move below the time, the gate and the status. */
-export default function FlightPhaseCard({ flight, phase }: PhaseProps): ReactElement {
+export default function FlightPhaseCard({
+  flight,
+  phase,
+  riskAdvice,
+}: FlightPhaseCardProps): ReactElement {
   const localization = useLocalization();
   const isRegular = useLayoutMode() === "regular";
   const { kind, onwardLeg } = phase;
@@ -52,8 +62,13 @@ export default function FlightPhaseCard({ flight, phase }: PhaseProps): ReactEle
           </FactRow>
           <PhaseStatusLine flight={flight} countdownMinutes={countdownMinutes} />
         </View>
+        {riskAdvice !== null && (
+          <AdviceNote icon={TriangleAlert} tone="danger">
+            {localization.t("connection.riskNotice", { advice: riskAdvice })}
+          </AdviceNote>
+        )}
         <PhaseNotes flight={flight} phase={phase} />
-        {onwardLeg && (
+        {onwardLeg && riskAdvice === null && (
           <AdviceNote icon={Luggage}>
             {formatBaggageAdvice(flight, onwardLeg.flight, localization)}
           </AdviceNote>

@@ -27,6 +27,7 @@ export const connection = defineMessages({
     en: "If every step is slow, you’ll be {{duration}} short.",
     tr: "Her adım uzun sürerse {{duration}} geç kalırsınız.",
   },
+  riskNotice: { en: "Your connection is at risk. {{advice}}", tr: "Aktarmanız riskli. {{advice}}" },
   deficitAdvice: {
     en: "Tell the cabin crew, or go to your airline’s transfer desk.",
     tr: "Kabin ekibine söyleyin veya havayolunuzun aktarma bankosuna gidin.",

@@ -42,8 +42,8 @@ export const phase = defineMessages({
     tr: "Gelen yolcu salonuna tahmini çıkış {{window}}",
   },
   longDelayAdvice: {
-    en: "Now leaves at {{time}}. That may change again.",
-    tr: "Yeni kalkış saati {{time}}. Yeniden değişebilir.",
+    en: "The time may change again. Watch for updates.",
+    tr: "Saat yeniden değişebilir. Duyuruları takip edin.",
   },
   inboundAdvice: {
     en: "After landing, follow the transfer signs.",

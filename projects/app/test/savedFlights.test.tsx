@@ -96,6 +96,40 @@ describe("saving", () => {
     expect(listFlightNumbers()).toEqual(["TK0001"]);
   });
 
+  it("stays saved after a double tap on Save", async () => {
+    const { clock } = await renderApp({ data: DATA });
+    await saveFlight("TK0001");
+
+    clock.setNow("2027-01-09T13:52:00.300+03:00");
+    await pressButton(/unsave/);
+
+    await returnToTabs();
+    await pressTab("Saved");
+    expect(listFlightNumbers()).toEqual(["TK0001"]);
+  });
+
+  it("unsaves on a tap 1 s after Save", async () => {
+    const { clock } = await renderApp({ data: DATA });
+    await saveFlight("TK0001");
+
+    clock.setNow("2027-01-09T13:52:01+03:00");
+    await pressButton(/unsave/);
+
+    expect(await screen.findByText("TK0001 removed")).toBeOnTheScreen();
+  });
+
+  it("says that alerts are connecting while an online phone registers", async () => {
+    const { phone } = await renderApp({ data: DATA });
+    const token = Promise.withResolvers();
+    phone.notifications.getToken.mockReturnValue(token.promise);
+
+    await saveFlight("TK0001");
+
+    expect(await screen.findByText("Connecting. Not active yet")).toBeOnTheScreen();
+    token.resolve("token-1");
+    expect(await screen.findByText("Alerts on")).toBeOnTheScreen();
+  });
+
   it("unsaves from Flight detail", async () => {
     await renderSavedFlights([DEPARTURE]);
     await openFlight("TK0001");

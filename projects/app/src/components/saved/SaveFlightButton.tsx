@@ -1,7 +1,7 @@
 import { findSavedFlight } from "@leylek/shared";
 import BookmarkCheck from "lucide-react-native/icons/bookmark-check";
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useRef, useState } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import Animated, {
   useAnimatedStyle,
@@ -21,6 +21,7 @@ import type { FlightCopy } from "../../lib/feedCheckTimes";
 import PermissionSheet from "../alerts/PermissionSheet";
 import Button from "../ui/Button";
 
+const DOUBLE_TAP_INTERVAL_MS = 700;
 const COMPRESSED_SCALE = 0.9;
 const COMPRESSION_TIMING = { duration: 80 };
 const RELEASE_SPRING = { duration: 400, dampingRatio: 0.4 };
@@ -45,6 +46,7 @@ export default function SaveFlightButton({
   const savedFlights = useSavedFlights();
   const savedFlight = findSavedFlight(savedFlights, copy.flight.id);
   const [isExplainingAlerts, setIsExplainingAlerts] = useState(false);
+  const lastToggleMsRef = useRef(0);
   const scale = useSharedValue(1);
   const springStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
@@ -57,6 +59,15 @@ export default function SaveFlightButton({
       scale.set(withSequence(compression, withSpring(1, RELEASE_SPRING)));
       setIsExplainingAlerts(shouldExplain);
     });
+  }
+
+  // The second tap of a double tap would undo the first.
+  function handleToggle(): void {
+    const nowMs = clock.getNow().getTime();
+    if (nowMs - lastToggleMsRef.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastToggleMsRef.current = nowMs;
+    if (savedFlight) removeFlight(savedFlight);
+    else handleSave();
   }
 
   function handleAcceptAlerts(): void {
@@ -72,10 +83,10 @@ export default function SaveFlightButton({
           accessibilityLabel={t("saved.unsave")}
           icon={BookmarkCheck}
           variant="secondary"
-          onPress={() => removeFlight(savedFlight)}
+          onPress={handleToggle}
         />
       ) : (
-        <Button label={t("saved.save")} icon={BookmarkPlus} onPress={handleSave} />
+        <Button label={t("saved.save")} icon={BookmarkPlus} onPress={handleToggle} />
       )}
       {isExplainingAlerts && (
         <PermissionSheet

@@ -15,7 +15,7 @@ export const alerts = defineMessages({
     en: "Allow notifications to get them",
     tr: "Haber almak için bildirimlere izin verin",
   },
-  pendingHint: { en: "Not active until the app is online", tr: "İnternete bağlanınca başlar" },
+  pendingHint: { en: "Connecting. Not active yet", tr: "Bağlanıyor. Henüz etkin değil" },
   unavailableHint: { en: "Check the airport screens", tr: "Havalimanı ekranlarını kontrol edin" },
   bannerTitle: { en: "Notifications are off.", tr: "Bildirimler kapalı." },
   bannerMessage: {

@@ -231,6 +231,15 @@ describe("the flight state of a push message, without a network", () => {
     expect(await screen.findByRole("button", NEW_GATE_ROW)).toBeOnTheScreen();
   });
 
+  it("shows on Home when the message is only in the tray", async () => {
+    const app = await renderOffline();
+
+    await emitMessage(app, "presented", buildPushData());
+
+    expect(await screen.findByRole("button", NEW_GATE_ROW)).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Leylek" })).toBeOnTheScreen();
+  });
+
   it("persists across a restart", async () => {
     const app = await renderOffline();
     await emitMessage(app, "received", buildPushData());

@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+import { AppState } from "react-native";
 
 import {
   subscribeToSystemMessages,
@@ -7,6 +8,7 @@ import {
 
 jest.mock("expo-notifications", () => ({
   getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(async () => []),
   setNotificationHandler: jest.fn(),
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -41,6 +43,26 @@ it.each([
   Notifications.getPermissionsAsync.mockResolvedValueOnce(response);
 
   expect(await systemPermissions.getPermission()).toBe(expectedPermission);
+});
+
+function waitForMessage() {
+  return new Promise((resolve) => subscribeToSystemMessages((...message) => resolve(message)));
+}
+
+it("reports a message that is in the tray at launch", async () => {
+  Notifications.getPresentedNotificationsAsync.mockResolvedValueOnce([NOTIFICATION]);
+
+  expect(await waitForMessage()).toEqual(["presented", DATA]);
+});
+
+it("reports a message that is in the tray on returning to the app", async () => {
+  const message = waitForMessage();
+  const [, appStateListener] = AppState.addEventListener.mock.lastCall;
+  Notifications.getPresentedNotificationsAsync.mockResolvedValueOnce([NOTIFICATION]);
+
+  appStateListener("active");
+
+  expect(await message).toEqual(["presented", DATA]);
 });
 
 it("reports the tap that launched the app and then clears it", () => {

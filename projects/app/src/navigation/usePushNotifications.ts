@@ -42,7 +42,8 @@ export function usePushNotifications(
     ({ flightId, flightState, action }: PushNotification) => {
       const pushedState = flightState && parseFlightState(flightState);
       if (pushedState) void savedFlightStore.applyPushedState(flightId, pushedState);
-      void refreshFlight(flightId);
+      // A launch or a return to the app already refetches the visible flights.
+      if (action !== "presented") void refreshFlight(flightId);
       if (action === "opened") openFlight(flightId);
     },
   );

@@ -5,6 +5,8 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import type { Unsubscribe } from "../../dependencies";
+import { reportError } from "../../lib/reportError";
+import { systemEvents } from "../systemEvents";
 import type { PushMessageHandler } from "./pushGateway";
 import type { NotificationPermission, NotificationPermissions, PushTokenSource } from "./types";
 
@@ -48,6 +50,12 @@ export function subscribeToSystemMessages(handler: PushMessageHandler): Unsubscr
     Notifications.clearLastNotificationResponse();
   }
 
+  function reportPresentedMessages(): void {
+    Notifications.getPresentedNotificationsAsync().then((notifications) => {
+      for (const { request } of notifications) handler("presented", request.content.data);
+    }, reportError);
+  }
+
   Notifications.setNotificationHandler({
     handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOR),
   });
@@ -60,5 +68,13 @@ export function subscribeToSystemMessages(handler: PushMessageHandler): Unsubscr
   const launchResponse = Notifications.getLastNotificationResponse();
   if (launchResponse) handleResponse(launchResponse);
 
-  return () => subscriptions.forEach((subscription) => subscription.remove());
+  reportPresentedMessages();
+  const unsubscribeForeground = systemEvents.onForegroundChange((isForeground) => {
+    if (isForeground) reportPresentedMessages();
+  });
+
+  return () => {
+    subscriptions.forEach((subscription) => subscription.remove());
+    unsubscribeForeground();
+  };
 }

@@ -5,8 +5,11 @@ import type { Unsubscribe } from "../../dependencies";
 /** The system shows its dialog while `requestable`. Only system settings can undo `denied`. */
 export type NotificationPermission = "granted" | "requestable" | "denied";
 
-/** A push message is `received` while the app is in the foreground, and `opened` by a tap. */
-export type NotificationAction = "received" | "opened";
+/**
+ * A push message is `received` while the app is in the foreground, and `opened` by a tap. One that
+ * is still in the system's tray is reported as `presented` at every launch and return to the app.
+ */
+export type NotificationAction = "received" | "opened" | "presented";
 
 export interface PushNotification extends PushData {
   action: NotificationAction;

@@ -50,29 +50,29 @@ function listQueryWords(query: string): string[] {
   return [...new Set(words)].filter((word) => word !== "" && !STOP_WORDS.includes(word));
 }
 
-function filterMatches(matchGroups: MatchGroup[], keptEntries: SearchEntry[]): MatchGroup[] {
-  const keptEntrySet = new Set(keptEntries);
-  return matchGroups.map(({ entries, rank }) => ({
-    entries: entries.filter((entry) => keptEntrySet.has(entry)),
-    rank,
-  }));
+function intersectEntries(entries: SearchEntry[], otherEntries: SearchEntry[]): SearchEntry[] {
+  const otherEntrySet = new Set(otherEntries);
+  return entries.filter((entry) => otherEntrySet.has(entry));
 }
 
+// concat copies in bulk, whereas flatMap visits each of thousands of entries.
 function listEntries(matchGroups: MatchGroup[]): SearchEntry[] {
-  return matchGroups.flatMap((group) => group.entries);
+  return new Array<SearchEntry>().concat(...matchGroups.map((group) => group.entries));
 }
 
 /**
- * Returns the matches of each of `words`, reduced to the entries that all of them match. An
- * airline and a number thus have to belong together: "tk 9" does not find a codeshare XX9000.
+ * Returns the entries that all of `words` match, ranked as names unless a word matches a number.
+ * An airline and a number have to belong together: "tk 9" does not find a codeshare XX9000.
  */
 function findWordMatches(index: FlightSearchIndex, words: string[]): MatchGroup[] {
-  const [firstMatches = [], ...otherMatches] = words.map((word) => findMatches(index, word));
-  let commonEntries = listEntries(firstMatches);
-  for (const matchGroups of otherMatches) {
-    commonEntries = listEntries(filterMatches(matchGroups, commonEntries));
-  }
-  return filterMatches([firstMatches, ...otherMatches].flat(), commonEntries);
+  const wordMatches = words.map((word) => findMatches(index, word));
+  const [firstEntries = [], ...otherEntryLists] = wordMatches.map(listEntries);
+  const commonEntries = otherEntryLists.reduce(intersectEntries, firstEntries);
+  const numberMatches = wordMatches
+    .flat()
+    .filter(({ rank }) => rank !== MATCH_RANKS.name)
+    .map(({ entries, rank }) => ({ entries: intersectEntries(commonEntries, entries), rank }));
+  return [...numberMatches, { entries: commonEntries, rank: MATCH_RANKS.name }];
 }
 
 /** A match on the flight itself wins over one on a codeshare; otherwise the lower rank wins. */

@@ -23,6 +23,10 @@ test("schedule and search", async ({ page, launchApp, captureScreen }) => {
   await captureScreen("flights-search-city", page.getByText(/ · LHR$/));
 
   await page.getByRole("searchbox").fill("turkish heathrow");
+  await page
+    .getByText(/ · LGW$/)
+    .first()
+    .waitFor({ state: "detached" });
   await page.getByRole("tab", { name: /Tomorrow|Yarın/, selected: false }).click();
   await captureScreen("flights-search-narrowed", page.getByText(/ · LHR$/));
 

@@ -10,7 +10,7 @@ export interface SearchFilters {
 }
 
 interface FlightSearch {
-  typedQuery: string;
+  query: string;
   searchFilters: SearchFilters;
   /** Keeps `searchFilters` while the query is extended or shortened; a new search resets them. */
   changeQuery: (query: string) => void;
@@ -38,7 +38,7 @@ export function useFlightSearch(): FlightSearch {
   }
 
   return {
-    typedQuery: search.query,
+    query: search.query,
     searchFilters: search.filters,
     changeQuery,
     changeSearchFilters,

@@ -1,12 +1,5 @@
 import { directionSchema, getAirportDate, isSearchQuery } from "@leylek/shared";
-import {
-  type ComponentRef,
-  type ReactElement,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-} from "react";
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 
 import FlightListSkeleton from "../components/flights/FlightListSkeleton";
@@ -32,8 +25,7 @@ export default function FlightsScreen({
   const now = useNow();
   const openFlight = useOpenFlight();
   const [filters, setFilters] = useState(INITIAL_FILTERS);
-  const { typedQuery, searchFilters, changeQuery, changeSearchFilters } = useFlightSearch();
-  const query = useDeferredValue(typedQuery);
+  const { query, searchFilters, changeQuery, changeSearchFilters } = useFlightSearch();
 
   const isSearching = isSearchQuery(query);
   const lists = useFlightLists(isSearching ? directionSchema.options : [filters.direction]);
@@ -108,7 +100,7 @@ export default function FlightsScreen({
       <FlightsHeader
         filters={filters}
         searchFilters={isSearching ? searchFilters : null}
-        query={typedQuery}
+        query={query}
         searchFieldRef={searchFieldRef}
         onChangeFilters={handleChangeFilters}
         onChangeQuery={changeQuery}

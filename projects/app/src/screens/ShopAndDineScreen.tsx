@@ -1,5 +1,5 @@
 import { filterPlaces, listPlaceCategories } from "@leylek/shared";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import ThumbnailListSkeleton from "../components/content/ThumbnailListSkeleton";
@@ -31,14 +31,13 @@ export default function ShopAndDineScreen({
   const now = useNow();
   const openPlace = useOpenPlace();
   const state = useResource(PLACES_RESOURCE);
-  const [selectedFilters, setSelectedFilters] = useState(INITIAL_FILTERS);
-  const filters = useDeferredValue(selectedFilters);
+  const [filters, setFilters] = useState(INITIAL_FILTERS);
 
   // The screen stays mounted, so a link with `placeType` must replace the filters of the last visit.
   const [appliedParams, setAppliedParams] = useState<typeof route.params>();
   if (route.params?.placeType && route.params !== appliedParams) {
     setAppliedParams(route.params);
-    setSelectedFilters({ ...INITIAL_FILTERS, type: route.params.placeType });
+    setFilters({ ...INITIAL_FILTERS, type: route.params.placeType });
   }
 
   const places = useMemo(() => state.data?.places ?? [], [state.data]);
@@ -54,7 +53,7 @@ export default function ShopAndDineScreen({
   }
 
   function handleResetFilters(keptFilters: Partial<PlaceFilters>): void {
-    setSelectedFilters({ ...INITIAL_FILTERS, ...keptFilters });
+    setFilters({ ...INITIAL_FILTERS, ...keptFilters });
     handleSelectNearFlight(undefined);
   }
 
@@ -85,11 +84,11 @@ export default function ShopAndDineScreen({
   return (
     <Screen>
       <PlacesHeader
-        filters={selectedFilters}
-        categories={listPlaceCategories(places, selectedFilters.type)}
+        filters={filters}
+        categories={listPlaceCategories(places, filters.type)}
         nearGateFilter={nearGateFilter}
         onSelectNearFlight={handleSelectNearFlight}
-        onChangeFilters={(changes) => setSelectedFilters({ ...selectedFilters, ...changes })}
+        onChangeFilters={(changes) => setFilters({ ...filters, ...changes })}
       />
       {state.isOffline && places.length > 0 && (
         <View style={styles.banner}>

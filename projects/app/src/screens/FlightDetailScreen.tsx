@@ -33,6 +33,7 @@ import { useSavedFlights } from "../context/SavedFlightsContext";
 import { useServices } from "../context/ServicesContext";
 import { useBookedConnection } from "../hooks/useConnections";
 import { useFlight } from "../hooks/useFlight";
+import { useLayoutMode } from "../hooks/useLayoutMode";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { useLocalization } from "../i18n/useLocalization";
 import { formatRiskAdvice } from "../lib/connectionText";
@@ -60,6 +61,8 @@ export default function FlightDetailScreen({
   const refreshControl = usePullToRefresh(refresh);
   const savedFlight = findSavedFlight(useSavedFlights(), route.params.flightId);
   const connection = useBookedConnection(route.params.flightId);
+  // In large text, both actions fit on one line only without their icons.
+  const hasActionIcons = useLayoutMode() !== "stacked";
 
   if (!copy) {
     return (
@@ -140,10 +143,15 @@ export default function FlightDetailScreen({
         <FlightDetailFooter updatedAt={feedCheckedAt ?? flight.updatedAt} />
       </ScrollView>
       <ActionBar>
-        <SaveFlightButton copy={copy} flightNumber={carrier.flightNumber} style={styles.action} />
+        <SaveFlightButton
+          copy={copy}
+          flightNumber={carrier.flightNumber}
+          hasIcon={hasActionIcons}
+          style={styles.action}
+        />
         <Button
           label={t("flight.share")}
-          icon={Share}
+          icon={hasActionIcons ? Share : undefined}
           variant={savedFlight ? "primary" : "secondary"}
           style={styles.action}
           onPress={handleShare}

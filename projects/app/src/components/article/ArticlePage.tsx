@@ -8,6 +8,7 @@ import MapIcon from "lucide-react-native/icons/map";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import type { CategoryStyle } from "../../theme/categoryStyles";
 import HeroPage from "../content/HeroPage";
@@ -34,12 +35,13 @@ export default function ArticlePage({
   ...heroPageProps
 }: ArticlePageProps): ReactElement {
   const { t, language, localize } = useLocalization();
+  const isStacked = useLayoutMode() === "stacked";
   const updateDate = formatAirportDate(page.updatedAt, language, "withYear");
   const mapBar = (
     <ActionBar>
       <Button
         label={t("guide.showOnMap")}
-        icon={MapIcon}
+        icon={isStacked ? undefined : MapIcon}
         style={styles.action}
         onPress={onOpenMap}
       />

@@ -38,7 +38,7 @@ export default function FlightDetailHeader({
         isUpdating ? t("flight.updating") : getAirlineName(carrier),
       )}
     >
-      {layoutMode !== "stacked" && <AirlineLogo carrier={carrier} size={LOGO_SIZE} />}
+      {layoutMode === "regular" && <AirlineLogo carrier={carrier} size={LOGO_SIZE} />}
     </DetailHeader>
   );
 }

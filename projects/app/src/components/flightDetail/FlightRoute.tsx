@@ -30,15 +30,15 @@ export default function FlightRoute({ flight }: { flight: Flight }): ReactElemen
         <AppText variant="title">{destination.code}</AppText>
       </View>
       <View style={styles.row}>
-        {[origin, destination].map(({ city }, index) => (
+        {[origin, destination].map((airport, index) => (
           <AppText
             key={index}
             variant="detail"
             color="textSecondary"
             numberOfLines={1}
-            style={styles.city}
+            style={airport === home ? styles.homeCity : styles.remoteCity}
           >
-            {city}
+            {airport.city}
           </AppText>
         ))}
       </View>
@@ -56,5 +56,6 @@ const useStyles = createThemedStyles((colors) => ({
   line: { flex: 1, height: 2, borderRadius: RADIUS.pill, backgroundColor: colors.border },
   // The glyph points north-east.
   plane: { transform: [{ rotate: "45deg" }] },
-  city: { flexShrink: 1 },
+  homeCity: { flexShrink: 0 },
+  remoteCity: { flexShrink: 1 },
 }));

@@ -24,7 +24,11 @@ export default function FlightGroupHeader({
   const { t, language } = useLocalization();
   const dayName = getRelativeDayName(time, useNow(), t);
   return (
-    <AppText role="heading" variant="detailStrong" style={styles.header}>
+    <AppText
+      role="heading"
+      variant="detailStrong"
+      style={[styles.header, direction === undefined && styles.scheduleHeader]}
+    >
       {joinDetails(
         direction && t(`flightList.${direction}`),
         joinLabelParts(dayName, formatAirportDate(time, language)),
@@ -39,4 +43,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.sm,
     backgroundColor: colors.surfaceVariant,
   },
+  // Keeps the text clear of NowMarker, which overlaps the top edge before midnight.
+  scheduleHeader: { paddingVertical: SPACING.md },
 }));

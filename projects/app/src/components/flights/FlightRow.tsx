@@ -16,6 +16,8 @@ import FlightStatusChip from "./FlightStatusChip";
 import FlightTime from "./FlightTime";
 
 export const FLIGHT_ROW_HEIGHT = 72;
+/** In large text, the names wrap below the time when less width than this is left beside it. */
+const MIN_STACKED_NAMES_WIDTH = 170;
 
 interface FlightRowProps extends Pick<
   TouchableProps,
@@ -45,6 +47,7 @@ function FlightRow({
   const localization = useLocalization();
   const now = useNow();
   const layoutMode = useLayoutMode();
+  const isStacked = layoutMode === "stacked";
   const carrier = getCarrierByNumber(flight, flightNumber);
   const flightTitle = formatFlightTitle(flight, carrier.flightNumber, localization.language);
 
@@ -63,20 +66,20 @@ function FlightRow({
         note,
         ...listFlightFacts(flight, now, localization),
       )}
-      style={styles.row}
+      style={[styles.row, layoutMode !== "regular" && styles.twoLineRow]}
       onPress={() => onPress(flight.id, carrier.flightNumber)}
       {...accessibilityProps}
     >
-      <View style={styles.line}>
+      <View style={[styles.line, isStacked && styles.stackedLine]}>
         <FlightTime flight={flight} />
-        {layoutMode !== "stacked" && <AirlineLogo carrier={carrier} />}
-        <View style={styles.column}>
+        {!isStacked && <AirlineLogo carrier={carrier} />}
+        <View style={isStacked ? styles.stackedNames : styles.column}>
           <View style={styles.summary}>
             <View style={styles.column}>
               <AppText variant="rowTitle" numberOfLines={1}>
                 {title ?? localization.localize(flight.cityName)}
               </AppText>
-              <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+              <AppText variant="detail" color="textSecondary" numberOfLines={2}>
                 {joinDetails(carrier.flightNumber, detail ?? flight.airportCode)}
               </AppText>
             </View>
@@ -104,7 +107,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingVertical: SPACING.sm,
   },
+  // Keeps the status line clear of NowMarker, which overlaps the edge of the row.
+  twoLineRow: { paddingVertical: SPACING.md },
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  stackedLine: { flexWrap: "wrap", rowGap: 0 },
+  stackedNames: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_STACKED_NAMES_WIDTH },
   column: { flex: 1 },
   summary: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
   trailingStatus: { alignItems: "flex-end", gap: SPACING.xs },

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { useLocalization } from "../../i18n/useLocalization";
 import { formatCounters } from "../../lib/journeyText";
@@ -27,6 +28,7 @@ export default function CheckInFact({
         <AppText
           variant={counters.length > MAX_LARGE_COUNTERS_LENGTH ? "heading" : "title"}
           color={isClosed ? "textSecondary" : "textPrimary"}
+          style={styles.counters}
         >
           {counters}
         </AppText>
@@ -34,3 +36,8 @@ export default function CheckInFact({
     </Fact>
   );
 }
+
+const styles = StyleSheet.create({
+  // With less letterSpacing, the dash in "F–H" joins both crossbars and reads as a strikethrough.
+  counters: { letterSpacing: 1.5 },
+});

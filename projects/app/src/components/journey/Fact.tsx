@@ -35,6 +35,7 @@ export default function Fact({
   const { device } = useServices();
   const isStacked = useLayoutMode() === "stacked";
   const isRightAligned = layout === "trailing" && !isStacked;
+  const isInSharedRow = layout !== "inline" && !isStacked;
   return (
     <View
       accessible
@@ -52,7 +53,7 @@ export default function Fact({
             variant="detail"
             color="textSecondary"
             style={[
-              !isStacked && { maxWidth: PLACEHOLDER_WIDTH * device.getFontScale() },
+              isInSharedRow && { maxWidth: PLACEHOLDER_WIDTH * device.getFontScale() },
               isRightAligned && styles.rightAlignedText,
             ]}
           >

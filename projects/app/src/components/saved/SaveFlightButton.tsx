@@ -30,12 +30,14 @@ interface SaveFlightButtonProps {
   copy: FlightCopy;
   /** The number that leads on the screen. */
   flightNumber: string;
+  hasIcon: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 export default function SaveFlightButton({
   copy,
   flightNumber,
+  hasIcon,
   style,
 }: SaveFlightButtonProps): ReactElement {
   const { t } = useLocalization();
@@ -81,12 +83,16 @@ export default function SaveFlightButton({
         <Button
           label={t("saved.isSaved")}
           accessibilityLabel={t("saved.unsave")}
-          icon={BookmarkCheck}
+          icon={hasIcon ? BookmarkCheck : undefined}
           variant="secondary"
           onPress={handleToggle}
         />
       ) : (
-        <Button label={t("saved.save")} icon={BookmarkPlus} onPress={handleToggle} />
+        <Button
+          label={t("saved.save")}
+          icon={hasIcon ? BookmarkPlus : undefined}
+          onPress={handleToggle}
+        />
       )}
       {isExplainingAlerts && (
         <PermissionSheet

@@ -3,6 +3,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { getToneColorName, getToneTint } from "../../theme/colors";
 import { RADIUS, SPACING } from "../../theme/layout";
 import { FONTS } from "../../theme/typography";
@@ -29,9 +30,10 @@ export default function Banner({
 }: BannerProps): ReactElement {
   const colorName = getToneColorName(tone);
   const theme = useTheme();
+  const isStacked = useLayoutMode() === "stacked";
   return (
     <View style={[styles.banner, { backgroundColor: getToneTint(tone, theme.name) }]}>
-      <Icon icon={icon} size="sm" color={colorName} />
+      {!isStacked && <Icon icon={icon} size="sm" color={colorName} />}
       <View style={styles.content}>
         <AppText aria-live="polite" variant="detail" color={colorName}>
           <Text style={styles.title}>{title}</Text> {message}

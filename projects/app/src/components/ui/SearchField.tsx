@@ -30,7 +30,7 @@ export default function SearchField({
   const { colors } = useTheme();
   const { t } = useLocalization();
   return (
-    <View style={styles.field}>
+    <View style={[styles.field, value === "" && styles.emptyField]}>
       <Icon icon={Search} color="textSecondary" />
       <TextInput
         ref={ref}
@@ -70,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.controlFill,
   },
+  emptyField: { paddingRight: SPACING.md },
   input: {
     flex: 1,
     minWidth: 0,

@@ -40,5 +40,5 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACING.md,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: SPACING.xs },
 });

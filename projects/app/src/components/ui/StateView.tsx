@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { getTint } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/createThemedStyles";
@@ -10,6 +10,10 @@ import Button from "./Button";
 import Icon from "./Icon";
 
 const ICON_CIRCLE_SIZE = 88;
+const COMPACT_ICON_CIRCLE_SIZE = 56;
+const MAX_TEXT_WIDTH = 310;
+/** Below this window height, the large icon would push the action behind the tab bar. */
+const MIN_REGULAR_HEIGHT = 700;
 
 interface StateViewProps {
   icon: LucideIcon;
@@ -21,14 +25,15 @@ interface StateViewProps {
 /** Fills a screen that has nothing to list. It sits at the top, clear of the keyboard. */
 export default function StateView({ icon, title, message, action }: StateViewProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     >
-      <View style={styles.iconCircle}>
-        <Icon icon={icon} size="xl" color="accent" />
+      <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
+        <Icon icon={icon} size={isCompact ? "lg" : "xl"} color="accent" />
       </View>
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}
@@ -53,6 +58,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: getTint(colors.accent),
   },
-  text: { textAlign: "center" },
+  compactIconCircle: {
+    width: COMPACT_ICON_CIRCLE_SIZE,
+    height: COMPACT_ICON_CIRCLE_SIZE,
+    marginTop: 0,
+    marginBottom: 0,
+  },
+  text: { maxWidth: MAX_TEXT_WIDTH, textAlign: "center" },
   button: { marginTop: SPACING.md, paddingHorizontal: SPACING.xxl },
 }));

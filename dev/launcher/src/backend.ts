@@ -143,14 +143,14 @@ async function startServices(
 export async function startBackend(options: BackendOptions = {}): Promise<Backend> {
   const stopFunctions: StopFunction[] = [];
 
-  async function stop(): Promise<void> {
+  async function stopServices(): Promise<void> {
     for (const stopService of stopFunctions.splice(0).reverse()) await stopService();
   }
 
   try {
-    return { ...(await startServices(options, stopFunctions)), stop };
+    return { ...(await startServices(options, stopFunctions)), stop: stopServices };
   } catch (error) {
-    await stop();
+    await stopServices();
     throw error;
   }
 }

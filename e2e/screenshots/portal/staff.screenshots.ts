@@ -20,7 +20,7 @@ import { captureFullPage, capturePage } from "./capture-page";
 const PHOTO_IMPORT_TIMEOUT_MS = 600_000;
 
 const EMPTY_PAGES = {
-  "status-no-feed": "status",
+  "status-empty": "status",
   "places-no-photos": "places",
   "places-no-results": "places?search=zeppelin",
   "articles-no-results": "articles?filter=hidden",

@@ -20,13 +20,11 @@ function listAnomalies({ rows, skippedRows }: BoardRead): Anomaly[] {
       flightNumber,
       detail: reason,
     })),
-    ...rows
-      .filter(hasUnknownRemark)
-      .map(({ flightNumber, remark }): Anomaly => ({
-        kind: "unknown_remark",
-        flightNumber,
-        detail: remark ?? "",
-      })),
+    ...rows.filter(hasUnknownRemark).map(({ flightNumber, remark }): Anomaly => ({
+      kind: "unknown_remark",
+      flightNumber,
+      detail: remark ?? "",
+    })),
   ];
   return uniqBy(anomalies, (anomaly) => JSON.stringify(anomaly));
 }

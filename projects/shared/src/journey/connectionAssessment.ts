@@ -15,7 +15,7 @@ interface ConnectionStep extends MinuteRange {
   kind: "landing_to_transfer" | "passport_control" | "transfer_security" | "walk";
 }
 
-export type ConnectionVerdict = "sufficient" | "marginal" | "insufficient";
+type ConnectionVerdict = "sufficient" | "marginal" | "insufficient";
 export type DisplayVerdict = ConnectionVerdict | "unconfirmed";
 
 /** In descending order of severity. */

@@ -59,7 +59,8 @@ export function formatFieldLines(
   if (path === "photos") return formatPhotoLines(record as PageInput);
   if (path === "mapPoints") return formatMapPointLines(record as PageInput);
 
-  const value = get(record, path) as string | string[] | number | PlaceInput["position"];
+  const fieldValue: unknown = get(record, path);
+  const value = fieldValue as string | string[] | number | PlaceInput["position"];
   if (value === null || path.endsWith("FileName")) return [];
   if (Array.isArray(value)) return value.map((id, index) => `${index + 1}. ${namesById[id] ?? id}`);
   if (typeof value === "object") return [formatPosition(value)];

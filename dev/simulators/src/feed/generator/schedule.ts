@@ -60,15 +60,13 @@ function expandRouteGroup(group: RouteGroup): ScheduledFlight[] {
   const [carrierCode, firstNumber, region, routes] = group;
   const roundTrips = Object.entries(routes).flatMap(([frequency, airportCodes]) => {
     const dailyCount = Number(frequency);
-    return airportCodes
-      .split(" ")
-      .flatMap((airportCode) =>
-        Array.from({ length: dailyCount }, (_, dailyIndex) => ({
-          airportCode,
-          dailyIndex,
-          dailyCount,
-        })),
-      );
+    return airportCodes.split(" ").flatMap((airportCode) =>
+      Array.from({ length: dailyCount }, (_, dailyIndex) => ({
+        airportCode,
+        dailyIndex,
+        dailyCount,
+      })),
+    );
   });
 
   return roundTrips.flatMap(({ airportCode, dailyIndex, dailyCount }, tripIndex) =>

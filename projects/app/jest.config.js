@@ -36,4 +36,6 @@ module.exports = {
   projects: [createProject("ios"), createProject("android")],
   // The first test of a file also transforms the modules that React Native loads lazily.
   testTimeout: 180_000,
+  // Each test file leaves its copy of React Native in the worker, which would exhaust the heap.
+  workerIdleMemoryLimit: "1GB",
 };

@@ -194,6 +194,18 @@ describe("search", () => {
     expect(row).toBeOnTheScreen();
   });
 
+  it("ignores a layout event that arrives after its row was removed", async () => {
+    await renderFlights([buildFlight(), buildDeparture("TK0003", "09T15:00")]);
+    await typeSearch("tk");
+    await screen.findByText("Departures · Today, Sat 9 Jan");
+    const [lastCell] = screen.root.queryAll(({ props }) => props.index === 2 && props.onLayout);
+    const { onLayout } = lastCell.props;
+
+    await typeSearch("tk1");
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 72 } } })).not.toThrow();
+  });
+
   it("does not search for one character", async () => {
     await renderFlights([buildFlight()]);
 

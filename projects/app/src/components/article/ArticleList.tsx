@@ -10,6 +10,7 @@ import { joinLabelParts } from "../../lib/joinText";
 import { getArticleStyle } from "../../theme/articleStyles";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import ThumbnailRow from "../content/ThumbnailRow";
+import ListCell from "../ui/ListCell";
 import SectionHeader from "../ui/SectionHeader";
 
 interface ArticleListProps {
@@ -57,6 +58,7 @@ export default function ArticleList({
     <FlashList
       data={articles}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(article) => article.id}
       contentContainerStyle={{ paddingTop: SPACING.xs, paddingBottom: bottom + SPACING.md }}
       refreshControl={refreshControl}

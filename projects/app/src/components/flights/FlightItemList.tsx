@@ -9,6 +9,7 @@ import { useScrollReset } from "../../hooks/useScrollReset";
 import { useLocalization } from "../../i18n/useLocalization";
 import type { FlightListItem } from "../../lib/flightListItems";
 import Divider from "../ui/Divider";
+import ListCell from "../ui/ListCell";
 import StaggeredEntry from "../ui/StaggeredEntry";
 import FlightGroupHeader from "./FlightGroupHeader";
 import FlightRow from "./FlightRow";
@@ -66,6 +67,7 @@ export default function FlightItemList({
       {...scrollResetProps}
       data={items}
       renderItem={renderItem}
+      CellRendererComponent={ListCell}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       // FlashList scrolls to any given index repeatedly for 100 ms, which undoes an early scroll.

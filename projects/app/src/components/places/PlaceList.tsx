@@ -6,6 +6,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useScrollReset } from "../../hooks/useScrollReset";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
+import ListCell from "../ui/ListCell";
 import StaggeredEntry from "../ui/StaggeredEntry";
 import PlaceRow from "./PlaceRow";
 
@@ -48,6 +49,7 @@ export default function PlaceList({
           </View>
         </StaggeredEntry>
       )}
+      CellRendererComponent={ListCell}
       keyExtractor={(place) => place.id}
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}

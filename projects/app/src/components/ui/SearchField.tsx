@@ -63,6 +63,7 @@ export default function SearchField({
 
 const useStyles = createThemedStyles((colors) => ({
   field: {
+    minHeight: MIN_TOUCH_SIZE,
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
@@ -74,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
+    alignSelf: "stretch",
     padding: 0,
     color: colors.textPrimary,
     fontFamily: TEXT_STYLES.body.fontFamily,

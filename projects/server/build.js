@@ -6,7 +6,7 @@ import packageJson from "./package.json" with { type: "json" };
 const external = Object.keys(packageJson.dependencies).filter((name) => name !== "@leylek/shared");
 
 await build({
-  entryPoints: ["src/index.ts", "src/commands/*.ts"],
+  entryPoints: ["src/index.ts", "src/push/http2-worker.ts", "src/commands/*.ts"],
   // src/content-directory.ts requires every bundle to be directly in dist/.
   entryNames: "[name]",
   outdir: "dist",

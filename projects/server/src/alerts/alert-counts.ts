@@ -1,21 +1,26 @@
 import type { StaffStatus } from "@leylek/shared/staff";
 import { subHours } from "date-fns/subHours";
+import { sumBy } from "es-toolkit";
 import { sql } from "kysely";
 
 import type { Database } from "../db/database";
 import type { AlertQueue } from "./alert-queue";
-import type { TagUpdate } from "./delivery-store";
+import type { TagGroupUpdate } from "./delivery-store";
 
 const REPORT_PERIOD_HOURS = 24;
+
+function countTags(updates: TagGroupUpdate[]): number {
+  return sumBy(updates, ({ tagIds }) => tagIds.length);
+}
 
 /** `updates` are the results of sent messages. One that will be retried has not failed yet. */
 export async function recordAlertCounts(
   database: Database,
-  updates: TagUpdate[],
+  updates: TagGroupUpdate[],
   now: Date,
 ): Promise<void> {
-  const sentCount = updates.filter(({ failure }) => failure === null).length;
-  const failedCount = updates.filter(({ failure }) => failure?.isRetryable === false).length;
+  const sentCount = countTags(updates.filter(({ failure }) => failure === null));
+  const failedCount = countTags(updates.filter(({ failure }) => failure?.isRetryable === false));
   if (sentCount + failedCount === 0) return;
   await database
     .insertInto("alertCounts")

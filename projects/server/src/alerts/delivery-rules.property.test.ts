@@ -2,7 +2,8 @@ import { buildFlight, buildNotifiedState } from "@leylek/fixtures/factories";
 import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { toTransportFailure, TransportError } from "../push/push-sender";
+import { toTransportFailure } from "../push/push-sender";
+import { TransportError } from "../push/transport-error";
 import { applyPushOutcome, buildUnconfirmedUpdate, selectDeliveryAction } from "./delivery-rules";
 
 const NOW = new Date("2027-01-09T13:52:00+03:00");

@@ -1,13 +1,13 @@
 import { buildFlight, buildNotifiedState } from "@leylek/fixtures/factories";
 import { describe, expect, it } from "vitest";
 
-import { toTransportFailure, TransportError } from "../push/push-sender";
+import { toTransportFailure } from "../push/push-sender";
+import { TransportError } from "../push/transport-error";
 import { applyPushOutcome, selectDeliveryAction } from "./delivery-rules";
 
 const NOW = new Date("2027-01-09T13:52:00+03:00");
 const FLIGHT = buildFlightAtGate("F7");
 const TAG = {
-  id: 1,
   alertTypes: ["gate"],
   lastNotifiedState: buildNotifiedState({ gate: "A11" }),
   unconfirmedState: null,

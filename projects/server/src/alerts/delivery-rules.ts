@@ -40,17 +40,16 @@ export function toAlertFlight(flight: StoredFlight, lastState: NotifiedState): S
   };
 }
 
-function buildSettledUpdate(tag: DeliveryTag, lastNotifiedState: NotifiedState): TagUpdate {
-  return { id: tag.id, lastNotifiedState, unconfirmedState: null, failure: null, retryAt: null };
+function buildSettledUpdate(lastNotifiedState: NotifiedState): TagUpdate {
+  return { lastNotifiedState, unconfirmedState: null, failure: null, retryAt: null };
 }
 
 function buildFailedUpdate(
-  { id, lastNotifiedState, unconfirmedState }: DeliveryTag,
+  { lastNotifiedState, unconfirmedState }: DeliveryTag,
   failure: Omit<DeliveryFailure, "isRetryable">,
   retryAt: Date | null,
 ): TagUpdate {
   return {
-    id,
     lastNotifiedState,
     unconfirmedState,
     failure: { ...failure, isRetryable: retryAt !== null },
@@ -87,7 +86,7 @@ export function selectDeliveryAction(
   const plan = planAlert(lastNotifiedState, flight, tag.alertTypes);
   if (!plan && !failure) return { type: "skip" };
   if (!plan || plan.changes.length === 0) {
-    const update = buildSettledUpdate(tag, plan?.nextState ?? lastNotifiedState);
+    const update = buildSettledUpdate(plan?.nextState ?? lastNotifiedState);
     return { type: "update", update };
   }
 
@@ -123,7 +122,6 @@ function getRetryTime(
 /** To be stored before the message is sent, since a crash would leave its reply unrecorded. */
 export function buildUnconfirmedUpdate(alert: PendingAlert): TagUpdate {
   return {
-    id: alert.tag.id,
     lastNotifiedState: alert.tag.lastNotifiedState,
     unconfirmedState: alert.nextState,
     failure: alert.previousFailure,
@@ -134,7 +132,7 @@ export function buildUnconfirmedUpdate(alert: PendingAlert): TagUpdate {
 /** The notified state advances only for an accepted message, so no failure loses a change. */
 export function applyPushOutcome(alert: PendingAlert, outcome: PushOutcome, now: Date): TagUpdate {
   const { tag, nextState, previousFailure } = alert;
-  if (outcome.type === "accepted") return buildSettledUpdate(tag, nextState);
+  if (outcome.type === "accepted") return buildSettledUpdate(nextState);
 
   const failure = {
     attemptedState: nextState,

@@ -4,14 +4,39 @@ import { type Selectable, sql } from "kysely";
 import type { Database } from "../db/database";
 import type { TagTable } from "../db/tables/alerts";
 
-/** A tag with its device's token and preferences. */
-export type DeliveryTag = Omit<Selectable<TagTable>, "deviceId"> &
-  Omit<DeviceRegistration, "platform">;
+const GROUP_COLUMNS = [
+  "flightId",
+  "savedNumber",
+  "language",
+  "alertTypes",
+  "lastNotifiedState",
+  "unconfirmedState",
+  "failure",
+  "retryAt",
+] as const;
+
+/** All that decides what a tag is sent: its state and the preferences of its device. */
+export type DeliveryTag = Omit<Selectable<TagTable>, "id" | "deviceId"> &
+  Pick<DeviceRegistration, "language" | "alertTypes">;
+
+export interface Recipient {
+  tagId: number;
+  token: string;
+}
+
+/** Tags that differ only in their recipients, and so get the same message. */
+interface TagGroup extends DeliveryTag {
+  recipients: Recipient[];
+}
 
 export type TagUpdate = Pick<
   DeliveryTag,
-  "id" | "lastNotifiedState" | "unconfirmedState" | "failure" | "retryAt"
+  "lastNotifiedState" | "unconfirmedState" | "failure" | "retryAt"
 >;
+
+export interface TagGroupUpdate extends TagUpdate {
+  tagIds: number[];
+}
 
 /** The ids are grouped by flight. */
 export async function listTagIds(
@@ -19,28 +44,40 @@ export async function listTagIds(
   platform: PushPlatform,
   flightIds: string[],
 ): Promise<number[]> {
+  // With a join in place of the subquery, PostgreSQL scans all devices for each batch of jobs.
   const rows = await database
     .selectFrom("tags")
-    .innerJoin("devices", "devices.id", "tags.deviceId")
-    .select("tags.id")
+    .select("id")
     .where("flightId", "in", flightIds)
-    .where("platform", "=", platform)
+    .where(
+      (builder) =>
+        builder
+          .selectFrom("devices")
+          .select("platform")
+          .whereRef("devices.id", "=", "tags.deviceId"),
+      "=",
+      platform,
+    )
     .orderBy("flightId")
     .execute();
   return rows.map((row) => row.id);
 }
 
-export function readDeliveryTags(database: Database, tagIds: number[]): Promise<DeliveryTag[]> {
+/** Most tags of a flight are equal, so grouping them saves most of the work of a fan-out. */
+export function readTagGroups(database: Database, tagIds: number[]): Promise<TagGroup[]> {
+  const recipients = sql<
+    Recipient[]
+  >`json_agg(json_build_object('tagId', tags.id, 'token', token))`;
   return database
     .selectFrom("tags")
     .innerJoin("devices", "devices.id", "tags.deviceId")
-    .select(["tags.id", "flightId", "savedNumber", "token", "language", "alertTypes"])
-    .select(["lastNotifiedState", "unconfirmedState", "failure", "retryAt"])
+    .select([...GROUP_COLUMNS, recipients.as("recipients")])
     .where("tags.id", "=", sql<number>`any(${tagIds})`)
+    .groupBy(GROUP_COLUMNS)
     .execute();
 }
 
-export async function updateTags(database: Database, updates: TagUpdate[]): Promise<void> {
+export async function updateTags(database: Database, updates: TagGroupUpdate[]): Promise<void> {
   if (updates.length === 0) return;
   await sql`
     update tags
@@ -49,9 +86,9 @@ export async function updateTags(database: Database, updates: TagUpdate[]): Prom
         failure = updates.failure,
         retry_at = updates."retryAt"
     from jsonb_to_recordset(${JSON.stringify(updates)}) as updates (
-      id bigint, "lastNotifiedState" jsonb, "unconfirmedState" jsonb, failure jsonb,
+      "tagIds" bigint[], "lastNotifiedState" jsonb, "unconfirmedState" jsonb, failure jsonb,
       "retryAt" timestamptz
     )
-    where tags.id = updates.id
+    where tags.id = any(updates."tagIds")
   `.execute(database);
 }

@@ -6,7 +6,7 @@ import type { FlightTable } from "../db/tables/flights";
 import { type StoredFlight, toStoredFlight } from "./stored-flight";
 
 /** The number of flights to process between two queries, so that the event loop stays free. */
-export const FLIGHT_BATCH_SIZE = 250;
+export const FLIGHT_BATCH_SIZE = 100;
 
 /** Passes `values` as one array parameter, since a statement takes at most 65,535 parameters. */
 export function matchAny(

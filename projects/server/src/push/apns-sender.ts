@@ -7,7 +7,7 @@ import * as z from "zod";
 import type { Clock } from "../context";
 import { parseRetryAfterMs } from "../http/retry-after";
 import { createCredentialCache, type Credential } from "./credential-cache";
-import { createHttp2Client, type Http2Response, parseJsonBody } from "./http2-client";
+import { type Http2Client, type Http2Response, parseJsonBody } from "./http2-client";
 import {
   type Backoff,
   MESSAGE_TTL_SECONDS,
@@ -32,7 +32,7 @@ const errorBodySchema = z.object({ reason: z.string(), timestamp: z.number() }).
 type ApnsReply = Http2Response & z.infer<typeof errorBodySchema>;
 
 interface ApnsSettings {
-  origin: string;
+  client: Http2Client;
   privateKey: CryptoKey;
   keyId: string;
   teamId: string;
@@ -76,7 +76,7 @@ function toOutcome(reply: ApnsReply, sentAt: Date): PushOutcome {
 }
 
 export function createApnsSender(settings: ApnsSettings, clock: Clock): PushSender {
-  const client = createHttp2Client(settings.origin);
+  const { client } = settings;
   const credentialCache = createCredentialCache(clock, () =>
     signProviderToken(settings, clock.getNow()),
   );
@@ -94,7 +94,8 @@ export function createApnsSender(settings: ApnsSettings, clock: Clock): PushSend
       "apns-collapse-id": message.data.flightId,
       "apns-expiration": getUnixTime(clock.getNow()) + MESSAGE_TTL_SECONDS,
     };
-    const response = await client.post(`/3/device/${token}`, headers, serializePayload(message));
+    const body = serializePayload(message);
+    const response = await client.postRequest({ path: `/3/device/${token}`, headers, body });
     if (response.status === 200) return response;
     return { ...response, ...errorBodySchema.safeParse(parseJsonBody(response)).data };
   }
@@ -116,6 +117,5 @@ export function createApnsSender(settings: ApnsSettings, clock: Clock): PushSend
 
   return {
     sendMessage: (token, message) => deliverMessage(token, message).catch(toTransportFailure),
-    closeConnections: client.closeConnections,
   };
 }

@@ -5,7 +5,7 @@ import * as z from "zod";
 import type { Clock } from "../context";
 import { parseRetryAfterMs } from "../http/retry-after";
 import { createCredentialCache } from "./credential-cache";
-import { createHttp2Client, type Http2Response, parseJsonBody } from "./http2-client";
+import { type Http2Client, type Http2Response, parseJsonBody } from "./http2-client";
 import {
   type Backoff,
   MESSAGE_TTL_SECONDS,
@@ -32,7 +32,7 @@ const errorBodySchema = z.object({
 type FcmReply = Http2Response & { errorCode?: string };
 
 interface FcmSettings {
-  origin: string;
+  client: Http2Client;
   serviceAccount: ServiceAccount;
 }
 
@@ -77,16 +77,15 @@ function toOutcome(reply: FcmReply, sentAt: Date): PushOutcome {
   return { type: "rejected", reason };
 }
 
-export function createFcmSender({ origin, serviceAccount }: FcmSettings, clock: Clock): PushSender {
+export function createFcmSender({ client, serviceAccount }: FcmSettings, clock: Clock): PushSender {
   const sendPath = `/v1/projects/${serviceAccount.projectId}/messages:send`;
-  const client = createHttp2Client(origin);
   const credentialCache = createCredentialCache(clock, () =>
     requestAccessToken(serviceAccount, clock.getNow()),
   );
 
   async function postPayload(payload: string, accessToken: string): Promise<FcmReply> {
     const headers = { authorization: `Bearer ${accessToken}`, "content-type": "application/json" };
-    const response = await client.post(sendPath, headers, payload);
+    const response = await client.postRequest({ path: sendPath, headers, body: payload });
     return response.status === 200 ? response : { ...response, errorCode: findErrorCode(response) };
   }
 
@@ -103,6 +102,5 @@ export function createFcmSender({ origin, serviceAccount }: FcmSettings, clock: 
 
   return {
     sendMessage: (token, message) => deliverMessage(token, message).catch(toTransportFailure),
-    closeConnections: client.closeConnections,
   };
 }

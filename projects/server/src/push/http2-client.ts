@@ -1,10 +1,9 @@
 import http2, { type ClientHttp2Session, type OutgoingHttpHeaders } from "node:http2";
 import type { Socket } from "node:net";
-import { setImmediate } from "node:timers/promises";
 
 import pLimit from "p-limit";
 
-import { TransportError } from "./push-sender";
+import { TransportError } from "./transport-error.ts";
 
 const DEFAULT_TIMEOUT_MS = 10_000;
 const TCP_KEEP_ALIVE_DELAY_MS = 30_000;
@@ -12,8 +11,12 @@ const MAX_ATTEMPT_COUNT = 3;
 // FCM's limit; that of APNs is higher.
 const MAX_STREAMS_PER_CONNECTION = 100;
 export const MAX_CONCURRENT_REQUEST_COUNT = 4 * MAX_STREAMS_PER_CONNECTION;
-// Keeps each event loop iteration short, so that the API stays responsive during a fan-out.
-const MAX_REQUESTS_PER_LOOP_ITERATION = 25;
+
+export interface Http2Request {
+  path: string;
+  headers: OutgoingHttpHeaders;
+  body: string;
+}
 
 export interface Http2Response {
   status: number;
@@ -21,12 +24,12 @@ export interface Http2Response {
   body: string;
 }
 
-interface Http2Client {
+export interface Http2Client {
   /**
    * Sends the request again on a new connection after a GOAWAY, a refused stream or a disconnect.
    * @throws TransportError when no attempt is answered.
    */
-  post: (path: string, headers: OutgoingHttpHeaders, body: string) => Promise<Http2Response>;
+  postRequest: (request: Http2Request) => Promise<Http2Response>;
   /** Requests in flight finish, and the next request connects again. */
   closeConnections: () => void;
 }
@@ -60,14 +63,13 @@ function openConnection(origin: string): Connection {
 
 function sendRequest(
   session: ClientHttp2Session,
-  headers: OutgoingHttpHeaders,
-  body: string,
+  { path, headers, body }: Http2Request,
   timeoutMs: number,
 ): Promise<Http2Response> {
   return new Promise((resolve, reject) => {
     let response: Http2Response | undefined;
     let failure: TransportError | undefined;
-    const stream = session.request(headers);
+    const stream = session.request({ ":method": "POST", ":path": path, ...headers });
     const timer = setTimeout(() => {
       failure = new TimeoutError(`no reply within ${timeoutMs} ms`);
       stream.destroy();
@@ -95,7 +97,6 @@ function sendRequest(
 /** Keeps its connections open, and adds one only when the others are full. */
 export function createHttp2Client(origin: string, timeoutMs = DEFAULT_TIMEOUT_MS): Http2Client {
   const limitConcurrency = pLimit(MAX_CONCURRENT_REQUEST_COUNT);
-  const limitRequestStarts = pLimit(MAX_REQUESTS_PER_LOOP_ITERATION);
   let connections: Connection[] = [];
 
   function getConnection(): Connection {
@@ -110,15 +111,12 @@ export function createHttp2Client(origin: string, timeoutMs = DEFAULT_TIMEOUT_MS
     return connection;
   }
 
-  async function sendWithReconnect(
-    headers: OutgoingHttpHeaders,
-    body: string,
-  ): Promise<Http2Response> {
+  async function sendRequestWithReconnect(request: Http2Request): Promise<Http2Response> {
     for (let attemptCount = 1; ; attemptCount += 1) {
       const connection = getConnection();
       connection.streamCount += 1;
       try {
-        return await sendRequest(connection.session, headers, body, timeoutMs);
+        return await sendRequest(connection.session, request, timeoutMs);
       } catch (error) {
         connection.session.close();
         if (error instanceof TimeoutError || attemptCount === MAX_ATTEMPT_COUNT) throw error;
@@ -129,15 +127,14 @@ export function createHttp2Client(origin: string, timeoutMs = DEFAULT_TIMEOUT_MS
   }
 
   return {
-    post(path, headers, body) {
+    postRequest(request) {
       const queuedAtMs = performance.now();
       return limitConcurrency(async () => {
-        await limitRequestStarts(() => setImmediate());
         // A message that waited behind a stalled service may be outdated; its retry is built anew.
         if (performance.now() - queuedAtMs > timeoutMs) {
           throw new TimeoutError(`no free stream within ${timeoutMs} ms`);
         }
-        return sendWithReconnect({ ":method": "POST", ":path": path, ...headers }, body);
+        return sendRequestWithReconnect(request);
       });
     },
     closeConnections() {

@@ -2,16 +2,20 @@ import { readFile } from "node:fs/promises";
 
 import { type PushPlatform, pushPlatformSchema } from "@leylek/shared";
 import { importPKCS8 } from "jose";
-import type { Logger } from "pino";
 
 import { type Config, ConfigError } from "../config";
-import type { Clock } from "../context";
+import type { ServerContext } from "../context";
 import { createApnsSender } from "./apns-sender";
 import { createFcmSender } from "./fcm-sender";
+import type { Http2Client } from "./http2-client";
 import type { PushSender, PushSenders } from "./push-sender";
 import { parseServiceAccount } from "./service-account";
 
 const APNS_VARIABLES = ["APNS_KEY_FILE", "APNS_KEY_ID", "APNS_TEAM_ID", "APNS_TOPIC"] as const;
+
+interface SenderContext extends Pick<ServerContext, "config" | "logger" | "clock"> {
+  createClient: (origin: string) => Http2Client;
+}
 
 interface KeyFile<Key> {
   variable: keyof Config;
@@ -31,7 +35,11 @@ async function readKeyFile<Key>(keyFile: KeyFile<Key>): Promise<Key> {
   });
 }
 
-async function loadApnsSender(config: Config, clock: Clock): Promise<PushSender | null> {
+async function loadApnsSender({
+  config,
+  clock,
+  createClient,
+}: SenderContext): Promise<PushSender | null> {
   const { APNS_KEY_FILE: filePath, APNS_KEY_ID: keyId, APNS_TEAM_ID: teamId } = config;
   const { APNS_TOPIC: topic, APNS_ORIGIN: origin } = config;
   if (!filePath || !keyId || !teamId || !topic) {
@@ -49,10 +57,17 @@ async function loadApnsSender(config: Config, clock: Clock): Promise<PushSender 
     expectedContent: "a .p8 file with an ES256 private key",
     parseKey: (pem) => importPKCS8(pem, "ES256"),
   });
-  return createApnsSender({ origin, privateKey, keyId, teamId, topic }, clock);
+  return createApnsSender(
+    { client: createClient(origin), privateKey, keyId, teamId, topic },
+    clock,
+  );
 }
 
-async function loadFcmSender(config: Config, clock: Clock): Promise<PushSender | null> {
+async function loadFcmSender({
+  config,
+  clock,
+  createClient,
+}: SenderContext): Promise<PushSender | null> {
   if (!config.FCM_SERVICE_ACCOUNT_FILE) return null;
   const serviceAccount = await readKeyFile({
     variable: "FCM_SERVICE_ACCOUNT_FILE",
@@ -60,22 +75,19 @@ async function loadFcmSender(config: Config, clock: Clock): Promise<PushSender |
     expectedContent: "a JSON file with project_id, client_email, token_uri and an RSA private_key",
     parseKey: parseServiceAccount,
   });
-  return createFcmSender({ origin: config.FCM_ORIGIN, serviceAccount }, clock);
+  return createFcmSender({ client: createClient(config.FCM_ORIGIN), serviceAccount }, clock);
 }
 
 /**
  * Creates a sender for each platform with credentials and logs the others. It opens no connection.
  * @throws ConfigError for incomplete credentials or an unusable key file.
  */
-export async function loadPushSenders(
-  config: Config,
-  logger: Logger,
-  clock: Clock,
-): Promise<PushSenders> {
+export async function loadPushSenders(context: SenderContext): Promise<PushSenders> {
+  const { logger } = context;
   const loaders = { ios: loadApnsSender, android: loadFcmSender };
   const senders = new Map<PushPlatform, PushSender>();
   for (const platform of pushPlatformSchema.options) {
-    const sender = await loaders[platform](config, clock);
+    const sender = await loaders[platform](context);
     if (sender) senders.set(platform, sender);
     else logger.warn({ platform }, "push credentials are not set, so registration is refused");
   }

@@ -1,6 +1,8 @@
 import type { AlertMessage, PushData, PushPlatform } from "@leylek/shared";
 import { millisecondsInMinute, secondsInHour } from "date-fns/constants";
 
+import { TransportError } from "./transport-error";
+
 /** How long a push service keeps a message for an offline device. */
 export const MESSAGE_TTL_SECONDS = secondsInHour;
 
@@ -34,14 +36,10 @@ export type PushOutcome = { type: "accepted" } | PushFailure;
 
 export interface PushSender {
   sendMessage: (token: string, message: PushMessage) => Promise<PushOutcome>;
-  closeConnections: () => void;
 }
 
 /** Has an entry for each platform with credentials. */
 export type PushSenders = Map<PushPlatform, PushSender>;
-
-/** A request that got no usable reply. The message is safe to log. */
-export class TransportError extends Error {}
 
 const TRANSPORT_BACKOFF: Backoff = { initialDelayMs: 2000, maxDelayMs: millisecondsInMinute };
 

@@ -5,7 +5,7 @@ import { type CryptoKey, importPKCS8, SignJWT } from "jose";
 import * as z from "zod";
 
 import type { Credential } from "./credential-cache";
-import { TransportError } from "./push-sender";
+import { TransportError } from "./transport-error";
 
 const MESSAGING_SCOPE = "https://www.googleapis.com/auth/firebase.messaging";
 const JWT_BEARER_GRANT_TYPE = "urn:ietf:params:oauth:grant-type:jwt-bearer";

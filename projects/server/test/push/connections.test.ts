@@ -62,5 +62,7 @@ it("ends a request that gets no reply after the timeout", async () => {
   await once(server, "listening");
   const client = createHttp2Client(`http://127.0.0.1:${server.address().port}`, 200);
 
-  await expect(client.post("/", {}, "{}")).rejects.toThrow("within 200 ms");
+  await expect(client.postRequest({ path: "/", headers: {}, body: "{}" })).rejects.toThrow(
+    "within 200 ms",
+  );
 });

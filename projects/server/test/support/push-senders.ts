@@ -4,6 +4,7 @@ import { onTestFinished } from "vitest";
 
 import { parseConfig } from "../../src/config";
 import { createLogger } from "../../src/lib/logger";
+import { createHttp2Thread } from "../../src/push/http2-thread";
 import { loadPushSenders } from "../../src/push/load-push-senders";
 
 const UNUSED_URL = "http://localhost";
@@ -24,7 +25,9 @@ export function loadTestSenders(environment, clock = createTestClock()) {
     AUTH_SECRET: "3f9c1b7e5a2d48c6b0e4f8a1d7c35e92",
     ...environment,
   });
-  return loadPushSenders(config, createLogger("silent"), clock);
+  const { createClient, stop } = createHttp2Thread();
+  onTestFinished(stop);
+  return loadPushSenders({ config, logger: createLogger("silent"), clock, createClient });
 }
 
 /** Starts the real sender of `platform` and a simulator. Both stop when the test ends. */
@@ -33,10 +36,7 @@ export async function startSender(platform, environment = {}) {
   const simulator = await startPushSimulator({ clock });
   const senders = await loadTestSenders({ ...simulator.environment, ...environment }, clock);
   const sender = senders.get(platform);
-  onTestFinished(() => {
-    sender.closeConnections();
-    return simulator.stop();
-  });
+  onTestFinished(simulator.stop);
 
   const service = simulator[platform];
   return {

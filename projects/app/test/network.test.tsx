@@ -145,7 +145,10 @@ describe("delta refresh", () => {
     await app.restart();
     await waitFor(() => expect(listFlightListRequests(app.server)).not.toEqual([]));
 
-    expect(listFlightListRequests(app.server)[0].query).toHaveProperty("sinceRevision");
+    expect(listFlightListRequests(app.server)[0].query).toMatchObject({
+      sinceRevision: expect.any(String),
+      deltaFormat: "patches",
+    });
   });
 
   it("removes a flight that was retimed to another date", async () => {
@@ -166,6 +169,16 @@ describe("delta refresh", () => {
     await advancePolling();
 
     await waitFor(() => expect(listFlightNumbers()).toEqual(["TK0003"]));
+  });
+
+  it("lists a skipped flight again once it can parse it, also after a restart", async () => {
+    const app = await renderLoadedFlights([FLIGHT, { ...OTHER_FLIGHT, status: "taxiing" }]);
+    app.server.setData({ flights: [FLIGHT, OTHER_FLIGHT] });
+
+    await app.restart();
+    await pressTab("Flights");
+
+    await waitFor(() => expect(listFlightNumbers()).toEqual(["TK0001", "TK0003"]));
   });
 });
 

@@ -13,6 +13,8 @@ import { FLIGHT_BATCH_SIZE, matchAny, readStoredFlights } from "./flight-store";
 import { toFlight } from "./stored-flight";
 
 const PUBLIC_URL_HASH_LENGTH = 4;
+/** Five minutes of a list that changes at every poll. */
+const MAX_PREVIOUS_CONTENT_COUNT = 10;
 
 interface CachedFlight {
   detail: FlightDetail;
@@ -22,6 +24,8 @@ interface CachedFlight {
 
 export interface CachedList {
   content: FlightList;
+  /** The last versions that this process has served, newest first. Patches are relative to them. */
+  previousContents: FlightList[];
   members: CachedFlight[];
   knownRevisions: Set<number>;
   /** The revision at which each flight last left the list, by flight id. */
@@ -70,6 +74,7 @@ async function loadList(
   transaction: Database,
   key: string,
   flights: CachedFlight[],
+  previousList: CachedList | undefined,
 ): Promise<CachedList> {
   const { revision, updatedAt, knownRevisions, removals } = await transaction
     .selectFrom("flightLists")
@@ -82,7 +87,10 @@ async function loadList(
     revision,
     updatedAt: toAirportIsoTime(updatedAt),
   };
-  return { content, members, knownRevisions: new Set(knownRevisions), removals };
+  const previousContents = previousList
+    ? [previousList.content, ...previousList.previousContents].slice(0, MAX_PREVIOUS_CONTENT_COUNT)
+    : [];
+  return { content, previousContents, members, knownRevisions: new Set(knownRevisions), removals };
 }
 
 async function loadLists(
@@ -98,7 +106,10 @@ async function loadLists(
   for (const { key, revision } of versions) {
     const previousList = previousLists?.get(key);
     const isUnchanged = previousList?.content.revision === revision;
-    listsByKey.set(key, isUnchanged ? previousList : await loadList(transaction, key, flights));
+    const list = isUnchanged
+      ? previousList
+      : await loadList(transaction, key, flights, previousList);
+    listsByKey.set(key, list);
   }
   return listsByKey;
 }

@@ -3,6 +3,7 @@ import {
   type FlightListQuery,
   sortFlights,
   toAirportIsoTime,
+  toPatchDelta,
 } from "@leylek/shared";
 import { LRUCache } from "lru-cache";
 
@@ -16,6 +17,7 @@ const MAX_SNAPSHOT_FLIGHT_COUNT = 15_000;
 
 const EMPTY_LIST: CachedList = {
   content: { flights: [], revision: 0, updatedAt: toAirportIsoTime(new Date(0)) },
+  previousContents: [],
   members: [],
   knownRevisions: new Set(),
   removals: {},
@@ -32,7 +34,12 @@ interface FlightResponses {
   findDetail: (flightId: string) => Promise<FlightResponse | undefined>;
 }
 
-function createDelta(list: CachedList, sinceRevision: number): FlightListDelta {
+type DeltaQuery = FlightListQuery & { sinceRevision: number };
+
+function createDelta(
+  list: CachedList,
+  { sinceRevision, deltaFormat }: DeltaQuery,
+): FlightListDelta {
   const flights = list.members
     .filter(({ revision }) => revision > sinceRevision)
     .map(({ detail }) => detail.flight);
@@ -40,7 +47,17 @@ function createDelta(list: CachedList, sinceRevision: number): FlightListDelta {
   const removedIds = Object.entries(list.removals)
     .filter(([id, revision]) => revision > sinceRevision && !changedIds.has(id))
     .map(([id]) => id);
-  return { ...list.content, flights: sortFlights(flights), removedIds, isDelta: true };
+  const delta: FlightListDelta = {
+    ...list.content,
+    flights: sortFlights(flights),
+    removedIds,
+    isDelta: true,
+  };
+
+  const baseContent = list.previousContents.find(({ revision }) => revision === sinceRevision);
+  return deltaFormat === "patches" && baseContent
+    ? toPatchDelta(delta, baseContent.flights)
+    : delta;
 }
 
 /** Builds each snapshot at its first request. Concurrent requests share one promise. */
@@ -60,17 +77,20 @@ export function createFlightResponses(flightCache: FlightCache): FlightResponses
     return snapshot;
   }
 
-  function getDeltaSnapshot(
-    listKey: string,
-    list: CachedList,
-    sinceRevision: number,
-  ): Promise<Snapshot> {
-    const key = `${listKey}/${sinceRevision}/${list.content.revision}`;
+  function getDeltaSnapshot(list: CachedList, query: DeltaQuery): Promise<Snapshot> {
+    const key = [
+      getListKey(query),
+      query.sinceRevision,
+      query.deltaFormat,
+      list.content.revision,
+    ].join("/");
     let snapshot = recentSnapshots.get(key);
     if (!snapshot) {
-      const delta = createDelta(list, sinceRevision);
+      const delta = createDelta(list, query);
       snapshot = createSnapshot(delta);
-      recentSnapshots.set(key, snapshot, { size: Math.max(delta.flights.length, 1) });
+      recentSnapshots.set(key, snapshot, {
+        size: 1 + delta.flights.length + (delta.patches?.length ?? 0),
+      });
     }
     return snapshot;
   }
@@ -79,8 +99,7 @@ export function createFlightResponses(flightCache: FlightCache): FlightResponses
     const { listsByKey, feedCheckTimes } = flightCache.getValue();
     const { direction, scope, sinceRevision } = query;
     const feedCheckedAt = feedCheckTimes[direction][scope];
-    const listKey = getListKey(query);
-    const list = listsByKey.get(listKey) ?? EMPTY_LIST;
+    const list = listsByKey.get(getListKey(query)) ?? EMPTY_LIST;
 
     const snapshot = await getListSnapshot(list);
     // A delta would leave the logo URLs of another PUBLIC_URL on the unchanged flights.
@@ -89,7 +108,7 @@ export function createFlightResponses(flightCache: FlightCache): FlightResponses
       return { snapshot, feedCheckedAt };
     }
     // A delta has the ETag of the list that results from it, so the next request gets a 304.
-    const { bodies } = await getDeltaSnapshot(listKey, list, sinceRevision);
+    const { bodies } = await getDeltaSnapshot(list, { ...query, sinceRevision });
     return { snapshot: { etag: snapshot.etag, bodies }, feedCheckedAt };
   }
 

@@ -21,6 +21,7 @@ const COMPONENT_SCHEMAS = {
   FlightChangeEvent: models.flightChangeEventSchema,
   FlightList: models.flightListSchema,
   FlightListDelta: models.flightListDeltaSchema,
+  FlightPatch: models.flightPatchSchema,
   LocalizedText: models.localizedTextSchema,
   MapPoint: models.mapPointSchema,
   PhotoCredit: models.photoCreditSchema,

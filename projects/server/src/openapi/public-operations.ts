@@ -43,7 +43,9 @@ export const PUBLIC_OPERATIONS: RouteConfig[] = [
     summary: "The flights of one direction, Istanbul date and scope",
     description:
       "With a `sinceRevision` that the server knows, the response is a delta, and its ETag is " +
-      "that of the resulting list. With any other it is the full list.",
+      "that of the resulting list. With any other it is the full list. With " +
+      "`deltaFormat=patches`, a changed flight may be in `patches`, with its id and changed fields " +
+      "only, and not in `flights`.",
     request: { query: flightListQuerySchema },
     responses: {
       ...describeConditionalGet(

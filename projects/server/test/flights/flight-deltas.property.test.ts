@@ -1,4 +1,4 @@
-import { applyFlightListDelta } from "@leylek/shared";
+import { applyFlightListDelta, applyFlightPatches } from "@leylek/shared";
 import { buildFeedRow } from "@leylek/simulators/feed";
 import { addHours } from "date-fns/addHours";
 import * as fc from "fast-check";
@@ -18,7 +18,7 @@ const LIST_QUERIES = [
   { day: "2027-01-09", scope: "all" },
   { day: "2027-01-09", scope: "domestic" },
   { day: "2027-01-10", scope: "all" },
-];
+].flatMap((query) => [query, { ...query, deltaFormat: "patches" }]);
 
 const rowArbitrary = fc
   .record({
@@ -82,6 +82,11 @@ const stepArbitrary = fc.record({
   isClientOffline: fc.constantFrom(false, false, true),
 });
 
+function getDeltaType({ patches = [], removedIds }) {
+  if (removedIds.length > 0) return "delta_with_removals";
+  return patches.length > 0 ? "delta_with_patches" : "delta";
+}
+
 /** Refreshes as the app does, and returns the client's next cache entry. */
 async function refreshList(server, query, entry) {
   const response = entry
@@ -95,8 +100,9 @@ async function refreshList(server, query, entry) {
   const body = await response.json();
   const etag = response.headers.get("etag");
   if (!body.isDelta) return { etag, list: body, responseType: "full" };
-  const responseType = body.removedIds.length > 0 ? "delta_with_removals" : "delta";
-  return { etag, list: applyFlightListDelta(entry.list, body), responseType };
+  const flights = [...body.flights, ...applyFlightPatches(entry.list.flights, body.patches ?? [])];
+  const list = applyFlightListDelta(entry.list, { ...body, flights });
+  return { etag, list, responseType: getDeltaType(body) };
 }
 
 async function verifySteps(steps, responseTypes) {
@@ -135,5 +141,7 @@ it("gives the full list after any sequence of deltas", { timeout: 180_000 }, asy
     { seed: 20_270_109, numRuns: 15 },
   );
 
-  expect(responseTypes).toEqual(new Set(["full", "not_modified", "delta", "delta_with_removals"]));
+  expect(responseTypes).toEqual(
+    new Set(["full", "not_modified", "delta", "delta_with_patches", "delta_with_removals"]),
+  );
 });

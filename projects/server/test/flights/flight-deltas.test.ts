@@ -35,6 +35,24 @@ it("sends only the flights that changed since the revision", async () => {
   });
 });
 
+it("sends only the changed fields with deltaFormat=patches", async () => {
+  await changeFlight("TK0001", { counter: "K" });
+
+  const delta = await api.getList({ sinceRevision: initialList.revision, deltaFormat: "patches" });
+
+  expect(delta).toMatchObject({ isDelta: true, flights: [] });
+  expect(delta.patches).toEqual([{ id: initialList.flights[0].id, checkInCounters: "K" }]);
+});
+
+it("sends whole flights without deltaFormat, after another client has asked for patches", async () => {
+  await changeFlight("TK0001", { gate: "F7" });
+  await api.getList({ sinceRevision: initialList.revision, deltaFormat: "patches" });
+
+  const delta = await api.getList({ sinceRevision: initialList.revision });
+
+  expect(delta.flights).toMatchObject([{ operatingFlightNumber: "TK0001", gate: "F7" }]);
+});
+
 it("answers the request after a delta with a 304", async () => {
   await changeFlight("TK0001", { gate: "F7" });
   const deltaResponse = await api.requestList({ sinceRevision: initialList.revision });
@@ -83,12 +101,15 @@ it.each([0, 1, Number.MAX_SAFE_INTEGER])(
   },
 );
 
-it("sends a delta from a revision that precedes the start of the server", async () => {
+it("sends whole flights for a revision that precedes the start of the server", async () => {
   await changeFlight("TK0001", { gate: "F7" });
   const restartedApi = await startFlightApi(database, clock);
   onTestFinished(restartedApi.stop);
 
-  const delta = await restartedApi.getList({ sinceRevision: initialList.revision });
+  const delta = await restartedApi.getList({
+    sinceRevision: initialList.revision,
+    deltaFormat: "patches",
+  });
 
   expect(delta).toMatchObject({ isDelta: true, flights: [{ gate: "F7" }] });
 });

@@ -3,7 +3,6 @@ import { describe, expect, it } from "vitest";
 
 import type { Flight } from "../models";
 import {
-  applyFlightListDelta,
   isFlightInScope,
   selectSearchableFlights,
   selectTodayFlights,
@@ -114,32 +113,5 @@ describe("selectSearchableFlights", () => {
       "10T00:00",
       "11T23:00",
     ]);
-  });
-});
-
-describe("applyFlightListDelta", () => {
-  const list = {
-    flights: ["09T10:00", "09T11:00", "09T12:00"].map((time) => buildFlightAt(time)),
-    revision: 4,
-    updatedAt: "2027-01-09T09:00:00+03:00",
-  };
-  const delta = {
-    flights: [buildFlightAt("09T11:00", { gate: "F7" }), buildFlightAt("09T10:30")],
-    removedIds: ["09T12:00"],
-    isDelta: true as const,
-    revision: 7,
-    updatedAt: "2027-01-09T09:01:00+03:00",
-  };
-
-  it("adds, replaces and removes flights, and takes the revision of the delta", () => {
-    expect(applyFlightListDelta(list, delta)).toMatchObject({
-      flights: [{ id: "09T10:00" }, { id: "09T10:30" }, { id: "09T11:00", gate: "F7" }],
-      revision: 7,
-      updatedAt: "2027-01-09T09:01:00+03:00",
-    });
-  });
-
-  it("keeps the identity of an unchanged flight", () => {
-    expect(applyFlightListDelta(list, delta).flights[0]).toBe(list.flights[0]);
   });
 });

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
-import type { Flight, FlightList, FlightListDelta, ScopeFilter } from "../models";
+import type { Flight, ScopeFilter } from "../models";
 import { getAirportDate, getAirportMidnight } from "../time";
 import { getEffectiveMs, isFlightPending, isFlightRelevant } from "./flightTiming";
 
@@ -59,15 +59,4 @@ export function selectSearchableFlights(flights: readonly Flight[], now: Date): 
       getEffectiveMs(flight) >= startMs ||
       isFlightRelevant(flight, now),
   );
-}
-
-/** Unchanged flights keep their object identity, so their rows do not render again. */
-export function applyFlightListDelta(list: FlightList, delta: FlightListDelta): FlightList {
-  const replacedIds = new Set([...delta.removedIds, ...delta.flights.map((flight) => flight.id)]);
-  const unchangedFlights = list.flights.filter((flight) => !replacedIds.has(flight.id));
-  return {
-    flights: sortFlights([...unchangedFlights, ...delta.flights]),
-    revision: delta.revision,
-    updatedAt: delta.updatedAt,
-  };
 }

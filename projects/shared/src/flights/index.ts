@@ -1,4 +1,5 @@
 export * from "./carriers";
+export * from "./flightDelta";
 export * from "./flightDisplay";
 export * from "./flightListing";
 export * from "./flightNumber";

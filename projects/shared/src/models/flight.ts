@@ -94,6 +94,8 @@ export const flightListQuerySchema = z.object({
   }),
   scope: scopeFilterSchema.default("all"),
   sinceRevision: z.coerce.number().int().nonnegative().optional(),
+  /** Lets the server send `patches` in a delta. */
+  deltaFormat: z.literal("patches").optional(),
 });
 export type FlightListQuery = z.infer<typeof flightListQuerySchema>;
 
@@ -104,8 +106,13 @@ export const flightListSchema = z.object({
 });
 export type FlightList = z.infer<typeof flightListSchema>;
 
+/** The fields of a flight that changed after `sinceRevision`. */
+export const flightPatchSchema = flightSchema.partial().required({ id: true });
+export type FlightPatch = z.infer<typeof flightPatchSchema>;
+
 /** The flights that changed in, joined or left a flight list after `sinceRevision`. */
 export const flightListDeltaSchema = flightListSchema.extend({
+  patches: z.array(flightPatchSchema).optional(),
   removedIds: z.array(z.string()),
   isDelta: z.literal(true),
 });

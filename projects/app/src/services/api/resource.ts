@@ -9,7 +9,7 @@ export interface Resource<Data> {
   /** Validates a response body or a cached copy of `Data`, and throws when it is invalid. */
   parseBody: (body: unknown, cachedData?: Data) => Data;
   /** Query parameters that let the server answer with only what changed since `cachedData`. */
-  getDeltaParameters?: (cachedData: Data) => Record<string, number>;
+  getDeltaParameters?: (cachedData: Data) => Record<string, string | number>;
   /** How long a response counts as current when a screen opens or the app returns. */
   maxAgeMs: number;
   /** The polling interval while a screen that shows the resource is visible. */

@@ -21,7 +21,7 @@ describe("getTimeDisplay of a 14:50 flight", () => {
 
     expect(getTimeDisplay(flight)).toMatchObject({
       time: "2027-01-09T14:50:00+03:00",
-      isCancelled: true,
+      isCancelledOrDiverted: true,
       isLate: false,
     });
   });

@@ -8,10 +8,10 @@ import {
 } from "./flightTiming";
 
 interface TimeDisplay {
-  /** The time to show large: the effective one, or the scheduled one when `isCancelled`. */
+  /** The time to show large: the effective one, or the scheduled one when `isCancelledOrDiverted`. */
   time: string;
-  /** The flight was cancelled or diverted, so it has no time at this airport. */
-  isCancelled: boolean;
+  /** The flight has no time at this airport. */
+  isCancelledOrDiverted: boolean;
   isLate: boolean;
   /** `time` differs from the scheduled time. */
   isRetimed: boolean;
@@ -20,13 +20,13 @@ interface TimeDisplay {
 }
 
 export function getTimeDisplay(flight: Flight): TimeDisplay {
-  const isCancelled = isCancelledOrDiverted(flight);
-  const time = isCancelled ? flight.scheduledTime : getEffectiveTime(flight);
+  const isOperating = !isCancelledOrDiverted(flight);
+  const time = isOperating ? getEffectiveTime(flight) : flight.scheduledTime;
   return {
     time,
-    isCancelled,
-    isLate: !isCancelled && isFlightLate(flight),
-    isRetimed: !isCancelled && getDelayMinutes(flight) !== 0,
+    isCancelledOrDiverted: !isOperating,
+    isLate: isOperating && isFlightLate(flight),
+    isRetimed: isOperating && getDelayMinutes(flight) !== 0,
     isOnAnotherDate: getAirportDate(time) !== getAirportDate(flight.scheduledTime),
   };
 }

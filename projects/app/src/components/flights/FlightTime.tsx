@@ -8,15 +8,16 @@ import AppText from "../ui/AppText";
 /** The effective time, over the struck-out scheduled time when the two differ. */
 export default function FlightTime({ flight }: { flight: Flight }): ReactElement {
   const { language } = useLocalization();
-  const { time, isLate, isCancelled, isRetimed, isOnAnotherDate } = getTimeDisplay(flight);
-  const settledColor = isCancelled ? "textSecondary" : "textPrimary";
+  const { time, isLate, isCancelledOrDiverted, isRetimed, isOnAnotherDate } =
+    getTimeDisplay(flight);
+  const settledColor = isCancelledOrDiverted ? "textSecondary" : "textPrimary";
   return (
     <View>
       <AppText
         variant="rowTitle"
         color={isLate ? "warning" : settledColor}
         isTabular
-        isStruckOut={isCancelled}
+        isStruckOut={isCancelledOrDiverted}
       >
         {formatAirportTime(time)}
       </AppText>

@@ -22,10 +22,10 @@ interface TimeFactProps {
 
 export default function TimeFact({ flight, countdownMinutes = null }: TimeFactProps): ReactElement {
   const { t, language } = useLocalization();
-  const { time, isLate, isCancelled } = getTimeDisplay(flight);
-  const punctualColor = isCancelled ? "textSecondary" : "textPrimary";
-  const cancelledLabel = joinLabelParts(
-    STATUS_LABELS.cancelled[language],
+  const { time, isLate, isCancelledOrDiverted } = getTimeDisplay(flight);
+  const punctualColor = isCancelledOrDiverted ? "textSecondary" : "textPrimary";
+  const struckOutLabel = joinLabelParts(
+    STATUS_LABELS[flight.status][language],
     t("flight.scheduledAt", { time: formatAirportTime(flight.scheduledTime) }),
   );
 
@@ -39,13 +39,16 @@ export default function TimeFact({ flight, countdownMinutes = null }: TimeFactPr
   }
 
   return (
-    <Fact caption={formatCaption()} accessibilityLabel={isCancelled ? cancelledLabel : undefined}>
+    <Fact
+      caption={formatCaption()}
+      accessibilityLabel={isCancelledOrDiverted ? struckOutLabel : undefined}
+    >
       <ChangeHighlight recordId={flight.id} value={time}>
         <AppText
           variant="display"
           color={isLate ? "warning" : punctualColor}
           isTabular
-          isStruckOut={isCancelled}
+          isStruckOut={isCancelledOrDiverted}
         >
           {formatAirportTime(time)}
         </AppText>

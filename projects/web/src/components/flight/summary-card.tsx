@@ -29,7 +29,8 @@ interface SummaryCardProps {
 
 export function SummaryCard({ flight, phase, now, language }: SummaryCardProps): ReactElement {
   const messages = MESSAGES[language];
-  const { time, isCancelled, isLate, isRetimed, isOnAnotherDate } = getTimeDisplay(flight);
+  const { time, isCancelledOrDiverted, isLate, isRetimed, isOnAnotherDate } =
+    getTimeDisplay(flight);
   const assignment = getFlightAssignment(flight);
   const status = getDisplayStatus(flight, now);
 
@@ -44,7 +45,7 @@ export function SummaryCard({ flight, phase, now, language }: SummaryCardProps):
               className={clsx(
                 "text-display tabular-nums",
                 isLate && "text-warning",
-                isCancelled && "text-secondary line-through",
+                isCancelledOrDiverted && "text-secondary line-through",
               )}
             >
               {formatAirportTime(time)}
@@ -60,7 +61,7 @@ export function SummaryCard({ flight, phase, now, language }: SummaryCardProps):
             </dd>
           )}
         </div>
-        {!isCancelled && (
+        {!isCancelledOrDiverted && (
           <div className="flex flex-col items-end gap-1 text-right">
             <dt className="caption">{messages[assignment.kind]}</dt>
             {assignment.value ? (
@@ -77,7 +78,7 @@ export function SummaryCard({ flight, phase, now, language }: SummaryCardProps):
             )}
           </div>
         )}
-        {!isCancelled && flight.checkInCounters && (
+        {!isCancelledOrDiverted && flight.checkInCounters && (
           <div className="col-span-full flex items-center justify-between gap-2 rounded-xl bg-surface-variant px-3 py-1.5">
             <dt className="caption">{messages.checkIn}</dt>
             <dd className="text-xl font-black tracking-tight">{flight.checkInCounters}</dd>

@@ -1,19 +1,18 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
-import { Linking, Platform } from "react-native";
+import { Platform } from "react-native";
 
-import { openFlight, pressButton, pressTab } from "./support/actions";
+import { openFlight, pressButton, pressTab, toggleSwitch } from "./support/actions";
 import { waitForIdleNetwork } from "./support/network";
 import { advancePolling } from "./support/queryTimers";
-import { renderApp } from "./support/renderApp";
+import { renderApp, setLaunchPath } from "./support/renderApp";
 import {
   ARRIVAL,
   deleteSavedFlight,
   DEPARTURE,
   expectTaggedFlightIds,
-  MOVED_DEPARTURE,
+  GATE_CHANGED_DEPARTURE,
   renderSavedFlights,
   saveFlight,
-  toggleSwitch,
 } from "./support/savedFlights";
 
 const DATA = { flights: [DEPARTURE] };
@@ -24,14 +23,14 @@ function expectDevices(server, expectedDevices) {
 
 /** Renders the screen at `path` with two saved flights whose tags the server has. */
 async function renderTaggedFlights(path = "saved") {
-  Linking.getInitialURL.mockResolvedValueOnce(`leylek://${path}`);
+  setLaunchPath(path);
   const app = await renderSavedFlights([DEPARTURE, ARRIVAL]);
   await expectTaggedFlightIds(app.server, ["tk0001", "lh1300"]);
   return app;
 }
 
 function restartOnline(app) {
-  return app.restart(() => app.server.setScenario({}));
+  return app.restartApp(() => app.server.setScenario({}));
 }
 
 it("requests no token and sends nothing before the first save", async () => {
@@ -63,8 +62,8 @@ it("registers the device and tags the flight under its saved number", async () =
 
 describe.each([
   ["online", () => {}, () => {}],
-  ["offline, then reconnecting", (app) => app.goOffline(), (app) => app.reconnect()],
-  ["offline, then restarting online", (app) => app.goOffline(), restartOnline],
+  ["offline, then reconnecting", (app) => app.disconnectNetwork(), (app) => app.reconnectNetwork()],
+  ["offline, then restarting online", (app) => app.disconnectNetwork(), restartOnline],
 ])("a change made %s", (_situation, beforeChange, afterChange) => {
   async function applyChange(path, makeChange) {
     const app = await renderTaggedFlights(path);
@@ -132,11 +131,11 @@ describe("the retry queue", () => {
     await saveFlight("TK0001");
     await screen.findByText("Alerts pending");
     await waitForIdleNetwork();
-    app.server.setData({ flights: [MOVED_DEPARTURE] });
+    app.server.setData({ flights: [GATE_CHANGED_DEPARTURE] });
     await advancePolling();
     await screen.findByText(/^New gate F7\. It was A11/);
 
-    await app.reconnect();
+    await app.reconnectNetwork();
 
     await screen.findByText("Alerts on");
     expect(app.server.listTags()).toMatchObject([{ lastSeenState: { gate: "A11" } }]);
@@ -144,7 +143,7 @@ describe("the retry queue", () => {
 
   it("applies only the latest intent for each flight", async () => {
     const app = await renderTaggedFlights();
-    app.goOffline();
+    app.disconnectNetwork();
     await deleteSavedFlight("TK0001");
     await pressButton("Undo");
     await deleteSavedFlight("LH1300");
@@ -175,7 +174,7 @@ describe("the retry queue", () => {
   it("shows a confirmed tag as on after an offline restart", async () => {
     const app = await renderTaggedFlights();
 
-    await app.restart(app.goOffline);
+    await app.restartApp(app.disconnectNetwork);
     await openFlight("TK0001");
 
     expect(await screen.findByText("Alerts on")).toBeOnTheScreen();
@@ -184,9 +183,9 @@ describe("the retry queue", () => {
 
 describe("after the server has deleted the device", () => {
   it.each([
-    ["at launch", (app) => app.restart()],
+    ["at launch", (app) => app.restartApp()],
     ["in the foreground", (app) => app.returnToApp()],
-    ["on reconnection", (app) => app.reconnect()],
+    ["on reconnection", (app) => app.reconnectNetwork()],
     ["on a token change", (app) => act(() => app.phone.notifications.tokenEvents.emit("token-2"))],
   ])("restores every tag %s", async (_event, emitEvent) => {
     const app = await renderTaggedFlights();

@@ -34,7 +34,7 @@ describe("the question", () => {
   it("is not asked again after a restart", async () => {
     const app = await renderAnswer("No, not a connection");
 
-    await app.restart();
+    await app.restartApp();
     await pressTab("Saved");
 
     expect(await screen.findByText("Not a connection: LH1300 and TK0001")).toBeOnTheScreen();
@@ -148,7 +148,7 @@ describe("a connection on one booking", () => {
     const app = await renderOneBooking({ arrival: { estimatedTime: "2027-01-09T17:40:00+03:00" } });
     await waitForIdleNetwork();
 
-    app.goOffline();
+    app.disconnectNetwork();
     await app.returnToApp("2027-01-09T14:00:00+03:00");
 
     expect(await screen.findByText(/^There’s no recent update for LH1300/)).toBeOnTheScreen();
@@ -170,7 +170,7 @@ describe("a connection on one booking", () => {
     await pressTab("Home");
     await waitForIdleNetwork();
 
-    app.goOffline();
+    app.disconnectNetwork();
     await app.returnToApp("2027-01-09T14:00:00+03:00");
 
     expect(await screen.findByText("2–38 min to spare · may be out of date")).toBeOnTheScreen();

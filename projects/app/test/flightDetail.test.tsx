@@ -2,9 +2,9 @@ import { buildArrival, buildCodeshare, buildFlight } from "@leylek/fixtures/fact
 import { screen } from "@testing-library/react-native";
 
 import { findFlightRow, openFlight, pressButton, pressTab, typeSearch } from "./support/actions";
-import { renderPath } from "./support/content";
 import { waitForIdleNetwork } from "./support/network";
 import { advancePolling } from "./support/queryTimers";
+import { renderPath } from "./support/renderApp";
 import { renderFlights } from "./support/renderFlights";
 
 const FLIGHT = buildFlight({
@@ -115,7 +115,7 @@ it("shares the number, time, status and gate (acceptance check 8)", async () => 
 it("shares a listed flight while offline", async () => {
   const app = await renderFlights([FLIGHT]);
   await findFlightRow("TK0001");
-  app.goOffline();
+  app.disconnectNetwork();
   await openFlight("TK0001");
 
   await pressButton("Share");

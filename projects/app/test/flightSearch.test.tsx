@@ -9,12 +9,12 @@ import { screen, waitFor, within } from "@testing-library/react-native";
 import {
   findFlightRow,
   listFlightNumbers,
-  listImageUrls,
   pressButton,
   pressTab,
   typeSearch,
 } from "./support/actions";
 import { buildDeparture } from "./support/departures";
+import { listImageUrls } from "./support/images";
 import { renderFlights } from "./support/renderFlights";
 
 describe("search", () => {

@@ -1,10 +1,9 @@
 import { buildArticle, buildCityGuideSection, buildPlace } from "@leylek/fixtures/factories";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton, pressTab } from "./support/actions";
-import { pressLink, renderPath } from "./support/content";
+import { pressButton, pressLink, pressTab } from "./support/actions";
 import { waitForIdleNetwork } from "./support/network";
-import { renderApp } from "./support/renderApp";
+import { renderApp, renderPath } from "./support/renderApp";
 
 const DUTY_STAMP = buildArticle({
   id: "duty-stamp",
@@ -35,11 +34,18 @@ describe("Guide", () => {
     expect(screen.queryByText("Duty stamp")).toBeNull();
   });
 
-  it("opens the only article of an Info section directly, with its Istanbul date", async () => {
+  it("opens the only article of an Info section directly", async () => {
     await renderPath("guide", { data: CONTENT });
     await waitForIdleNetwork();
 
     await pressButton(/^Customs and duty stamp/);
+
+    expect(await screen.findByText("Pay the fee online.")).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: "Duty stamp" })).toBeOnTheScreen();
+  });
+
+  it("dates an article in Istanbul time", async () => {
+    await renderPath("articles/duty-stamp", { data: CONTENT, utcOffsetMinutes: 0 });
 
     expect(await screen.findByText("Last updated 1 December 2026")).toBeOnTheScreen();
   });
@@ -110,11 +116,18 @@ describe("article body", () => {
     </tbody>
   </table>`;
 
-  it("styles headings and collapses the line breaks of the source", async () => {
-    await renderArticleBody("<h2>Fares</h2>\n<p>Pay by\n  card.</p>");
+  it("styles a heading", async () => {
+    await renderArticleBody("<h2>Fares</h2>");
 
     expect(await screen.findByText("Fares")).toHaveStyle({ fontFamily: "Inter_800ExtraBold" });
-    expect(screen.getByText("Pay by card.", { normalizer: (text) => text })).toBeOnTheScreen();
+  });
+
+  it("collapses the line breaks of the source", async () => {
+    await renderArticleBody("<h2>Fares</h2>\n<p>Pay by\n  card.</p>");
+
+    expect(
+      await screen.findByText("Pay by card.", { normalizer: (text) => text }),
+    ).toBeOnTheScreen();
   });
 
   it.each([
@@ -173,8 +186,8 @@ describe("after a first launch online and a restart offline", () => {
       expect(app.server.requests.map(({ path }) => path)).toContain("/cityguide"),
     );
     await waitForIdleNetwork();
-    app.goOffline();
-    await app.restart();
+    app.disconnectNetwork();
+    await app.restartApp();
 
     await pressTab(tab);
     for (const button of buttons) await pressButton(button);

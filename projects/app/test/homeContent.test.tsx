@@ -6,10 +6,11 @@ import {
   buildWeather,
 } from "@leylek/fixtures/factories";
 import { screen, waitFor } from "@testing-library/react-native";
+import { TextInput } from "react-native";
 
 import { isNightAtAirport } from "../src/lib/daylight";
-import { openFlight, pressButton, pressTab } from "./support/actions";
-import { failImage, pressLink } from "./support/content";
+import { openFlight, pressButton, pressLink, pressTab } from "./support/actions";
+import { failImage } from "./support/images";
 import { waitForIdleNetwork } from "./support/network";
 import { advancePolling } from "./support/queryTimers";
 import { renderApp } from "./support/renderApp";
@@ -35,15 +36,36 @@ async function renderHome(data, options) {
   return app;
 }
 
-it("shows weather, featured shops and the empty saved-flights card (acceptance check 1)", async () => {
-  await renderHome({ places: [buildShop("Old Bazaar", 1), buildShop("Kiosk", null)] });
+describe("after a fresh install", () => {
+  it("shows the weather (acceptance check 1)", async () => {
+    await renderHome();
 
-  expect(
-    await screen.findByLabelText("Weather in Istanbul, 9°C, Partly cloudy, 13:52 local"),
-  ).toBeOnTheScreen();
-  expect(await screen.findByRole("button", { name: /^Old Bazaar/ })).toBeOnTheScreen();
-  expect(screen.queryByText("Kiosk", { hidden: true })).toBeNull();
-  expect(screen.getByText("Save a flight to follow it here")).toBeOnTheScreen();
+    expect(
+      await screen.findByLabelText("Weather in Istanbul, 9°C, Partly cloudy, 13:52 local"),
+    ).toBeOnTheScreen();
+  });
+
+  it("shows only featured shops (acceptance check 1)", async () => {
+    await renderHome({ places: [buildShop("Old Bazaar", 1), buildShop("Kiosk", null)] });
+
+    expect(await screen.findByRole("button", { name: /^Old Bazaar/ })).toBeOnTheScreen();
+    expect(screen.queryByText("Kiosk", { hidden: true })).toBeNull();
+  });
+
+  it("shows the empty saved-flights card (acceptance check 1)", async () => {
+    await renderHome();
+
+    expect(screen.getByText("Save a flight to follow it here")).toBeOnTheScreen();
+  });
+});
+
+it("opens the search of Flights with the keyboard up", async () => {
+  await renderHome({ flights: [buildFlight()] });
+
+  await pressButton("Flight number, airline or city");
+
+  expect(await screen.findByRole("searchbox")).toBeOnTheScreen();
+  await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1));
 });
 
 it("opens the featured shop of the first rank from the first card", async () => {

@@ -39,8 +39,8 @@ it("leads a departing traveller from check-in to a changed gate, also offline", 
   await expectText("New gate F7. It was A11, on another pier.");
 
   await waitForIdleNetwork();
-  app.goOffline();
-  await app.restart();
+  app.disconnectNetwork();
+  await app.restartApp();
   await expectText("Be at the gate by 14:20 · est. walk 12–18 min");
 
   await openFlight("TK0001");

@@ -2,7 +2,7 @@ import { buildFlight, buildSavedFlight } from "@leylek/fixtures/factories";
 
 import { migrateDatabase } from "../src/services/storage/migrations";
 import { createSavedFlightStore, readSavedFlights } from "../src/services/storage/savedFlightStore";
-import { createTestDatabase } from "./support/testPhone";
+import { createInMemoryDatabase } from "./support/testPhone";
 
 const VERSION_1_SCHEMA = "create table cache_entries (key text); pragma user_version = 1;";
 
@@ -14,7 +14,7 @@ function insertSavedFlight(database, flightId, savedFlight) {
 }
 
 it("upgrades a version 1 database and keeps its cache", async () => {
-  const database = createTestDatabase();
+  const database = createInMemoryDatabase();
   await database.execAsync(`${VERSION_1_SCHEMA} insert into cache_entries values ('/places')`);
 
   await migrateDatabase(database);
@@ -26,7 +26,7 @@ it("upgrades a version 1 database and keeps its cache", async () => {
 });
 
 it("keeps the saved flights of a current database", async () => {
-  const database = createTestDatabase();
+  const database = createInMemoryDatabase();
   await migrateDatabase(database);
   await insertSavedFlight(database, "tk0001", buildSavedFlight());
 
@@ -36,7 +36,7 @@ it("keeps the saved flights of a current database", async () => {
 });
 
 it("rolls back an upgrade that fails, so that it can be repeated", async () => {
-  const database = createTestDatabase();
+  const database = createInMemoryDatabase();
   await database.execAsync(`${VERSION_1_SCHEMA} create table tags (id text)`);
   await expect(migrateDatabase(database)).rejects.toMatchObject({
     message: "table tags already exists",
@@ -49,7 +49,7 @@ it("rolls back an upgrade that fails, so that it can be repeated", async () => {
 });
 
 it("reads the other saved flights when one has a shape that this version does not know", async () => {
-  const database = createTestDatabase();
+  const database = createInMemoryDatabase();
   await migrateDatabase(database);
   await insertSavedFlight(database, "unknown", { savedNumber: "TK0002" });
   await insertSavedFlight(database, "tk0001", buildSavedFlight());
@@ -58,7 +58,7 @@ it("reads the other saved flights when one has a shape that this version does no
 });
 
 it("stores only 20 of 21 flights that are added at the same time", async () => {
-  const database = createTestDatabase();
+  const database = createInMemoryDatabase();
   await migrateDatabase(database);
   const store = createSavedFlightStore(database, [], () => {});
   const flights = Array.from({ length: 21 }, (_item, index) =>

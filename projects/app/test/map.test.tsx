@@ -4,7 +4,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createTileMap } from "../src/services/createTileMap";
 import { pressButton } from "./support/actions";
-import { renderPath } from "./support/content";
+import { renderPath } from "./support/renderApp";
 
 // The library throws on import without its native code.
 jest.mock("@rnmapbox/maps", () => ({
@@ -84,10 +84,16 @@ describe("with a token", () => {
     expect(setAccessToken).not.toHaveBeenCalled();
   });
 
-  it("starts Mapbox with telemetry off and its attribution visible", async () => {
+  it("shows the Mapbox attribution", async () => {
     await renderMap("pk.test");
 
     expect(await findMapboxElement("MapView")).toHaveProp("attributionEnabled", true);
+  });
+
+  it("starts Mapbox with telemetry off", async () => {
+    await renderMap("pk.test");
+    await findMapboxElement("MapView");
+
     expect(setAccessToken.mock.calls).toEqual([["pk.test"]]);
     expect(setTelemetryEnabled.mock.calls).toEqual([[false]]);
   });

@@ -57,7 +57,7 @@ describe("announcements, which Android leaves to its live regions", () => {
   it("announces that the phone is offline", async () => {
     const app = await renderFlightDetail(FLIGHT);
 
-    app.goOffline();
+    app.disconnectNetwork();
     await app.returnToApp();
     await screen.findByText("You’re offline.");
 

@@ -1,12 +1,11 @@
 import { screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
 
-import { pressButton, pressTab } from "./support/actions";
-import { renderApp } from "./support/renderApp";
-import { DEPARTURE, renderSavedFlights, toggleSwitch } from "./support/savedFlights";
+import { pressButton, pressTab, toggleSwitch } from "./support/actions";
+import { renderApp, setLaunchPath } from "./support/renderApp";
+import { DEPARTURE, renderSavedFlights } from "./support/savedFlights";
 
 function openSettingsAtLaunch() {
-  Linking.getInitialURL.mockResolvedValueOnce("leylek://settings");
+  setLaunchPath("settings");
 }
 
 function renderSettings(options) {
@@ -43,7 +42,7 @@ describe("the language", () => {
     await pressTab("Türkçe");
     const { notificationPermissions } = app.phone.dependencies;
 
-    await app.restart(() => jest.spyOn(notificationPermissions, "setChannelName"));
+    await app.restartApp(() => jest.spyOn(notificationPermissions, "setChannelName"));
 
     expect(screen.getByRole("tab", { name: "Ana sayfa" })).toBeOnTheScreen();
     // The channel is named at the first render and at every change of language.
@@ -56,7 +55,7 @@ describe("notifications", () => {
     const app = await renderSettings();
     await toggleSwitch(/^Baggage carousel/);
 
-    await app.restart(openSettingsAtLaunch);
+    await app.restartApp(openSettingsAtLaunch);
 
     expect(screen.getByRole("switch", { name: /^Baggage carousel/ })).not.toBeChecked();
     expect(screen.getByRole("switch", { name: /^Gate/ })).toBeChecked();

@@ -8,6 +8,14 @@ export async function pressTab(name) {
   await fireEvent.press(await screen.findByRole("tab", { name }));
 }
 
+export async function pressLink(name) {
+  await fireEvent.press(await screen.findByRole("link", { name }));
+}
+
+export async function toggleSwitch(name) {
+  await fireEvent.press(await screen.findByRole("switch", { name }));
+}
+
 export async function typeSearch(query) {
   await fireEvent.changeText(await screen.findByRole("searchbox"), query);
 }
@@ -24,12 +32,4 @@ export function listFlightNumbers() {
 
 export async function openFlight(flightNumber) {
   await fireEvent.press(await findFlightRow(flightNumber));
-}
-
-export function listImages(element = screen.root) {
-  return element.queryAll((node) => node.type === "ViewManagerAdapter_ExpoImage");
-}
-
-export function listImageUrls(element) {
-  return listImages(element).map((image) => image.props.source[0].uri);
 }

@@ -9,3 +9,14 @@ export function buildDeparture(flightNumber, scheduledTime, overrides = {}) {
     ...overrides,
   });
 }
+
+/** Returns TK2000, TK2001 and so on, all scheduled for 20:00. */
+export function buildEveningFlights(flightCount) {
+  return Array.from({ length: flightCount }, (_item, index) =>
+    buildFlight({
+      id: `evening-${index}`,
+      operatingFlightNumber: `TK${2000 + index}`,
+      scheduledTime: "2027-01-09T20:00:00+03:00",
+    }),
+  );
+}

@@ -3,6 +3,7 @@ import { createTestClock } from "@leylek/fixtures/factories";
 import { startFixtureServer } from "@leylek/fixtures/server";
 import { focusManager } from "@tanstack/react-query";
 import { act, cleanup, render, screen } from "@testing-library/react-native";
+import { Linking } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import App from "../../App";
@@ -55,7 +56,7 @@ export async function renderApp({
     server,
     phone,
     clock,
-    async restart(whileClosed) {
+    async restartApp(whileClosed) {
       await screen.unmount();
       await whileClosed?.();
       await launchApp();
@@ -67,10 +68,20 @@ export async function renderApp({
       if (isoTime) clock.setNow(isoTime);
       await act(() => phone.foregroundEvents.emit(true));
     },
-    goOffline: () => server.setScenario({ networkFault: "dropped_connection" }),
-    async reconnect() {
+    disconnectNetwork: () => server.setScenario({ networkFault: "dropped_connection" }),
+    async reconnectNetwork() {
       server.setScenario({});
       await act(() => phone.reconnectEvents.emit());
     },
   };
+}
+
+/** Makes the link leylek://`path` the initial URL of the next launch. */
+export function setLaunchPath(path) {
+  Linking.getInitialURL.mockResolvedValueOnce(`leylek://${path}`);
+}
+
+export function renderPath(path, options) {
+  setLaunchPath(path);
+  return renderApp(options);
 }

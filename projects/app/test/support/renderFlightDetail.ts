@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { renderPath } from "./content";
 import { waitForIdleNetwork } from "./network";
+import { renderPath } from "./renderApp";
 
 /** Renders the app from a link to `flight`. `data.flights` are the other flights on the server. */
 export async function renderFlightDetail(flight, { data, ...options } = {}) {

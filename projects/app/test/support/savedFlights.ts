@@ -14,7 +14,7 @@ export const DEPARTURE = buildFlight({
   gate: "A11",
   codeshares: [buildCodeshare()],
 });
-export const MOVED_DEPARTURE = {
+export const GATE_CHANGED_DEPARTURE = {
   ...DEPARTURE,
   gate: "F7",
   previousGate: "A11",
@@ -40,10 +40,6 @@ export async function deleteSavedFlight(flightNumber) {
   await fireEvent(await findFlightRow(flightNumber), "accessibilityAction", {
     nativeEvent: { actionName: "delete" },
   });
-}
-
-export async function toggleSwitch(name) {
-  await fireEvent.press(await screen.findByRole("switch", { name }));
 }
 
 /** The order in which the tags were sent is ignored. */

@@ -6,7 +6,7 @@ import axios from "axios/dist/node/axios.cjs";
 import { createEventSource } from "./eventSource";
 import { createTestNotifications } from "./testNotifications";
 
-export function createTestDatabase() {
+export function createInMemoryDatabase() {
   const database = new DatabaseSync(":memory:");
   return {
     execAsync: async (sql) => database.exec(sql),
@@ -25,7 +25,7 @@ function createTestStorage() {
 
 /** A phone whose database and settings survive a restart of the app. */
 export function createTestPhone({ apiUrl, clock, languageCode = "en", utcOffsetMinutes = 180 }) {
-  const database = createTestDatabase();
+  const database = createInMemoryDatabase();
   const foregroundEvents = createEventSource();
   const reconnectEvents = createEventSource();
   const sharedTexts = [];

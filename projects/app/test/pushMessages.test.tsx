@@ -10,8 +10,7 @@ import { renderApp } from "./support/renderApp";
 import {
   ARRIVAL,
   DEPARTURE,
-  expectTaggedFlightIds,
-  MOVED_DEPARTURE,
+  GATE_CHANGED_DEPARTURE,
   renderSavedFlights,
   saveFlight,
 } from "./support/savedFlights";
@@ -19,93 +18,10 @@ import {
 const DATA = { flights: [DEPARTURE, ARRIVAL] };
 const PUSH_DATA = { flightId: "tk0001", eventId: "event-1" };
 const GATE_CHANGE_TEXT = /^New gate F7\. It was A11/;
-const EXPLANATION_TITLE = "Know when your flight changes";
-const BANNER = { name: /^Notifications are off/ };
 
 function emitMessage(app, action, data = PUSH_DATA) {
   return act(() => app.phone.notifications.messageEvents.emit(action, data));
 }
-
-describe("the permission", () => {
-  function renderWithPermission(permission, dialogResult) {
-    return renderApp({
-      data: DATA,
-      beforeLaunch: (phone) => Object.assign(phone.notifications, { permission, dialogResult }),
-    });
-  }
-
-  it("is explained at the first save, before the system's dialog", async () => {
-    const { phone } = await renderWithPermission("requestable");
-
-    await saveFlight("TK0001");
-
-    expect(await screen.findByText(EXPLANATION_TITLE)).toBeOnTheScreen();
-    expect(phone.notifications.requestPermission).not.toHaveBeenCalled();
-  });
-
-  it("turns alerts on when it is granted", async () => {
-    await renderWithPermission("requestable", "granted");
-    await saveFlight("TK0001");
-
-    await pressButton(/^Turn on alerts$/);
-
-    expect(await screen.findByText("Alerts on")).toBeOnTheScreen();
-  });
-
-  it("leaves the flight saved and shows the banner when it is denied (acceptance check 7)", async () => {
-    const { phone } = await renderWithPermission("requestable", "denied");
-    await saveFlight("TK0001");
-
-    await pressButton(/^Turn on alerts$/);
-
-    expect(await screen.findByText("Open phone settings")).toBeOnTheScreen();
-    expect(screen.getByRole("button", { name: /unsave/ })).toBeOnTheScreen();
-    expect(phone.notifications.getToken).not.toHaveBeenCalled();
-  });
-
-  it("is not explained again at the next save after Not now", async () => {
-    await renderWithPermission("requestable");
-    await saveFlight("TK0001");
-    await pressButton("Not now");
-    await pressButton("Back");
-
-    await saveFlight("LH1300");
-
-    expect(await screen.findByRole("button", BANNER)).toBeOnTheScreen();
-    expect(screen.queryByText(EXPLANATION_TITLE)).toBeNull();
-  });
-
-  it("can be changed in system settings, which the banner opens", async () => {
-    const { phone } = await renderWithPermission("denied");
-    await saveFlight("TK0001");
-
-    await pressButton(BANNER.name);
-
-    expect(phone.notifications.openSettings).toHaveBeenCalledTimes(1);
-  });
-
-  it("is checked again on returning to the app", async () => {
-    const app = await renderWithPermission("denied");
-    await saveFlight("TK0001");
-    await screen.findByRole("button", BANNER);
-
-    app.phone.notifications.permission = "granted";
-    await app.returnToApp();
-
-    expect(await screen.findByText("Alerts on")).toBeOnTheScreen();
-    expect(screen.queryByRole("button", BANNER)).toBeNull();
-  });
-
-  it("removes the tags when it is revoked", async () => {
-    const app = await renderSavedFlights([DEPARTURE]);
-    await expectTaggedFlightIds(app.server, ["tk0001"]);
-
-    app.phone.notifications.permission = "denied";
-    await app.returnToApp();
-
-    await expectTaggedFlightIds(app.server, []);
-  });
-});
 
 describe("a push message", () => {
   /** TK0001 is saved as XX5001 at gate A11, and the server has just moved it to F7. */
@@ -117,7 +33,7 @@ describe("a push message", () => {
     const app = await renderApp({ data: DATA, savedFlights });
     await prepareScreen?.();
     await waitForIdleNetwork();
-    app.server.setData({ flights: [MOVED_DEPARTURE, ARRIVAL] });
+    app.server.setData({ flights: [GATE_CHANGED_DEPARTURE, ARRIVAL] });
     return app;
   }
 
@@ -125,7 +41,7 @@ describe("a push message", () => {
     const app = await renderBeforeGateChange();
 
     app.phone.notifications.launchData = PUSH_DATA;
-    await app.restart();
+    await app.restartApp();
 
     expect(await screen.findByRole("heading", { name: "XX5001 to New York" })).toBeOnTheScreen();
     expect(await screen.findByText(GATE_CHANGE_TEXT)).toBeOnTheScreen();
@@ -198,7 +114,7 @@ describe("a push message", () => {
 });
 
 describe("the flight state of a push message, without a network", () => {
-  const PUSHED_FLIGHT = { ...MOVED_DEPARTURE, updatedAt: "2027-01-09T13:58:00+03:00" };
+  const PUSHED_FLIGHT = { ...GATE_CHANGED_DEPARTURE, updatedAt: "2027-01-09T13:58:00+03:00" };
   const NEW_GATE_ROW = { name: /to New York.*F7/ };
 
   function buildPushData(flight = PUSHED_FLIGHT) {
@@ -210,7 +126,7 @@ describe("the flight state of a push message, without a network", () => {
     const app = await renderSavedFlights([DEPARTURE]);
     await pressTab(tab);
     await waitForIdleNetwork();
-    app.goOffline();
+    app.disconnectNetwork();
     await app.returnToApp("2027-01-09T14:00:00+03:00");
     return app;
   }
@@ -245,7 +161,7 @@ describe("the flight state of a push message, without a network", () => {
     await emitMessage(app, "received", buildPushData());
     await screen.findByRole("button", NEW_GATE_ROW);
 
-    await app.restart();
+    await app.restartApp();
 
     expect(await screen.findByRole("button", NEW_GATE_ROW)).toBeOnTheScreen();
   });
@@ -264,7 +180,7 @@ describe("the flight state of a push message, without a network", () => {
     await emitMessage(app, "received", buildPushData());
 
     await emitMessage(app, "received", buildPushData(olderFlight));
-    await app.restart();
+    await app.restartApp();
 
     expect(await screen.findByRole("button", NEW_GATE_ROW)).toBeOnTheScreen();
   });
@@ -278,7 +194,7 @@ describe("the flight state of a push message, without a network", () => {
       flights: [{ ...PUSHED_FLIGHT, cityName: { en: "Newark", tr: "Newark" } }],
       feedCheckedAt: "2027-01-09T13:57:59+03:00",
     });
-    await app.reconnect();
+    await app.reconnectNetwork();
 
     expect(await screen.findByRole("button", { name: /to Newark.*F7/ })).toBeOnTheScreen();
   });
@@ -303,7 +219,7 @@ describe("through the feed simulator, the real server and the push simulator", (
     await screen.findByText("Alerts on");
 
     let message;
-    await app.restart(async () => {
+    await app.restartApp(async () => {
       message = await backend.changeFlight({ gate: "F7" });
       app.phone.notifications.launchData = getContentData(message.payload);
       // With the server stopped, the payload is the only source of the new gate.

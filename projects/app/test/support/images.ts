@@ -1,17 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
-
-import { listImages } from "./actions";
-import { renderApp } from "./renderApp";
-
-/** Renders the app as the link leylek://`path` opens it. */
-export function renderPath(path, options) {
-  Linking.getInitialURL.mockResolvedValueOnce(`leylek://${path}`);
-  return renderApp(options);
+export function listImages(element = screen.root) {
+  return element.queryAll((node) => node.type === "ViewManagerAdapter_ExpoImage");
 }
 
-export async function pressLink(name) {
-  await fireEvent.press(await screen.findByRole("link", { name }));
+export function listImageUrls(element) {
+  return listImages(element).map((image) => image.props.source[0].uri);
 }
 
 function getImage(url) {

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { Linking } from "react-native";
-export function listImages(element = screen.root) {
+
+function listImages(element = screen.root) {
   return element.queryAll((node) => node.type === "ViewManagerAdapter_ExpoImage");
 }
 

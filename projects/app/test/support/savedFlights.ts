@@ -4,7 +4,7 @@ import {
   buildFlight,
   buildSavedFlight,
 } from "@leylek/fixtures/factories";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, waitFor } from "@testing-library/react-native";
 
 import { findFlightRow, openFlight, pressButton, pressTab, typeSearch } from "./actions";
 import { renderApp } from "./renderApp";

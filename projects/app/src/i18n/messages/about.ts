@@ -16,7 +16,7 @@ export const about = defineMessages({
   serverTitle: { en: "On our server", tr: "Sunucumuzda" },
   serverText: {
     en: "Only while alerts are on: a random ID, your phone’s notification address, your language, alert types and the flights you follow. Each flight is deleted a day after it ends, and the rest with your last flight. Our logs hold none of this, nor your IP address.",
-    tr: "Yalnızca bildirimler açıkken: rastgele bir kimlik, telefonunuzun bildirim anahtarı, diliniz, bildirim türleriniz ve takip ettiğiniz uçuşlar. Her uçuş bittikten bir gün sonra, diğer bilgiler de son uçuşunuzla birlikte silinir. Bunlar ve IP adresiniz günlük kayıtlarımıza yazılmaz.",
+    tr: "Yalnızca bildirimler açıkken: rastgele bir kimlik, telefonunuzun bildirim anahtarı, diliniz, bildirim türleriniz ve takip ettiğiniz uçuşlar. Uçuşlar, tamamlandıktan bir gün sonra; diğer bilgiler ise son uçuşunuzla birlikte silinir. Bu bilgiler ve IP adresiniz sunucu günlüklerine yazılmaz.",
   },
   othersTitle: { en: "Who else is contacted", tr: "Kullanılan diğer hizmetler" },
   othersText: {
@@ -38,6 +38,6 @@ export const about = defineMessages({
   iconCredit: { en: "Icons", tr: "Simgeler" },
   creditNote: {
     en: "Each photo’s credit is shown with the photo. Airline names and logos belong to the airlines.",
-    tr: "Her fotoğrafın kaynağı fotoğrafla birlikte gösterilir. Havayolu adları ve logoları ilgili havayollarına aittir.",
+    tr: "Her fotoğrafın künyesi altında yer alır. Havayolu adları ve logoları ilgili havayollarına aittir.",
   },
 });

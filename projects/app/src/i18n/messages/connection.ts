@@ -15,7 +15,7 @@ export const connection = defineMessages({
 
   title: { en: "Your connection", tr: "Aktarmanız" },
   sufficient: { en: "Comfortable", tr: "Rahat" },
-  marginal: { en: "Tight", tr: "Süre dar" },
+  marginal: { en: "Tight", tr: "Vakit dar" },
   insufficient: { en: "At risk", tr: "Riskli" },
   unconfirmed: { en: "Can’t confirm", tr: "Doğrulanamıyor" },
 
@@ -30,7 +30,7 @@ export const connection = defineMessages({
   riskNotice: { en: "Your connection is at risk. {{advice}}", tr: "Aktarmanız riskli. {{advice}}" },
   deficitAdvice: {
     en: "Tell the cabin crew, or go to your airline’s transfer desk.",
-    tr: "Kabin ekibine söyleyin veya havayolunuzun aktarma bankosuna gidin.",
+    tr: "Kabin ekibine haber verin veya havayolunuzun aktarma bankosuna gidin.",
   },
   landsAfterDeparture: {
     en: "You land after {{flightNumber}} leaves",
@@ -63,7 +63,7 @@ export const connection = defineMessages({
 
   landing_to_transfer: { en: "Landing to transfer point", tr: "İnişten aktarma noktasına" },
   passport_control: { en: "Passport control", tr: "Pasaport kontrolü" },
-  transfer_security: { en: "Transfer security", tr: "Aktarma güvenliği" },
+  transfer_security: { en: "Transfer security", tr: "Güvenlik kontrolü" },
   walk: { en: "Walk to gate {{gate}}", tr: "{{gate}} kapısına yürüyüş" },
   walkToUnknownGate: { en: "Walk (gate not yet announced)", tr: "Yürüyüş (kapı belli değil)" },
   gate_lead: { en: "At the gate by {{time}}", tr: "Kapıda olun: en geç {{time}}" },

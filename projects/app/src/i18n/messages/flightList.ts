@@ -10,7 +10,7 @@ export const flightList = defineMessages({
   now: { en: "Now {{time}}", tr: "Şimdi {{time}}" },
   showEarlierDelayed: {
     en: "Earlier flights running late ({{flightCount}})",
-    tr: "Geciken önceki uçuşlar ({{flightCount}})",
+    tr: "Önceki gecikmeli uçuşlar ({{flightCount}})",
   },
   showAllEarlier: { en: "Show all earlier flights", tr: "Önceki tüm uçuşları göster" },
   emptyTitle: { en: "No flights listed", tr: "Listelenen uçuş yok" },

@@ -4,7 +4,7 @@ export const journey = defineMessages({
   departureTips: { en: "Before you fly", tr: "Uçuştan önce" },
 
   passportControl: { en: "Passport control", tr: "Pasaport kontrolü" },
-  domesticSecurity: { en: "Domestic security", tr: "İç hat güvenliği" },
+  domesticSecurity: { en: "Domestic security", tr: "Güvenlik kontrolü" },
   routeDescription: {
     en: "Route: {{checkpoint}} to gate {{gate}}",
     tr: "Güzergâh: {{checkpoint}}, ardından kapı {{gate}}",
@@ -50,7 +50,7 @@ export const journey = defineMessages({
   rightsLink: { en: "Rights that may apply", tr: "Olası yolcu haklarınız" },
   rightsDetail: {
     en: "Refunds, meals and compensation",
-    tr: "Uçuş değişikliği, iade, ikram ve tazminat",
+    tr: "İade, ikram ve tazminat",
   },
 
   estimateNotice: {

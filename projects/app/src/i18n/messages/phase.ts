@@ -63,7 +63,7 @@ export const phase = defineMessages({
   },
   customsCarousel: {
     en: "If so, use carousel {{carousel}}.",
-    tr: "Alacaksanız: bant {{carousel}}.",
+    tr: "Almanız gerekirse bagaj bandı: {{carousel}}.",
   },
   missedAdvice: {
     en: "If you missed it, go to your airline’s desk.",

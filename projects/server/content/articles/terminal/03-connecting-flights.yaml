@@ -44,7 +44,7 @@ body:
     aktarma ve pasaport kontrolü noktaları terminalin ortasında yan yanadır.</p>
     <h2>Dış hatlardan dış hatlara</h2>
     <ol>
-      <li>Aktarma güvenliğinden geçin. Pasaport kontrolü yoktur; bazı havalimanlarından gelen
+      <li>Aktarma noktasında güvenlikten geçin. Pasaport kontrolü yoktur; bazı havalimanlarından gelen
       yolcular güvenlik kontrolüne de girmez.</li>
       <li>Giden yolcu katına çıkıp kapınızı kontrol edin.</li>
       <li>Alışverişten ve yemekten önce kapınıza doğru yürüyün; uzak kapılara varmak yaklaşık 20 dakika

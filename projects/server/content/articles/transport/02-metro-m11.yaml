@@ -84,12 +84,12 @@ mapPoints:
     lng: 28.7432
     label:
       en: Metro entrance 1
-      tr: Metro 1 numaralı giriş
+      tr: Metro, 1 numaralı giriş
   - lat: 41.25614
     lng: 28.74197
     label:
       en: Metro entrance 2
-      tr: Metro 2 numaralı giriş
+      tr: Metro, 2 numaralı giriş
   - lat: 41.261
     lng: 28.7425
     label:

@@ -62,7 +62,7 @@ const tr: typeof en = {
   istanbulTime: "İstanbul saati",
   codeshares: "Ortak uçuş numaraları",
   passportControl: "Pasaport kontrolü",
-  domesticSecurity: "Güvenlik",
+  domesticSecurity: "Güvenlik kontrolü",
   pickup: "Gelen yolcu salonuna tahmini çıkış",
   openApp: "Leylek’te aç",
   loading: "Uçuş yükleniyor",
@@ -70,7 +70,7 @@ const tr: typeof en = {
   refreshFailed: "Yenilenemiyor.",
   stale: "Bilgiler güncel olmayabilir.",
   unavailableTitle: "Uçuş yüklenemedi",
-  unavailableMessage: "Bağlantınızı kontrol edin. Sayfa kendiliğinden yenilenecek.",
+  unavailableMessage: "İnternet bağlantınızı kontrol edin. Sayfa kendiliğinden yenilenecek.",
   notFoundTitle: "Uçuş bulunamadı",
   notFoundMessage:
     "Uçuşlar iki gün saklanır. Yeni bir bağlantı isteyin veya Leylek uygulamasında arayın.",
@@ -88,7 +88,7 @@ const tr: typeof en = {
   formatRouteLabel: (gate) => `${gate} kapısına giden yol`,
   formatWalk: (duration) => `${duration} yürüyüş`,
   formatGateDeadline: (time) => `kapıda en geç ${time}`,
-  formatPierOnly: (pier) => `Kapı ${pier} iskelesinde. Orada tabelaları izleyin.`,
+  formatPierOnly: (pier) => `Bu kapı ${pier} iskelesinde. Orada tabelaları izleyin.`,
   formatPickupNote: (duration) => `Yolcular genellikle inişten ${duration} sonra çıkar.`,
   formatLastUpdated: (time) => `Son güncelleme ${time}`,
 };

@@ -28,7 +28,7 @@ export const PRIVACY_POLICY = {
         },
         {
           en: "The server stops following a flight for you 24 hours after its scheduled or actual time, whichever is later. The rest is deleted shortly after your last flight goes.",
-          tr: "Sunucu, bir uçuşun takibini planlanan veya gerçekleşen saatinden (hangisi daha geçse) 24 saat sonra siler. Kalan bilgiler de son uçuşunuz silindikten kısa süre sonra silinir.",
+          tr: "Sunucu, bir uçuşun takibini planlanan veya gerçekleşen saatinden (hangisi daha geçse) 24 saat sonra sonlandırır. Kalan bilgiler de son uçuşunuz silindikten kısa süre sonra silinir.",
         },
         {
           en: "Alerts reach your phone through Apple’s or Google’s notification service, which receives the token and the alert.",
@@ -42,7 +42,7 @@ export const PRIVACY_POLICY = {
       paragraphs: [
         {
           en: "Flights, the guide, photos and the weather come from our own server. Like any server, it sees your IP address in order to answer. When you set up alerts, it holds that address in memory for up to two minutes to limit abuse. It writes no IP address, device ID or token to its logs, and we sell no data.",
-          tr: "Uçuşlar, rehber, fotoğraflar ve hava durumu kendi sunucumuzdan gelir. Her sunucu gibi, yanıt verebilmek için IP adresinizi görür. Bildirimleri ayarladığınızda, kötüye kullanımı sınırlamak için bu adresi en fazla iki dakika bellekte tutar. Günlük kayıtlarına IP adresi, cihaz kimliği veya bildirim anahtarı yazılmaz. Hiçbir veriyi satmayız.",
+          tr: "Uçuşlar, rehber, fotoğraflar ve hava durumu kendi sunucumuzdan gelir. Her sunucu gibi, yanıt verebilmek için IP adresinizi görür. Bildirimleri ayarladığınızda, kötüye kullanımı sınırlamak için bu adresi en fazla iki dakika bellekte tutar. Sunucu günlüklerine IP adresi, cihaz kimliği veya bildirim anahtarı yazılmaz. Hiçbir veriyi satmayız.",
         },
       ],
     },
@@ -52,7 +52,7 @@ export const PRIVACY_POLICY = {
       paragraphs: [
         {
           en: "The street map of pickup points and car parks comes from Mapbox. The app contacts Mapbox only after you open that map. Mapbox then sees your IP address and the area shown. Its usage reporting is switched off. The terminal diagram does not use Mapbox.",
-          tr: "Biniş noktalarını ve otoparkları gösteren sokak haritası Mapbox’tan gelir. Uygulama, Mapbox’a yalnızca siz bu haritayı açtıktan sonra bağlanır. Mapbox bu sırada IP adresinizi ve gösterilen bölgeyi görür. Kullanım raporlaması kapalıdır. Terminal şeması Mapbox kullanmaz.",
+          tr: "Durakları ve otoparkları gösteren sokak haritası Mapbox’tan gelir. Uygulama, Mapbox’a yalnızca siz bu haritayı açtıktan sonra bağlanır. Mapbox bu sırada IP adresinizi ve gösterilen bölgeyi görür. Kullanım raporlaması kapalıdır. Terminal şeması Mapbox kullanmaz.",
         },
       ],
     },

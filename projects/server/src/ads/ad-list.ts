@@ -1,13 +1,13 @@
-import { type AdList, toAirportIsoTime } from "@leylek/shared";
+import { type AdList, getAdState, toAirportIsoTime } from "@leylek/shared";
 
 import { getMediaUrl } from "../media/media-store";
 import type { StoredAd } from "./ad-store";
 
-/** Lists the ads that run at `time`: from `startsAt` up to, but not including, `endsAt`. */
+/** Lists the ads that run at `time`. */
 export function buildAdList(ads: StoredAd[], publicUrl: string, time: Date): AdList {
   return {
     ads: ads
-      .filter((ad) => new Date(ad.startsAt) <= time && time < new Date(ad.endsAt))
+      .filter((ad) => getAdState(ad, time) === "running")
       .map(({ creativeFileName, ...ad }) => ({
         ...ad,
         imageUrl: getMediaUrl(publicUrl, creativeFileName),

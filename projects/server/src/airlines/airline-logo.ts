@@ -5,16 +5,12 @@ import { createRequire } from "node:module";
 
 import { once } from "es-toolkit";
 import { create as parseFont, type Font } from "fontkit";
-import sharp from "sharp";
 
 import type { Database } from "../db/database";
 import type { AirlineTable } from "../db/tables/flights";
+import { ICON_PADDING, ICON_SIZE, LOGO_SIZE } from "../media/logo-tile";
 import { storeDrawing } from "../media/media-store";
 
-/** Three times the largest tile in the app. */
-export const LOGO_SIZE = 144;
-const ICON_PADDING = 24;
-const ICON_SIZE = LOGO_SIZE - 2 * ICON_PADDING;
 const MONOGRAM_FONT_SIZE = 58;
 const MONOGRAM_MAX_WIDTH = 104;
 
@@ -36,23 +32,6 @@ const loadMonogramFont = once(() => {
   const fontPath = require.resolve("@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf");
   return parseFont(readFileSync(fontPath)) as Font;
 });
-
-/** Centers `image` on a white square. The app shows the result edge to edge on a rounded tile. */
-export function renderLogo(image: Buffer): Promise<Buffer> {
-  const background = "white";
-  return sharp(image, { autoOrient: true })
-    .resize(ICON_SIZE, ICON_SIZE, { fit: "contain", background })
-    .flatten({ background })
-    .extend({
-      top: ICON_PADDING,
-      right: ICON_PADDING,
-      bottom: ICON_PADDING,
-      left: ICON_PADDING,
-      background,
-    })
-    .png()
-    .toBuffer();
-}
 
 function drawTile(color: string, content: string): Buffer {
   return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" width="${LOGO_SIZE}" height="${LOGO_SIZE}">

@@ -2,9 +2,9 @@ import { AD_CREATIVE_SIZE, PHOTO_WIDTHS } from "@leylek/shared";
 import { MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from "@leylek/shared/staff";
 import sharp, { type ResizeOptions } from "sharp";
 
-import { LOGO_SIZE, renderLogo } from "../airlines/airline-logo";
 import { HttpError } from "../http/http-error";
 import { runImageTask } from "./image-task";
+import { LOGO_SIZE, renderLogo } from "./logo-tile";
 import type { Rendition } from "./media-store";
 
 const INPUT_FORMATS = ["jpeg", "png", "webp"];

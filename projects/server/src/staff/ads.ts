@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { toAirportIsoTime } from "@leylek/shared";
+import { getAdState, toAirportIsoTime } from "@leylek/shared";
 import type { AdInput, AdUpdate, StaffAd, StaffAdList } from "@leylek/shared/staff";
 
 import { adStore, type StoredAd } from "../ads/ad-store";
@@ -17,11 +17,6 @@ const adEditor = createRecordEditor({
   noun: "ad",
   getLabel: ({ altText }) => altText,
 });
-
-function getAdState({ startsAt, endsAt }: StoredAd, now: Date): StaffAd["state"] {
-  if (now < new Date(startsAt)) return "scheduled";
-  return now < new Date(endsAt) ? "running" : "ended";
-}
 
 function toStaffAd(
   { config, clock }: ServerContext,
@@ -70,13 +65,17 @@ export async function saveAd(
 ): Promise<StaffAd> {
   await runStaffWrite(context, "ads", async (write) => {
     await retainCreative(write, input);
-    await adEditor.updateRecord(write, await adEditor.readVersion(write, id, version), input);
+    await adEditor.updateRecord(
+      write,
+      await adEditor.readRecordAtVersion(write, id, version),
+      input,
+    );
   });
   return readAd(context, id);
 }
 
 export function deleteAd(context: StaffContext, id: string, version: number): Promise<void> {
   return runStaffWrite(context, "ads", async (write) => {
-    await adEditor.deleteRecord(write, await adEditor.readVersion(write, id, version));
+    await adEditor.deleteRecord(write, await adEditor.readRecordAtVersion(write, id, version));
   });
 }

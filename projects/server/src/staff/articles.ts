@@ -61,7 +61,7 @@ export async function saveArticle(
   { version, section, sortOrder, isHidden, ...page }: ArticleUpdate,
 ): Promise<StaffArticle> {
   await runStaffWrite(context, "content", async (write) => {
-    const record = await articleEditor.readVersion(write, id, version);
+    const record = await articleEditor.readRecordAtVersion(write, id, version);
     const fields = await toPageFields(write, page, record.content);
     await articleEditor.updateRecord(write, record, { ...fields, section, sortOrder, isHidden });
   });

@@ -65,7 +65,7 @@ export async function saveCityGuideSection(
   { version, ...page }: CityGuideSectionUpdate,
 ): Promise<StaffCityGuideSection> {
   await runStaffWrite(context, "content", async (write) => {
-    const record = await sectionEditor.readVersion(write, id, version);
+    const record = await sectionEditor.readRecordAtVersion(write, id, version);
     const fields = await toPageFields(write, page, record.content);
     await sectionEditor.updateRecord(write, record, fields);
   });
@@ -77,7 +77,11 @@ export async function saveAttribution(
   { text, version }: AttributionUpdate,
 ): Promise<StaffAttribution> {
   await runStaffWrite(context, "content", async (write) => {
-    const record = await attributionEditor.readVersion(write, CITY_GUIDE_ATTRIBUTION_ID, version);
+    const record = await attributionEditor.readRecordAtVersion(
+      write,
+      CITY_GUIDE_ATTRIBUTION_ID,
+      version,
+    );
     await attributionEditor.updateRecord(write, record, { text });
   });
   return readAttribution(context);

@@ -2,7 +2,6 @@ import { AD_CREATIVE_SIZE, PHOTO_WIDTHS } from "@leylek/shared";
 import { type ImageKind, MAX_IMAGE_PIXELS, type UploadedImage } from "@leylek/shared/staff";
 import { addHours } from "date-fns/addHours";
 
-import { LOGO_SIZE } from "../airlines/airline-logo";
 import type { ServerContext } from "../context";
 import type { Database } from "../db/database";
 import { HttpError } from "../http/http-error";
@@ -12,6 +11,7 @@ import {
   encodePhoto,
   InvalidImageError,
 } from "../media/image-pipeline";
+import { LOGO_SIZE } from "../media/logo-tile";
 import { clearMediaExpiry, findMedia, getMediaUrl, storeMedia } from "../media/media-store";
 import { InvalidInputError } from "./staff-input";
 

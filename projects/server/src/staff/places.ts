@@ -100,7 +100,7 @@ export async function savePlace(
   { version, ...input }: PlaceUpdate,
 ): Promise<StaffPlace> {
   await runStaffWrite(context, "content", async (write) => {
-    const record = await placeEditor.readVersion(write, id, version);
+    const record = await placeEditor.readRecordAtVersion(write, id, version);
     const fields = await toStoredFields(write, input, record.content.photoKeys);
     await placeEditor.updateRecord(write, record, fields);
   });

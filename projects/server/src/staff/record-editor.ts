@@ -21,7 +21,11 @@ interface RecordEditor<Content> {
   /** @throws HttpError 404 */
   readRecord: (database: Database, id: string) => Promise<StoredRecord<Content>>;
   /** @throws HttpError 404, or 409 when the stored version is not `version`. */
-  readVersion: (write: StaffWrite, id: string, version: number) => Promise<StoredRecord<Content>>;
+  readRecordAtVersion: (
+    write: StaffWrite,
+    id: string,
+    version: number,
+  ) => Promise<StoredRecord<Content>>;
   createRecord: (write: StaffWrite, content: Content) => Promise<void>;
   /** Writes nothing when `changes` equal the stored values. */
   updateRecord: (
@@ -63,7 +67,7 @@ export function createRecordEditor<Content extends { id: string; isHidden?: bool
   return {
     readRecord,
 
-    async readVersion({ transaction }, id, version) {
+    async readRecordAtVersion({ transaction }, id, version) {
       const record = await readRecord(transaction, id);
       if (record.version === version) return record;
       throw await createConflictError(transaction, noun, { entityType, entityId: id });

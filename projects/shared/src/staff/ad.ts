@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { AD_STATES } from "../ads";
 import { adSchema, languageSchema } from "../models";
 import { AIRPORT_UTC_OFFSET, toAirportIsoTime } from "../time";
 import { defineText, linkSchema, recordFields, versionSchema } from "./fields";
@@ -37,7 +38,7 @@ export type AdUpdate = z.infer<typeof adUpdateSchema>;
 export const staffAdSchema = adSchema.extend({
   ...recordFields,
   creativeFileName: z.string(),
-  state: z.enum(["scheduled", "running", "ended"]),
+  state: z.enum(AD_STATES),
 });
 export type StaffAd = z.infer<typeof staffAdSchema>;
 

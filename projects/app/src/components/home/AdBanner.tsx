@@ -1,4 +1,4 @@
-import { type Ad, AD_CREATIVE_SIZE, type Language } from "@leylek/shared";
+import { type Ad, AD_CREATIVE_SIZE, getAdState, type Language } from "@leylek/shared";
 import { millisecondsInHour } from "date-fns/constants";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -19,7 +19,7 @@ import Touchable from "../ui/Touchable";
 /** The phone chooses, so the request says nothing about the traveller. Ads rotate by the hour. */
 function selectAd(ads: Ad[], language: Language, now: Date): Ad | undefined {
   const runningAds = ads.filter(
-    (ad) => ad.language === language && new Date(ad.startsAt) <= now && now < new Date(ad.endsAt),
+    (ad) => ad.language === language && getAdState(ad, now) === "running",
   );
   if (runningAds.length === 0) return undefined;
   return runningAds[Math.floor(now.getTime() / millisecondsInHour) % runningAds.length];

@@ -7,7 +7,7 @@ const BYTES_PER_MEGABYTE = 1_000_000;
 /** Buffers at most `maxBytes`, whatever the Content-Type: a file is judged by its content. */
 export function parseFileBody(maxBytes: number): Router {
   const message = `This file is larger than ${maxBytes / BYTES_PER_MEGABYTE} MB. Choose a smaller one.`;
-  const explainLimit: ErrorRequestHandler = (
+  const handleSizeLimitError: ErrorRequestHandler = (
     error: { type?: string },
     _request,
     _response,
@@ -15,7 +15,7 @@ export function parseFileBody(maxBytes: number): Router {
   ) => {
     next(error.type === "entity.too.large" ? new HttpError(413, "file_too_large", message) : error);
   };
-  return Router().use(raw({ type: () => true, limit: maxBytes }), explainLimit);
+  return Router().use(raw({ type: () => true, limit: maxBytes }), handleSizeLimitError);
 }
 
 /** For the handlers behind `parseFileBody`. */

@@ -12,7 +12,7 @@ const QUEUE_OPTIONS = {
   // the job that it merged into reads the flight before that change commits.
   policy: "singleton",
   notify: true,
-  // With the supervise interval and the first retry delay, a dead process's job resumes in 14 s.
+  // The minimum. With the supervise and polling intervals, a killed process's job resumes in 14 s.
   heartbeatSeconds: 10,
   // These retries are for a crash or a database error. A refused message is retried by its tag.
   retryLimit: 120,
@@ -26,7 +26,8 @@ const WORK_OPTIONS = {
   localConcurrency: 4,
   batchSize: 25,
   burstWhenBatchFull: true,
-  notifyPollingIntervalSeconds: 5,
+  // pg-boss sends no notification for a job whose heartbeat has expired.
+  notifyPollingIntervalSeconds: 2,
 } satisfies WorkOptions;
 
 interface AlertJob {
@@ -58,7 +59,7 @@ export async function openAlertQueue(databaseUrl: string, logger: Logger): Promi
     max: 3,
     useListenNotify: true,
     schedule: false,
-    superviseIntervalSeconds: 2,
+    superviseIntervalSeconds: 1,
     monitorIntervalSeconds: 1,
     maintenanceIntervalSeconds: secondsInHour,
   });

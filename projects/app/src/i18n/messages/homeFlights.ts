@@ -3,6 +3,7 @@ import { defineMessages } from "../defineMessages";
 export const homeFlights = defineMessages({
   tab: { en: "Home", tr: "Ana sayfa" },
   airport: { en: "Istanbul Airport", tr: "İstanbul Havalimanı" },
+  findFlight: { en: "Find a flight", tr: "Uçuş ara" },
   emptyTitle: {
     en: "Save a flight to follow it here",
     tr: "Uçuşunuzu kaydedin, buradan takip edin",

@@ -6,6 +6,8 @@ const ENGLISH_WORDS = ["en", "English", "İngilizce"];
 const TURKISH_WORDS = ["tr", "Turkish", "Türkçe"];
 const OPENING_WORDS = ["opens", "open", "opening", "opening time", "açılış", "açılış saati"];
 const CLOSING_WORDS = ["closes", "close", "closing", "closing time", "kapanış", "kapanış saati"];
+/** Saturday has a second common abbreviation in Turkish. */
+const SATURDAY_WORDS = ["Cmt"];
 
 /** Returns each pair of words in both orders. */
 function combineWords(firstWords: string[], secondWords: string[]): string[] {
@@ -59,7 +61,8 @@ export const WEEKDAY_COLUMNS = WEEKDAY_LABELS.map(({ long, short }) => {
     opens: `${weekday} opens`,
     closes: `${weekday} closes`,
   };
-  return { ...columns, dayWords: [long.en, long.tr, short.en, short.tr] };
+  const extraWords = weekday === "Saturday" ? SATURDAY_WORDS : [];
+  return { ...columns, dayWords: [long.en, long.tr, short.en, short.tr, ...extraWords] };
 });
 
 const ALL_ALIASES = [

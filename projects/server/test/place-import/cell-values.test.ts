@@ -74,6 +74,12 @@ it.each([
   expect((await planRow(cells)).places).toMatchObject([expectedFields]);
 });
 
+it.each(["Cumartesi", "Cts", "Cmt"])("reads the column %s as Saturday", async (header) => {
+  const { places } = await planRow({ Hours: "Closed", [header]: "6-22" });
+
+  expect(places[0].hours).toEqual([null, null, null, null, null, DAYTIME, null]);
+});
+
 it.each([
   [{ Name: "" }, "Name", "Enter the name"],
   [{ Name: "a".repeat(81) }, "Name", "80 characters or fewer"],

@@ -103,6 +103,6 @@ export const WEEKDAY_LABELS: readonly Record<"long" | "short", LocalizedText>[] 
   { long: { en: "Wednesday", tr: "Çarşamba" }, short: { en: "Wed", tr: "Çar" } },
   { long: { en: "Thursday", tr: "Perşembe" }, short: { en: "Thu", tr: "Per" } },
   { long: { en: "Friday", tr: "Cuma" }, short: { en: "Fri", tr: "Cum" } },
-  { long: { en: "Saturday", tr: "Cumartesi" }, short: { en: "Sat", tr: "Cmt" } },
+  { long: { en: "Saturday", tr: "Cumartesi" }, short: { en: "Sat", tr: "Cts" } },
   { long: { en: "Sunday", tr: "Pazar" }, short: { en: "Sun", tr: "Paz" } },
 ];

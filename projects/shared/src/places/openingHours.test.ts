@@ -55,7 +55,7 @@ describe("the opening hours chip", () => {
     ["saturdayNight", "2027-01-09T12:00", "Opens 18:00", "Açılış 18:00"],
     ["daily", "2027-01-09T23:00", "Opens Sun 06:00", "Açılış Paz 06:00"],
     ["weekdays", "2027-01-09T12:00", "Opens Mon 09:00", "Açılış Pzt 09:00"],
-    ["saturday", "2027-01-09T18:00", "Opens Sat 09:00", "Açılış Cmt 09:00"],
+    ["saturday", "2027-01-09T18:00", "Opens Sat 09:00", "Açılış Cts 09:00"],
     ["closed", "2027-01-09T12:00", "Closed", "Kapalı"],
     ["unknown", "2027-01-09T12:00", "Hours not listed", "Saat bilgisi yok"],
   ] as const)("with %s hours at %s reads %j", (hoursName, localTime, en, tr) => {

@@ -1,23 +1,19 @@
 import {
-  fitViewBox,
   formatViewBox,
-  getPlaceMarker,
-  listMarkerPoints,
+  getLocationView,
+  LOCATION_VIEW_ASPECT_RATIO,
   type PierId,
-  type Place,
+  PLACE_MARKER_METERS,
+  type PlaceLocation,
   type PlaceMarker,
   TERMINAL_COLORS,
   TERMINAL_LAYOUT,
   type TerminalPoint,
   type TerminalShape,
-  ZONES,
 } from "@leylek/shared";
 
-const IMAGE_SIZE = { width: 1080, height: 720 };
-const PADDING_METERS = 110;
-const DOT_RADIUS_METERS = 38;
-const HALO_RADIUS_METERS = 84;
-const OUTLINE_WIDTH_METERS = 7;
+const IMAGE_WIDTH = 1080;
+const IMAGE_HEIGHT = IMAGE_WIDTH / LOCATION_VIEW_ASPECT_RATIO;
 
 /** Strokes centred on the origin. SVG text would depend on the fonts of the host. */
 const LETTER_PATHS: Record<PierId | "P", string> = {
@@ -32,7 +28,6 @@ const LETTER_PATHS: Record<PierId | "P", string> = {
 };
 
 export type ColorScheme = keyof typeof TERMINAL_COLORS;
-export type PlaceLocation = Pick<Place, "position" | "nearestGate" | "zone">;
 type Palette = (typeof TERMINAL_COLORS)[ColorScheme];
 
 function drawShapes(shapes: TerminalShape[], color: string, insetMeters = 0): string {
@@ -55,37 +50,31 @@ function drawCarParks(palette: Palette): string {
 
 /** Only a known position gets a dot. A nearest gate gets a dashed circle, and a zone an outline. */
 function drawMarker(marker: PlaceMarker, { accent, accentTint }: Palette): string {
+  const { dotRadius, dotOutlineWidth, haloRadius, outlineWidth, outlineDashes } =
+    PLACE_MARKER_METERS;
   if (marker.kind === "zone") {
     const { shapes } = marker;
-    return drawShapes(shapes, accent) + drawShapes(shapes, accentTint, OUTLINE_WIDTH_METERS);
+    return drawShapes(shapes, accent) + drawShapes(shapes, accentTint, outlineWidth);
   }
   const circle = `cx="${marker.point.x}" cy="${marker.point.y}" fill="${accent}"`;
   if (marker.kind === "gate") {
-    return `<circle ${circle} r="${HALO_RADIUS_METERS}" fill-opacity=".3" stroke="${accent}"
-      stroke-width="${OUTLINE_WIDTH_METERS}" stroke-dasharray="16 17"/>`;
+    return `<circle ${circle} r="${haloRadius}" fill-opacity=".3" stroke="${accent}"
+      stroke-width="${outlineWidth}" stroke-dasharray="${outlineDashes}"/>`;
   }
-  return `<circle ${circle} r="${HALO_RADIUS_METERS}" fill-opacity=".22"/>
-    <circle ${circle} r="${DOT_RADIUS_METERS}" stroke="#FFFFFF" stroke-width="13"/>`;
+  return `<circle ${circle} r="${haloRadius}" fill-opacity=".22"/>
+    <circle ${circle} r="${dotRadius}" stroke="#FFFFFF" stroke-width="${dotOutlineWidth}"/>`;
 }
 
 /** Returns an SVG of the terminal that marks `location` as precisely as it is known. */
 export function drawLocation(location: PlaceLocation, colorScheme: ColorScheme): string {
-  const { carParks, landsideHall, mainBuilding, piers, pierLabels } = TERMINAL_LAYOUT;
-  const { width, height } = IMAGE_SIZE;
+  const { landsideHall, mainBuilding, piers, pierLabels } = TERMINAL_LAYOUT;
   const palette = TERMINAL_COLORS[colorScheme];
-  const marker = getPlaceMarker(location);
-  const isLandside = ZONES[location.zone].side === "landside";
-  const framedShapes = isLandside ? [...piers, ...carParks] : piers;
-  const framedPoints = [
-    ...framedShapes.flatMap(({ points }) => points),
-    ...listMarkerPoints(marker),
-  ];
-  const viewBox = formatViewBox(fitViewBox(framedPoints, width / height, PADDING_METERS));
+  const { marker, hasCarParks, viewBox } = getLocationView(location);
 
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="${IMAGE_WIDTH}" height="${IMAGE_HEIGHT}">
     <rect width="100%" height="100%" fill="${palette.ground}"/>
-    <svg viewBox="${viewBox}" stroke-linecap="round" stroke-linejoin="round">
-      ${isLandside ? drawCarParks(palette) : ""}
+    <svg viewBox="${formatViewBox(viewBox)}" stroke-linecap="round" stroke-linejoin="round">
+      ${hasCarParks ? drawCarParks(palette) : ""}
       ${drawShapes([landsideHall], palette.hall)}
       ${drawShapes([mainBuilding, ...piers], palette.building)}
       ${drawMarker(marker, palette)}

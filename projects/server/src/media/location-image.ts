@@ -1,9 +1,10 @@
 import { hash } from "node:crypto";
 
+import type { PlaceLocation } from "@leylek/shared";
 import sharp from "sharp";
 
 import { runImageTask } from "./image-task";
-import { type ColorScheme, drawLocation, type PlaceLocation } from "./location-drawing";
+import { type ColorScheme, drawLocation } from "./location-drawing";
 import type { MediaFile } from "./media-store";
 
 const FILE_NAME_HASH_LENGTH = 12;

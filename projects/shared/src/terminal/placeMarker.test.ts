@@ -1,7 +1,7 @@
 import { buildPlace } from "@leylek/fixtures/factories";
 import { describe, expect, it } from "vitest";
 
-import { getPlaceMarker, listMarkerPoints } from "./placeMarker";
+import { getLocationView, getPlaceMarker, listMarkerPoints } from "./placeMarker";
 
 describe("getPlaceMarker", () => {
   it("prefers the position to the nearest gate", () => {
@@ -21,6 +21,15 @@ describe("getPlaceMarker", () => {
       kind: "zone",
       shapes: [expect.objectContaining({ path: "M0 -90L0 -740", strokeWidth: 80 })],
     });
+  });
+});
+
+describe("getLocationView", () => {
+  it.each([
+    ["arrivals_hall", true],
+    ["pier_f", false],
+  ])("for the zone %s, sets hasCarParks to %s", (zone, expectedValue) => {
+    expect(getLocationView(buildPlace({ zone })).hasCarParks).toBe(expectedValue);
   });
 });
 

@@ -24,7 +24,7 @@ describe("a running server", () => {
   afterAll(() => stack.stop());
 
   it("has no metrics on the public port", async () => {
-    expect((await stack.server.request("/metrics")).status).toBe(404);
+    expect((await stack.server.sendRequest("/metrics")).status).toBe(404);
   });
 
   it.each([
@@ -78,7 +78,7 @@ describe("a running server", () => {
     const secondServer = await startTestServer({ environment: { METRICS_PORT: port } });
     onTestFinished(secondServer.stop);
 
-    expect((await secondServer.request("/health")).status).toBe(200);
+    expect((await secondServer.sendRequest("/health")).status).toBe(200);
     expect(secondServer.logLines.join("")).toContain("metrics are off");
   });
 });
@@ -92,7 +92,7 @@ it("answers a scrape while the database is unreachable", async () => {
   const environment = { METRICS_PORT: port, DATABASE_URL: proxy.url };
   onTestFinished((await startTestServer({ environment })).stop);
 
-  proxy.disconnect();
+  proxy.closeConnections();
 
   const lines = await scrapeMetrics(port);
   expect(lines).toContain(`${FEED_AGE_SERIES} +Inf`);

@@ -22,7 +22,7 @@ it("has the document of the current models in docs/openapi.json", async () => {
 it.each([...PUBLIC_OPERATIONS, ...DEVICE_OPERATIONS])(
   "has a route for the documented $method $path",
   async ({ method, path, responses }) => {
-    const response = await server.request(path.replace(/{\w+}/, "unknown"), { method });
+    const response = await server.sendRequest(path.replace(/{\w+}/, "unknown"), { method });
 
     expect(await response.text()).not.toContain("route_not_found");
     expect(Object.keys(responses)).toContain(String(response.status));

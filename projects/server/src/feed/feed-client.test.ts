@@ -16,10 +16,7 @@ it.each([
   ["Feed response is not a flight board in JSON", (response) => response.sendStatus(204)],
   ["Feed connection failed", (response) => response.destroy()],
 ])("rejects with %j", async (expectedMessage, sendResponse) => {
-  const feed = await startListener(
-    express().use((_request, response) => sendResponse(response)),
-    {},
-  );
+  const feed = await startListener(express().use((_request, response) => sendResponse(response)));
   onTestFinished(feed.stop);
 
   const page = fetchPage(feed.url, PAGE_REQUEST, new AbortController().signal);

@@ -6,7 +6,7 @@ import { createSnapshot, sendSnapshot } from "./snapshot";
 
 const snapshot = await createSnapshot({ city: "İzmir" });
 const app = express().get("/", (request, response) => sendSnapshot(request, response, snapshot));
-const { url, stop } = await startListener(app, {});
+const { url, stop } = await startListener(app);
 afterAll(stop);
 
 it.each([

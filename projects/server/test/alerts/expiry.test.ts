@@ -17,8 +17,8 @@ afterAll(() => stack.stop());
 /** Expiry runs when the server starts, and a server that stops waits for it to finish. */
 async function runExpiryAt(isoTime) {
   stack.clock.setNow(isoTime);
-  await stack.server.restart();
-  await stack.server.restart();
+  await stack.server.restartServer();
+  await stack.server.restartServer();
 }
 
 async function countRows(device) {
@@ -51,7 +51,7 @@ it.each([
   ["2027-01-09T14:03:00+03:00", 404],
 ])("at %s answers the first tag of a device registered at 13:52 with %i", async (time, status) => {
   const device = stack.createDevice();
-  await device.register();
+  await device.registerDevice();
 
   await runExpiryAt(time);
 

@@ -80,7 +80,7 @@ describe.concurrent.each(["ios", "android"])("on %s", (platform) => {
   it("delivers a gate change with the saved number, the language and the flight id", async () => {
     const flight = await stack.addFlight({ toCityCode: "LHR", codeshare: ["SQ6215"] });
     const device = stack.createDevice({ platform, language: "tr" });
-    await device.register();
+    await device.registerDevice();
     await device.addTag(flight, { savedNumber: "SQ6215" });
 
     await flight.applyReads({ gate: "F7" });
@@ -127,7 +127,7 @@ describe.concurrent("a flight saved offline at gate A11 that is now at F7", () =
   ])("has sent one push after its tag %s", async (_name, requestCount) => {
     const flight = await stack.addFlight({ gate: "F7" });
     const device = stack.createDevice();
-    await device.register();
+    await device.registerDevice();
 
     for (let index = 0; index < requestCount; index += 1) {
       await device.addTag(flight, { lastSeenState });
@@ -156,10 +156,18 @@ it("sends nothing to tomorrow's flight when today's with the same number lands",
   expect(tomorrowDevice.listMessages()).toEqual([]);
 });
 
-it("sends nothing for a save, a server restart and an unchanged read", async () => {
+it("sends nothing for a save", async () => {
   const device = await stack.saveFlight(await stack.addFlight());
 
-  await stack.server.restart();
+  await stack.waitForIdleQueue();
+
+  expect(device.listMessages()).toEqual([]);
+});
+
+it("sends nothing for an unchanged flight after a server restart", async () => {
+  const device = await stack.saveFlight(await stack.addFlight());
+
+  await stack.server.restartServer();
   // A new row shows that the restarted server has read the feed.
   await stack.addFlight();
   await stack.waitForIdleQueue();

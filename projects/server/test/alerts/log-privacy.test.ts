@@ -40,7 +40,7 @@ async function failRequests() {
   const validBody = JSON.stringify({ token, platform: "ios", language: "en", alertTypes: [] });
   await failWrites("devices");
   for (const body of [validBody, validBody.slice(0, -1), validBody.repeat(50)]) {
-    await stack.server.request("/device", { method: "PUT", headers, body });
+    await stack.server.sendRequest("/device", { method: "PUT", headers, body });
   }
 }
 

@@ -16,7 +16,7 @@ async function saveNewFlight(registration) {
 describe.concurrent("a gate change", () => {
   it("arrives in the language that the device chose after saving", async () => {
     const { flight, device } = await saveNewFlight();
-    await device.register({ language: "tr" });
+    await device.registerDevice({ language: "tr" });
 
     await flight.applyReads({ gate: "F7" });
 
@@ -24,9 +24,12 @@ describe.concurrent("a gate change", () => {
   });
 
   it.each([
-    ["gate alerts are off", ({ device }) => device.register({ alertTypes: ["status", "time"] })],
+    [
+      "gate alerts are off",
+      ({ device }) => device.registerDevice({ alertTypes: ["status", "time"] }),
+    ],
     ["the flight is unsaved", ({ device, flight }) => device.removeTag(flight)],
-    ["notifications are off", ({ device }) => device.unregister()],
+    ["notifications are off", ({ device }) => device.unregisterDevice()],
   ])("is not sent when %s", async (_name, changeSettings) => {
     const { flight, device } = await saveNewFlight();
     await changeSettings({ flight, device });
@@ -59,7 +62,7 @@ describe.concurrent("a gate change", () => {
   it("is not sent late when gate alerts are switched on again", async () => {
     const { flight, device } = await saveNewFlight({ alertTypes: [] });
     await flight.applyReads({ gate: "F7" });
-    await device.register({ alertTypes: ["gate"] });
+    await device.registerDevice({ alertTypes: ["gate"] });
 
     await flight.applyReads({ counter: "D-E" });
 
@@ -77,7 +80,7 @@ describe.concurrent("a gate change", () => {
 
   it("arrives at the new token of a device", async () => {
     const { flight, device } = await saveNewFlight();
-    await device.register({ token: "renewed-token" });
+    await device.registerDevice({ token: "renewed-token" });
 
     await flight.applyReads({ gate: "F7" });
 

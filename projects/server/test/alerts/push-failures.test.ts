@@ -22,7 +22,7 @@ async function failGateAlert(platform, reply) {
   const flight = unusedFlights.pop();
   const device = stack.createDevice({ platform });
   stack.push[platform].scriptReply(reply, { token: device.token, count: 1 });
-  await device.register();
+  await device.registerDevice();
   await device.addTag(flight, { lastSeenState: buildNotifiedState({ gate: "A11" }) });
   await stack.waitForIdleQueue();
   return { flight, device };
@@ -75,7 +75,7 @@ describe("a service that recovers", () => {
 
   it("gets a retry that was waiting when the server restarted", async () => {
     const { device } = await failGateAlert("android", { status: 503 });
-    await stack.server.restart();
+    await stack.server.restartServer();
 
     await stack.advanceClock({ minutes: 1 });
 
@@ -118,7 +118,7 @@ describe("an invalid token", () => {
   it("loses no alert when the device then registers a new token", async () => {
     const { device } = await failGateAlert("ios", BAD_TOKEN_REPLY);
 
-    await device.register({ token: "renewed-token" });
+    await device.registerDevice({ token: "renewed-token" });
     await stack.waitForIdleQueue();
 
     expect(device.listLeadingChanges()).toEqual(["New gate F7 (was A11)"]);

@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, expect, it } from "vitest";
 
 import { adStore } from "../../src/ads/ad-store";
-import { buildStoredAd, startServerWithDatabase } from "../support/stored-content";
+import { buildStoredAd } from "../support/stored-content";
+import { startServerWithDatabase } from "../support/test-server";
 
 let server;
 beforeAll(async () => {
@@ -12,13 +13,13 @@ beforeAll(async () => {
     endsAt: "2027-01-09T13:00:00Z",
   });
   await adStore.insertRecords(server.database, [ad], server.clock.getNow());
-  await server.restart();
+  await server.restartServer();
 });
 afterAll(() => server.stop());
 
 function requestAdsAt(clockTime, init) {
   server.clock.setNow(`2027-01-09T${clockTime}+03:00`);
-  return server.request("/ads", init);
+  return server.sendRequest("/ads", init);
 }
 
 it.each([

@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, expect, it } from "vitest";
 
 import { placeStore } from "../../src/content/content-stores";
-import { buildStoredPlace, startServerWithDatabase } from "../support/stored-content";
+import { buildStoredPlace } from "../support/stored-content";
+import { startServerWithDatabase } from "../support/test-server";
 
 let server;
 beforeAll(async () => {
@@ -10,11 +11,11 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 async function getEtag(path) {
-  return (await server.request(path, { method: "HEAD" })).headers.get("etag");
+  return (await server.sendRequest(path, { method: "HEAD" })).headers.get("etag");
 }
 
 it.each(["/places", "/articles"])("sends %s in at most 60 KB with gzip", async (path) => {
-  const { headers } = await server.request(path, {
+  const { headers } = await server.sendRequest(path, {
     method: "HEAD",
     headers: { "Accept-Encoding": "gzip" },
   });
@@ -32,7 +33,7 @@ it("keeps the ETag in a process that starts later", async () => {
   const etag = await getEtag("/places");
   server.clock.setNow("2027-01-10T08:00:00+03:00");
 
-  await server.restart();
+  await server.restartServer();
 
   expect(await getEtag("/places")).toBe(etag);
 });

@@ -2,8 +2,8 @@ import { afterAll, beforeAll, expect, it } from "vitest";
 
 import { getLocationImageFileName } from "../../src/media/location-image";
 import { storeMedia } from "../../src/media/media-store";
-import { startServerWithDatabase } from "../support/stored-content";
 import { readImageSize } from "../support/test-images";
+import { startServerWithDatabase } from "../support/test-server";
 
 let server;
 let mediaPath;
@@ -22,7 +22,7 @@ it.each([
   ["?width=720", "wide"],
   ["", "wide"],
 ])("answers the query %j with the %s rendition", async (query, expectedContent) => {
-  expect(await (await server.request(mediaPath + query)).text()).toBe(expectedContent);
+  expect(await (await server.sendRequest(mediaPath + query)).text()).toBe(expectedContent);
 });
 
 it.each([
@@ -33,15 +33,15 @@ it.each([
 });
 
 it("marks media as immutable", async () => {
-  const { headers } = await server.request(mediaPath);
+  const { headers } = await server.sendRequest(mediaPath);
 
   expect(headers.get("cache-control")).toBe("public, max-age=31536000, immutable");
 });
 
 it("answers the current ETag with 304", async () => {
-  const etag = (await server.request(mediaPath)).headers.get("etag");
+  const etag = (await server.sendRequest(mediaPath)).headers.get("etag");
 
-  const response = await server.request(mediaPath, { headers: { "If-None-Match": etag } });
+  const response = await server.sendRequest(mediaPath, { headers: { "If-None-Match": etag } });
 
   expect(response.status).toBe(304);
 });
@@ -49,11 +49,11 @@ it("answers the current ETag with 304", async () => {
 it("answers a repeated request from memory", async () => {
   const rendition = { width: 320, content: Buffer.from("cached") };
   const fileName = await storeMedia(server.database, "webp", [rendition]);
-  await server.request(`/media/${fileName}`);
+  await server.sendRequest(`/media/${fileName}`);
 
   await server.database.deleteFrom("media").where("fileName", "=", fileName).execute();
 
-  expect(await (await server.request(`/media/${fileName}`)).text()).toBe("cached");
+  expect(await (await server.sendRequest(`/media/${fileName}`)).text()).toBe("cached");
 });
 
 it.each(["light", "dark"])("draws the %s location image of a place", async (colorScheme) => {
@@ -68,5 +68,5 @@ it("draws no image for a location that no place has", async () => {
   const location = { zone: "pier_f", nearestGate: null, position: { x: 9999, y: 9999 } };
   const fileName = getLocationImageFileName({ location, colorScheme: "light" });
 
-  expect((await server.request(`/media/${fileName}`)).status).toBe(404);
+  expect((await server.sendRequest(`/media/${fileName}`)).status).toBe(404);
 });

@@ -1,18 +1,14 @@
-import { execFile } from "node:child_process";
-import path from "node:path";
-import { promisify } from "node:util";
-
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 
 import { photoStore } from "../../src/content/content-stores";
 import { importLibraryPhoto } from "../../src/content/photo-import";
 import { readPhotoLibrary } from "../../src/content/photo-library";
 import { createMigratedDatabase } from "../support/migrated-database";
+import { runCommand } from "../support/run-command";
 import { createTestDirectory } from "../support/test-directory";
 import { createImage } from "../support/test-images";
 
 const NOW = new Date("2027-01-09T10:52:00Z");
-const COMMAND_RUNNER_PATH = path.join(import.meta.dirname, "../../run-command.js");
 const JPEG = await createImage(60, 40).jpeg().toBuffer();
 
 let testDatabase;
@@ -94,18 +90,14 @@ describe("importLibraryPhoto", () => {
 });
 
 describe("the import-photos command", () => {
-  function runCommand(...commandArguments) {
-    return promisify(execFile)(
-      process.execPath,
-      [COMMAND_RUNNER_PATH, "import-photos", ...commandArguments],
-      {
-        env: { ...process.env, DATABASE_URL: testDatabase.url },
-      },
-    );
+  function runImportCommand(...commandArguments) {
+    return runCommand(testDatabase.url, ["import-photos", ...commandArguments]);
   }
 
   it("prints its progress and totals", async () => {
-    const { stdout } = await runCommand(await createLibrary({ "a.jpg": JPEG, "b.jpg": JPEG }));
+    const { stdout } = await runImportCommand(
+      await createLibrary({ "a.jpg": JPEG, "b.jpg": JPEG }),
+    );
 
     expect(stdout).toBe(
       "[1/2] a.jpg added\n[2/2] b.jpg added\nPhotos: 2 added, 0 updated, 0 unchanged, 0 failed\n",
@@ -115,7 +107,7 @@ describe("the import-photos command", () => {
   it("names an invalid photo, imports the others and exits with 1", async () => {
     const directory = await createLibrary({ "invalid.jpg": "text", "valid.jpg": JPEG });
 
-    await expect(runCommand(directory)).rejects.toMatchObject({
+    await expect(runImportCommand(directory)).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining("invalid.jpg failed: Image must be JPEG, PNG or WebP"),
       stdout: expect.stringContaining("[2/2] valid.jpg added"),
@@ -123,12 +115,12 @@ describe("the import-photos command", () => {
   });
 
   it("names the missing credits.json", async () => {
-    await expect(runCommand(await createTestDirectory({}))).rejects.toThrow(
+    await expect(runImportCommand(await createTestDirectory({}))).rejects.toThrow(
       /credits\.json: ENOENT/,
     );
   });
 
   it("prints its usage without a directory", async () => {
-    await expect(runCommand()).rejects.toThrow("Usage: npm run photos:import");
+    await expect(runImportCommand()).rejects.toThrow("Usage: npm run photos:import");
   });
 });

@@ -8,7 +8,7 @@ it("answers 503 weather_unavailable when METAR_URL is unset", async () => {
   const server = await startTestServer();
   onTestFinished(server.stop);
 
-  const response = await server.request("/weather");
+  const response = await server.sendRequest("/weather");
 
   expect(response.status).toBe(503);
   expect(await response.json()).toMatchObject({ error: { code: "weather_unavailable" } });
@@ -20,13 +20,13 @@ describe("with a stored report from 13:50", () => {
   let server;
 
   async function getWeatherStatus() {
-    return (await server.request("/weather")).status;
+    return (await server.sendRequest("/weather")).status;
   }
 
   /** The server polls at start-up. */
   async function triggerPoll(response) {
     simulator.setResponse(response);
-    await server.restart();
+    await server.restartServer();
   }
 
   beforeAll(async () => {
@@ -72,7 +72,7 @@ describe("with a stored report from 13:50", () => {
     await expect
       .poll(() => server.logLines.join())
       .toContain(`METAR_URL answered status ${status}`);
-    await server.restart();
+    await server.restartServer();
 
     expect(await getWeatherStatus()).toBe(200);
   });

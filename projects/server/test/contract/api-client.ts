@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-export const DEPARTURES_PATH = "/flights?direction=departure&day=today";
-
 /** `getUrl` is a function because the server starts after the tests are defined. */
 export function createApiClient(getUrl) {
   const sendRequest = (path, init) => fetch(getUrl() + path, init);
@@ -15,8 +13,4 @@ export function createApiClient(getUrl) {
   }
 
   return { sendRequest, getJson, createDeviceSender };
-}
-
-export async function readError(response) {
-  return { status: response.status, ...(await response.json()).error };
 }

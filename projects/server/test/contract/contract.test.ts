@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, vi } from "vitest";
 
-import { createApiClient, DEPARTURES_PATH } from "./api-client";
+import { DEPARTURES_PATH } from "../support/api-paths";
+import { createApiClient } from "./api-client";
 import { CONTRACT_TARGETS } from "./contract-targets";
 import { defineDeviceContract } from "./device-contract";
 import { buildContractRows, defineFlightContract } from "./flight-contract";

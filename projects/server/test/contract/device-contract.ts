@@ -1,6 +1,6 @@
 import { beforeAll, expect, it } from "vitest";
 
-import { readError } from "./api-client";
+import { readError } from "../support/read-error";
 
 const REGISTRATION = { token: "a1b2c3", platform: "ios", language: "en", alertTypes: ["gate"] };
 

@@ -2,7 +2,10 @@ import { flightDetailSchema, flightListDeltaSchema } from "@leylek/shared";
 import { buildArrivalFeedRow, buildFeedRow } from "@leylek/simulators/feed";
 import { expect, it } from "vitest";
 
-import { DEPARTURES_PATH, readError } from "./api-client";
+import { DEPARTURES_PATH } from "../support/api-paths";
+import { readError } from "../support/read-error";
+
+const LUFTHANSA_NUMBERS = Array.from({ length: 20 }, (_, index) => `LH${1300 + index}`);
 
 /** Every board has a row, and the arrivals are enough to pass the tag limit. */
 export function buildContractRows(gate = "A11") {
@@ -16,9 +19,7 @@ export function buildContractRows(gate = "A11") {
       toCityCode: "ESB",
     }),
     buildArrivalFeedRow({ flightNumber: "TK2102", isInternational: 0, fromCityCode: "ESB" }),
-    ...Array.from({ length: 20 }, (_, index) =>
-      buildArrivalFeedRow({ flightNumber: `LH${1300 + index}` }),
-    ),
+    ...LUFTHANSA_NUMBERS.map((flightNumber) => buildArrivalFeedRow({ flightNumber })),
   ];
 }
 
@@ -34,9 +35,12 @@ export function defineFlightContract({ sendRequest, getJson }, setRows) {
   it.each([
     ["direction=departure&day=today", ["TK2101", "TK0001"]],
     ["direction=departure&day=today&scope=international", ["TK0001"]],
+    ["direction=departure&day=today&scope=domestic", ["TK2101"]],
+    ["direction=departure&day=2027-01-09&scope=international", ["TK0001"]],
     ["direction=departure&day=tomorrow", ["TK0003"]],
     ["direction=departure&day=2027-01-10&scope=all", ["TK0003"]],
     ["direction=arrival&day=today&scope=domestic", ["TK2102"]],
+    ["direction=arrival&day=today", [...LUFTHANSA_NUMBERS, "TK2102"]],
     ["direction=arrival&day=2030-01-01", []],
   ])("lists the flights of %s in scheduled order", async (query, expectedNumbers) => {
     const { flights } = await getJson(`/flights?${query}`);

@@ -9,7 +9,8 @@ import {
 } from "@leylek/shared";
 import { describe, expect, it } from "vitest";
 
-import { DEPARTURES_PATH, readError } from "./api-client";
+import { DEPARTURES_PATH } from "../support/api-paths";
+import { readError } from "../support/read-error";
 
 export function defineResourceContract({ sendRequest, getJson }) {
   describe.each([

@@ -8,8 +8,6 @@ import { createTestDatabase } from "@leylek/launcher/database";
 import { startFeedSimulator } from "@leylek/simulators/feed";
 import { expect, it, onTestFinished } from "vitest";
 
-import { startListener } from "../../src/http/listener";
-
 const ENTRY_PATH = fileURLToPath(new URL("../../src/index.ts", import.meta.url));
 
 it("exits with code 0 on SIGTERM during a feed read", { timeout: 120_000 }, async () => {
@@ -38,21 +36,4 @@ it("exits with code 0 on SIGTERM during a feed read", { timeout: 120_000 }, asyn
 
   const [exitCode] = await once(serverProcess, "exit");
   expect(exitCode).toBe(0);
-});
-
-it("finishes a request in progress when the listener stops", async () => {
-  const pendingResponse = Promise.withResolvers();
-  const listener = await startListener(
-    (_request, response) => pendingResponse.resolve(response),
-    "127.0.0.1",
-    0,
-  );
-  const clientResponse = fetch(`http://127.0.0.1:${listener.port}`);
-  const serverResponse = await pendingResponse.promise;
-
-  const listenerStop = listener.stop();
-  serverResponse.setHeader("Connection", "close").end("finished");
-
-  expect(await (await clientResponse).text()).toBe("finished");
-  await listenerStop;
 });

@@ -6,7 +6,7 @@ import { setUpFlightPipeline } from "../support/flight-pipeline";
 
 const { api, clock, database, feed, pollFeed } = await setUpFlightPipeline();
 
-async function pollAt(localTime) {
+async function pollFeedAt(localTime) {
   clock.setNow(`${localTime}+03:00`);
   await pollFeed();
 }
@@ -23,7 +23,7 @@ describe.each([
   ])("at %s has %d entries in its list", async (time, expectedCount) => {
     await pollFeed([row]);
 
-    await pollAt(time);
+    await pollFeedAt(time);
 
     expect(await api.getFlights({ day: "2027-01-09" })).toHaveLength(expectedCount);
   });
@@ -35,9 +35,9 @@ describe.each([
     await pollFeed([row]);
     const [{ id }] = await api.getFlights();
 
-    await pollAt(time);
+    await pollFeedAt(time);
 
-    expect((await api.request(`/flights/${id}`)).status).toBe(expectedStatus);
+    expect((await api.sendRequest(`/flights/${id}`)).status).toBe(expectedStatus);
   });
 });
 
@@ -45,7 +45,7 @@ it("removes an old flight from its list while the feed is down", async () => {
   await pollFeed([buildFeedRow()]);
   feed.setFailure({ mode: "status", statusCode: 503 });
 
-  await pollAt("2027-01-10T15:00:00");
+  await pollFeedAt("2027-01-10T15:00:00");
 
   expect(await api.getFlights({ day: "2027-01-09" })).toEqual([]);
 });
@@ -53,9 +53,9 @@ it("removes an old flight from its list while the feed is down", async () => {
 it("keeps the list of a flight that is delayed by days", async () => {
   await pollFeed([buildFeedRow()]);
   feed.setRows([buildFeedRow({ estimatedDatetime: "2027-01-12T18:00:00" })]);
-  await pollAt("2027-01-11T09:00:00");
+  await pollFeedAt("2027-01-11T09:00:00");
 
-  await pollAt("2027-01-12T17:00:00");
+  await pollFeedAt("2027-01-12T17:00:00");
 
   expect(await api.getFlights({ day: "2027-01-09" })).toMatchObject([{ status: "delayed" }]);
 });
@@ -63,7 +63,7 @@ it("keeps the list of a flight that is delayed by days", async () => {
 it("deletes the lists of a date after its last flight", async () => {
   await pollFeed([buildFeedRow()]);
 
-  await pollAt("2027-01-12T00:00:00");
+  await pollFeedAt("2027-01-12T00:00:00");
 
   expect(await database.selectFrom("flightLists").select("key").execute()).toEqual([]);
 });
@@ -71,7 +71,7 @@ it("deletes the lists of a date after its last flight", async () => {
 it("stops counting an unknown remark 24 h after it was last seen", async () => {
   await pollFeed([buildFeedRow({ remark: "Buz Çözme" })]);
 
-  await pollAt("2027-01-10T13:53:00");
+  await pollFeedAt("2027-01-10T13:53:00");
 
   expect((await readFeedStatus(database)).unknownRemarks).toEqual([]);
 });

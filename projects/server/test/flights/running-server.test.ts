@@ -1,9 +1,8 @@
 import { buildFeedRow } from "@leylek/simulators/feed";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
 
+import { DEPARTURES_PATH } from "../support/api-paths";
 import { startFeedTestServer } from "../support/feed-test-server";
-
-const LIST_PATH = "/flights?direction=departure&day=today";
 
 let server;
 beforeAll(async () => {
@@ -23,16 +22,18 @@ it("follows a gate change in the feed", async () => {
 it("serves the logo of a flight from its own storage", async () => {
   const { logoUrl } = await server.waitForFlight("TK0001");
 
-  const response = await server.request(logoUrl.replace(server.url, ""));
+  const response = await server.sendRequest(logoUrl.replace(server.url, ""));
 
   expect(response.headers.get("content-type")).toBe("image/png");
 });
 
 it("gives a list the same ETag after a restart", async () => {
-  const etag = (await server.request(LIST_PATH)).headers.get("etag");
-  await server.restart();
+  const etag = (await server.sendRequest(DEPARTURES_PATH)).headers.get("etag");
+  await server.restartServer();
 
-  const response = await server.request(LIST_PATH, { headers: { "If-None-Match": etag } });
+  const response = await server.sendRequest(DEPARTURES_PATH, {
+    headers: { "If-None-Match": etag },
+  });
 
   expect(response.status).toBe(304);
 });
@@ -45,5 +46,5 @@ it("times out a slow feed and keeps serving the stored flights", async () => {
     .poll(() => server.logLines.join())
     .toContain("Feed request timed out after 10000 ms");
 
-  expect((await server.getJson(LIST_PATH)).flights).toHaveLength(1);
+  expect((await server.getJson(DEPARTURES_PATH)).flights).toHaveLength(1);
 });

@@ -33,7 +33,7 @@ describe("a CSV file", () => {
     ["a title with commas above semicolons", `Tenants, IST, 2027\n\n${CSV.replaceAll(",", ";")}`],
     ["empty rows", `\n${HEADER}\n,,,,\n\n${ROW}\n${",,,,\n".repeat(6000)}`],
     ["a repeated header", `${CSV}${HEADER}\n`],
-  ])("gives the clean result with %s", async (_description, text) => {
+  ])("gives the expected plan with %s", async (_description, text) => {
     expect(await planFile(text)).toMatchObject(EXPECTED_PLAN);
   });
 
@@ -68,7 +68,7 @@ describe("a workbook", () => {
     ["times that Excel took for numbers", [[HEADERS, buildRow(6.05, 22)]]],
     ["a title and empty rows", [[["Tenants"], [null], HEADERS, [null], CELLS]]],
     ["a cover sheet", [[["Prepared in January"]], [HEADERS, CELLS]]],
-  ])("gives the clean result with %s", async (_description, worksheets) => {
+  ])("gives the expected plan with %s", async (_description, worksheets) => {
     expect(await planFile(await buildWorkbook(...worksheets))).toMatchObject(EXPECTED_PLAN);
   });
 

@@ -17,13 +17,20 @@ it("sends the payload that expo-notifications reads", async () => {
   });
 });
 
-it("collapses the messages of a flight and expires them after 1 h", async () => {
+it("collapses the messages of a flight", async () => {
+  const { sendMessage, simulator } = await startSender("ios");
+
+  await sendMessage();
+
+  expect(simulator.messages[0].headers).toMatchObject({ "apns-collapse-id": "flight-1" });
+});
+
+it("expires a message after 1 h", async () => {
   const { sendMessage, simulator } = await startSender("ios");
 
   await sendMessage();
 
   expect(simulator.messages[0].headers).toMatchObject({
-    "apns-collapse-id": "flight-1",
     "apns-expiration": String(Date.parse("2027-01-09T14:52:00+03:00") / 1000),
   });
 });

@@ -38,7 +38,10 @@ it("refuses a sign-in from another origin", async () => {
 it("refuses a write that names no origin", async () => {
   const cookie = `leylek.session_token=${client.cookies.get("leylek.session_token")}`;
 
-  const response = await server.request("/staff/places", { method: "POST", headers: { cookie } });
+  const response = await server.sendRequest("/staff/places", {
+    method: "POST",
+    headers: { cookie },
+  });
 
   expect(response.status).toBe(403);
 });
@@ -47,7 +50,7 @@ it("refuses a session token without its signature", async () => {
   const [token] = client.cookies.get("leylek.session_token").split(".");
   const headers = { cookie: `leylek.session_token=${token}` };
 
-  expect((await server.request("/staff/session", { headers })).status).toBe(401);
+  expect((await server.sendRequest("/staff/session", { headers })).status).toBe(401);
 });
 
 describe.each([

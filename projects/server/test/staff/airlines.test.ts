@@ -3,11 +3,11 @@ import { buildFeedRow } from "@leylek/simulators/feed";
 import { expect, it } from "vitest";
 
 import { seedAirlines } from "../../src/airlines/airline-seed";
+import { DEPARTURES_PATH } from "../support/api-paths";
 import { startFeedTestServer } from "../support/feed-test-server";
 import { setUpStaffServer } from "../support/staff-server";
 import { createImage } from "../support/test-images";
 
-const FLIGHTS_PATH = "/flights?direction=departure&day=today";
 const rows = [buildFeedRow(), buildFeedRow({ flightNumber: "XX0101", airlineCode: "XX" })];
 
 const { server, database, requestJson, requestError, uploadImage } = await setUpStaffServer(() =>
@@ -28,11 +28,11 @@ it("lists airlines without a logo first, the busiest at the top of each group", 
 });
 
 it("carries a new name in the next flight delta", async () => {
-  const { revision } = await server.getJson(FLIGHTS_PATH);
+  const { revision } = await server.getJson(DEPARTURES_PATH);
 
   await saveAirline("TK", { name: { en: "Türkiye Airlines", tr: "Türkiye Hava Yolları" } });
 
-  expect(await server.getJson(`${FLIGHTS_PATH}&sinceRevision=${revision}`)).toMatchObject({
+  expect(await server.getJson(`${DEPARTURES_PATH}&sinceRevision=${revision}`)).toMatchObject({
     isDelta: true,
     flights: [{ airlineName: "Türkiye Airlines" }],
   });
@@ -43,7 +43,7 @@ it("carries an uploaded logo in the flight list", async () => {
 
   await saveAirline("TK", { logoFileName: logo.fileName });
 
-  const { flights } = await server.getJson(FLIGHTS_PATH);
+  const { flights } = await server.getJson(DEPARTURES_PATH);
   expect(flights.find((flight) => flight.operatingCarrierCode === "TK").logoUrl).toBe(logo.url);
 });
 

@@ -1,26 +1,18 @@
-import { execFile } from "node:child_process";
-import path from "node:path";
-import { promisify } from "node:util";
-
 import { expect, it } from "vitest";
 
+import { runCommand } from "../support/run-command";
 import { setUpStaffServer } from "../support/staff-server";
 
-const COMMAND_RUNNER_PATH = path.join(import.meta.dirname, "../../run-command.js");
 const PASSWORD = "a long şifre with spaces";
 
 const { server, createClient, createAccount } = await setUpStaffServer();
 
-function runCommand(commandArguments, input = "") {
-  const run = promisify(execFile)(process.execPath, [COMMAND_RUNNER_PATH, ...commandArguments], {
-    env: { ...process.env, DATABASE_URL: server.databaseUrl },
-  });
-  run.child.stdin.end(input);
-  return run;
-}
-
 it("create-staff adds an account that can sign in", async () => {
-  await runCommand(["create-staff", "Mert@Leylek.test", "Mert Demir"], `${PASSWORD}\n`);
+  await runCommand(
+    server.databaseUrl,
+    ["create-staff", "Mert@Leylek.test", "Mert Demir"],
+    `${PASSWORD}\n`,
+  );
 
   const response = await createClient().signIn({ email: "mert@leylek.test", password: PASSWORD });
 
@@ -32,7 +24,7 @@ it("remove-staff ends the account's sessions", async () => {
   const client = createClient();
   await client.signIn(account);
 
-  await runCommand(["remove-staff", account.email]);
+  await runCommand(server.databaseUrl, ["remove-staff", account.email]);
 
   expect((await client.sendRequest("GET", "/staff/session")).status).toBe(401);
 });
@@ -43,7 +35,7 @@ it.each([
   [["create-staff", "staff@leylek.test", "Ada"], PASSWORD, "already has an account"],
   [["remove-staff", "nobody@leylek.test"], "", "No account has the email nobody@leylek.test"],
 ])("%j with the input %j fails with %j", async (commandArguments, input, expectedMessage) => {
-  await expect(runCommand(commandArguments, input)).rejects.toMatchObject({
+  await expect(runCommand(server.databaseUrl, commandArguments, input)).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringContaining(expectedMessage),
   });

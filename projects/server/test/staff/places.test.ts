@@ -68,7 +68,7 @@ describe("a save", () => {
 
     await savePlace(place, { floor: 7 });
 
-    const { places } = await (await server.request("/places", { headers })).json();
+    const { places } = await (await server.sendRequest("/places", { headers })).json();
     expect(places.find(({ id }) => id === place.id).floor).toBe(7);
   });
 
@@ -116,7 +116,7 @@ describe("a save", () => {
   it("of an initial place survives a restart", async () => {
     await savePlace(await requestJson("GET", "/places/godiva"), { floor: 7 });
 
-    await server.restart();
+    await server.restartServer();
 
     await expect.poll(() => findPublicPlace("godiva")).toMatchObject({ floor: 7 });
   });

@@ -118,7 +118,7 @@ describe("the throttle", () => {
     expect(countBy(responses, ({ status }) => status)).toEqual({ 401: 5, 429: 3 });
   });
 
-  it("counts anew after a successful sign-in", async () => {
+  it("resets the count after a successful sign-in", async () => {
     const account = await createAccount();
     await failSignIns(account, 4);
     await signIn(account);
@@ -136,7 +136,7 @@ describe("the throttle", () => {
   });
 });
 
-describe("after a stranger's five failures on an account", () => {
+describe("after five failures from an unknown browser", () => {
   let account;
   let knownBrowser;
   beforeAll(async () => {

@@ -43,7 +43,7 @@ it("reports the time of the weather observation", async () => {
     .toEqual({ isConfigured: true, observedAt: "2027-01-09T13:20:00+03:00" });
 });
 
-it("counts accepted, refused and postponed alerts apart", async () => {
+it("counts sent, failed and queued alerts separately", async () => {
   expect((await readStatus()).alerts).toEqual({ sentCount: 2, failedCount: 1, queuedCount: 1 });
 });
 

@@ -2,7 +2,8 @@ import { buildAd, buildPhotoCredit } from "@leylek/fixtures/factories";
 import { addHours } from "date-fns/addHours";
 import { expect, it } from "vitest";
 
-import { deleteExpiredMedia, findMedia } from "../../src/media/media-store";
+import { cleanUpMedia } from "../../src/media/media-cleanup";
+import { findMedia } from "../../src/media/media-store";
 import { buildPlaceInput } from "../support/staff-inputs";
 import { setUpStaffServer } from "../support/staff-server";
 import { createImage } from "../support/test-images";
@@ -19,7 +20,7 @@ function advanceDays(dayCount) {
 
 async function isStoredAfterDays(fileName, dayCount) {
   advanceDays(dayCount);
-  await deleteExpiredMedia(database, server.clock.getNow());
+  await cleanUpMedia(database, server.clock.getNow());
   return (await findMedia(database, fileName)) !== undefined;
 }
 
@@ -71,7 +72,7 @@ it("deletes an upload that was not saved within 7 days", async () => {
   advanceDays(7);
 
   // The periodic task has its first run at start-up.
-  await server.restart();
+  await server.restartServer();
 
   await expect.poll(() => findMedia(database, fileName)).toBeUndefined();
 });

@@ -79,7 +79,7 @@ export async function startAlertStack({ environment = {} } = {}) {
       }
     }
 
-    return { id, number: row.flightNumber, publishChange, applyReads };
+    return { id, flightNumber: row.flightNumber, publishChange, applyReads };
   }
 
   return {
@@ -95,7 +95,7 @@ export async function startAlertStack({ environment = {} } = {}) {
     /** Registers a new device and adds its tag for `flight`. */
     async saveFlight(flight, registration) {
       const device = createTestDevice(server, push, registration);
-      await device.register();
+      await device.registerDevice();
       const response = await device.addTag(flight);
       if (!response.ok) throw new Error(`Adding the tag failed: ${await response.text()}`);
       return device;

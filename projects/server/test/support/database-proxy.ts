@@ -17,11 +17,11 @@ export async function startDatabaseProxy(databaseUrl) {
   const url = new URL(databaseUrl);
   const target = getConnectOptions(url);
   const sockets = new Set();
-  let isConnected = true;
+  let isAccepting = true;
   let refusalCount = 0;
 
   const server = createServer((clientSocket) => {
-    if (!isConnected) {
+    if (!isAccepting) {
       refusalCount += 1;
       clientSocket.destroy();
       return;
@@ -38,25 +38,25 @@ export async function startDatabaseProxy(databaseUrl) {
   url.searchParams.delete("host");
 
   /** Closes the open connections and refuses new ones. */
-  function disconnect() {
-    isConnected = false;
+  function closeConnections() {
+    isAccepting = false;
     for (const socket of sockets) socket.destroy();
   }
 
   return {
     url: url.href,
-    disconnect,
+    closeConnections,
     /** Stops forwarding on the open connections without closing them, and refuses new ones. */
     stallConnections() {
-      isConnected = false;
+      isAccepting = false;
       for (const socket of sockets) socket.unpipe();
     },
     getRefusalCount: () => refusalCount,
-    reconnect() {
-      isConnected = true;
+    acceptConnections() {
+      isAccepting = true;
     },
     async stop() {
-      disconnect();
+      closeConnections();
       await once(server.close(), "close");
     },
   };

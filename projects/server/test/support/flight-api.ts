@@ -17,23 +17,23 @@ export async function startFlightApi(database, clock, publicUrl = "https://api.l
     .use("/flights", createFlightsRouter(await watchFlights(context), clock))
     .use("/airlines", createAirlinesRouter(await watchAirlines(context)))
     .use(createErrorHandler(createLogger("error")));
-  const { url, stop } = await startListener(app, {});
+  const { url, stop } = await startListener(app);
 
-  const request = (path, headers) => fetch(url + path, { headers });
+  const sendRequest = (path, headers) => fetch(url + path, { headers });
 
   /** Requests today's departures unless `query` says otherwise. */
   function requestList(query = {}, headers = {}) {
     const parameters = new URLSearchParams({ direction: "departure", day: "today", ...query });
-    return request(`/flights?${parameters}`, headers);
+    return sendRequest(`/flights?${parameters}`, headers);
   }
 
   const getList = async (query) => (await requestList(query)).json();
 
   return {
-    request,
+    sendRequest,
     requestList,
     getList,
-    getJson: async (path) => (await request(path)).json(),
+    getJson: async (path) => (await sendRequest(path)).json(),
     getFlights: async (query) => (await getList(query)).flights,
     getFeedCheckedAt: async (query) => (await requestList(query)).headers.get("x-feed-checked-at"),
     refreshCaches: datasetWatcher.refreshCaches,

@@ -5,10 +5,9 @@ import { createTestDatabase } from "@leylek/launcher/database";
 import { buildFeedRow } from "@leylek/simulators/feed";
 import { vi } from "vitest";
 
+import { DEPARTURES_PATH } from "./api-paths";
 import { startDatabaseProxy } from "./database-proxy";
 import { seedTags } from "./seed-tags";
-
-export const LIST_PATH = "/flights?direction=departure&day=today";
 
 /** Covers the timeouts by which a server detects a dead process or a stalled connection. */
 export const RECOVERY_TIMEOUT_MS = 120_000;
@@ -31,20 +30,21 @@ async function startServerProcess(databaseUrl) {
   });
   await backend.waitForFlights();
 
-  const request = (path, init) => fetch(backend.url + path, init);
-  const getJson = async (path) => (await request(path)).json();
-  const getFlight = async () => (await getJson(LIST_PATH)).flights[0];
+  const sendRequest = (path, init) => fetch(backend.url + path, init);
+  const getJson = async (path) => (await sendRequest(path)).json();
+  const getFlight = async () => (await getJson(DEPARTURES_PATH)).flights[0];
 
   return {
     ...backend,
     proxy,
     /** Emits the platform of each accepted push. */
     pushEvents,
-    request,
+    sendRequest,
     getJson,
     /** Returns TK0001. */
     getFlight,
-    getFeedCheckedAt: async () => (await request(LIST_PATH)).headers.get("x-feed-checked-at"),
+    getFeedCheckedAt: async () =>
+      (await sendRequest(DEPARTURES_PATH)).headers.get("x-feed-checked-at"),
   };
 }
 

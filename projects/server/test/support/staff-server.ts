@@ -5,6 +5,7 @@ import { afterAll } from "vitest";
 import { createStaffAccount } from "../../src/auth/staff-accounts";
 import { createDatabase } from "../../src/db/database";
 import { createLogger } from "../../src/lib/logger";
+import { readError } from "./read-error";
 import { startTestServer, WEB_URL } from "./test-server";
 
 /** Starts one server for a test file, and signs in as TEST_LOGIN. */
@@ -36,14 +37,11 @@ export async function setUpStaffServer(startServer = startTestServer) {
     client,
     createClient,
     requestJson,
-    /** Returns the status together with the fields of the response's `error`. */
-    async requestError(method, path, body) {
-      const response = await client.sendRequest(method, `/staff${path}`, body);
-      return { status: response.status, ...(await response.json()).error };
-    },
+    requestError: async (method, path, body) =>
+      readError(await client.sendRequest(method, `/staff${path}`, body)),
     uploadImage: async (kind, image) =>
       requestJson("POST", `/images/${kind}`, await image.toBuffer()),
-    getPublicEtag: async (path) => (await server.request(path)).headers.get("etag"),
+    getPublicEtag: async (path) => (await server.sendRequest(path)).headers.get("etag"),
     getLatestAuditEntry: async () => (await requestJson("GET", "/audit-log")).entries[0],
     async createAccount() {
       accountCount += 1;

@@ -1,9 +1,5 @@
 import { buildAd, buildArticle, buildPhotoCredit, buildPlace } from "@leylek/fixtures/factories";
 
-import { createDatabase } from "../../src/db/database";
-import { createLogger } from "../../src/lib/logger";
-import { startTestServer } from "./test-server";
-
 export function buildStoredPlace(overrides = {}) {
   const { photos, side, featured, locationImageUrls, ...place } = buildPlace();
   return { ...place, photoKeys: [], isHidden: false, ...overrides };
@@ -22,18 +18,4 @@ export function buildStoredPhoto(key, creditOverrides = {}) {
 export function buildStoredAd(overrides = {}) {
   const { imageUrl, ...ad } = buildAd();
   return { ...ad, creativeFileName: "creative.webp", ...overrides };
-}
-
-/** Starts a test server with `database`, a separate connection pool like that of another process. */
-export async function startServerWithDatabase() {
-  const server = await startTestServer();
-  const database = createDatabase(server.databaseUrl, createLogger("silent"));
-  return {
-    ...server,
-    database,
-    async stop() {
-      await database.destroy();
-      await server.stop();
-    },
-  };
 }

@@ -13,7 +13,7 @@ export function createTestDevice(server, push, overrides = {}) {
 
   function sendRequest(method, path, body) {
     const headers = { authorization: `Bearer ${id}`, "content-type": "application/json" };
-    return server.request(path, { method, headers, body: JSON.stringify(body) });
+    return server.sendRequest(path, { method, headers, body: JSON.stringify(body) });
   }
 
   const isOwnPush = ({ token }) => token === registration.token;
@@ -23,10 +23,14 @@ export function createTestDevice(server, push, overrides = {}) {
     id,
     token: registration.token,
     /** `changes` also apply to later calls. */
-    register: (changes) => sendRequest("PUT", "/device", Object.assign(registration, changes)),
-    unregister: () => sendRequest("DELETE", "/device"),
+    registerDevice: (changes) =>
+      sendRequest("PUT", "/device", Object.assign(registration, changes)),
+    unregisterDevice: () => sendRequest("DELETE", "/device"),
     addTag: (flight, body) =>
-      sendRequest("PUT", `/device/tags/${flight.id}`, { savedNumber: flight.number, ...body }),
+      sendRequest("PUT", `/device/tags/${flight.id}`, {
+        savedNumber: flight.flightNumber,
+        ...body,
+      }),
     removeTag: (flight) => sendRequest("DELETE", `/device/tags/${flight.id}`),
     listMessages,
     /** Returns the first change of each accepted message, such as "New gate F7 (was A11)". */

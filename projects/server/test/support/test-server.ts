@@ -3,6 +3,7 @@ import { createTestDatabase } from "@leylek/launcher/database";
 import { findFreePort } from "@leylek/launcher/ports";
 
 import { parseConfig } from "../../src/config";
+import { createDatabase } from "../../src/db/database";
 import { createLogger } from "../../src/lib/logger";
 import { startServer } from "../../src/server";
 
@@ -33,15 +34,29 @@ export async function startTestServer({ environment = {}, clock = createTestCloc
     databaseUrl: database.url,
     clock,
     logLines,
-    request: (path, init) => fetch(url + path, init),
+    sendRequest: (path, init) => fetch(url + path, init),
     getJson: async (path) => (await fetch(url + path)).json(),
-    async restart() {
+    async restartServer() {
       await server.stop();
       server = await startServer(config, logger, clock);
     },
     async stop() {
       await server.stop();
       await database.drop();
+    },
+  };
+}
+
+/** Starts a test server with `database`, a separate connection pool like that of another process. */
+export async function startServerWithDatabase() {
+  const server = await startTestServer();
+  const database = createDatabase(server.databaseUrl, createLogger("silent"));
+  return {
+    ...server,
+    database,
+    async stop() {
+      await database.destroy();
+      await server.stop();
     },
   };
 }

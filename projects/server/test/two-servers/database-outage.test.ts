@@ -9,7 +9,7 @@ const MIN_REFUSAL_COUNT = 8;
 vi.setConfig({ testTimeout: RECOVERY_TIMEOUT_MS, hookTimeout: RECOVERY_TIMEOUT_MS });
 
 describe.each([
-  ["closed", (proxy) => proxy.disconnect()],
+  ["closed", (proxy) => proxy.closeConnections()],
   ["stalled", (proxy) => proxy.stallConnections()],
 ])("with %s database connections", (_fault, cutConnections) => {
   let pair;
@@ -46,7 +46,7 @@ describe.each([
 
   describe("after the outage", () => {
     beforeAll(() => {
-      for (const { proxy } of pair.servers) proxy.reconnect();
+      for (const { proxy } of pair.servers) proxy.acceptConnections();
     });
 
     it.each([0, 1])("serves the missed change from server %i", async (serverIndex) => {

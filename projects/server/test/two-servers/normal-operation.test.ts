@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, it } from "vitest";
 
-import { LIST_PATH, RECOVERY_TIMEOUT_MS, startServerPair } from "../support/server-pair";
+import { DEPARTURES_PATH } from "../support/api-paths";
+import { RECOVERY_TIMEOUT_MS, startServerPair } from "../support/server-pair";
 
 const BOARD_COUNT = 4;
 
@@ -21,13 +22,13 @@ it("polls the feed from one server only", async () => {
   expect(pair.servers.filter(({ feed }) => feed.requests.length > 0)).toHaveLength(1);
 });
 
-it.each([LIST_PATH, "/airlines", "/places", "/articles", "/cityguide", "/ads"])(
+it.each([DEPARTURES_PATH, "/airlines", "/places", "/articles", "/cityguide", "/ads"])(
   "gives %s the same ETag on both servers",
   async (path) => {
     const [firstServer, secondServer] = pair.servers;
-    const etag = (await firstServer.request(path)).headers.get("etag");
+    const etag = (await firstServer.sendRequest(path)).headers.get("etag");
 
-    const response = await secondServer.request(path, { headers: { "If-None-Match": etag } });
+    const response = await secondServer.sendRequest(path, { headers: { "If-None-Match": etag } });
 
     expect(response.status).toBe(304);
   },
@@ -35,13 +36,13 @@ it.each([LIST_PATH, "/airlines", "/places", "/articles", "/cityguide", "/ads"])(
 
 it("answers the other server's revision with a delta", async () => {
   const [firstServer, secondServer] = pair.servers;
-  const { revision } = await firstServer.getJson(LIST_PATH);
+  const { revision } = await firstServer.getJson(DEPARTURES_PATH);
   pair.publishGate("B5");
   for (const { getFlight } of pair.servers) {
     await expect.poll(getFlight).toMatchObject({ gate: "B5" });
   }
 
-  const delta = await secondServer.getJson(`${LIST_PATH}&sinceRevision=${revision}`);
+  const delta = await secondServer.getJson(`${DEPARTURES_PATH}&sinceRevision=${revision}`);
 
   expect(delta).toMatchObject({
     isDelta: true,

@@ -1,0 +1,1 @@
+export const DEPARTURES_PATH = "/flights?direction=departure&day=today";

@@ -27,7 +27,7 @@ export function useOfflinePrefetch(): void {
   }
 
   // One request at a time leaves a slow connection to the visible screen.
-  async function prefetchAll(): Promise<void> {
+  async function prefetchOfflineResources(): Promise<void> {
     for (const list of getListedFlightResources(directionSchema.options, services.clock.getNow())) {
       await prefetchResource(list);
     }
@@ -37,5 +37,5 @@ export function useOfflinePrefetch(): void {
     await prefetchResource(CITY_GUIDE_RESOURCE);
   }
 
-  useResumeEffect(() => void prefetchAll());
+  useResumeEffect(() => void prefetchOfflineResources());
 }

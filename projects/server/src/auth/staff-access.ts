@@ -6,7 +6,7 @@ import { HttpError } from "../http/http-error";
 import type { StaffContext } from "../staff/staff-write";
 import type { StaffAuth } from "./staff-auth";
 
-export function forbidCaching(_request: Request, response: Response, next: NextFunction): void {
+export function disableCaching(_request: Request, response: Response, next: NextFunction): void {
   response.setHeader("Cache-Control", "no-store");
   next();
 }

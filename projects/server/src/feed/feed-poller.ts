@@ -21,7 +21,7 @@ export function createFeedPoll(
   const schedules = new Map(BOARDS.map((board) => [board, createBoardSchedule(pollIntervalMs)]));
 
   /** Returns the flights that the read may have retimed but does not cover. */
-  async function readAndStore(
+  async function readAndStoreBoards(
     requests: ReadRequest[],
     signal: AbortSignal,
   ): Promise<StoredFlight[]> {
@@ -50,14 +50,14 @@ export function createFeedPoll(
       const plan = schedule.planRead(clock.getNow());
       return plan === "none" ? [] : { board, isFull: plan === "full" };
     });
-    const undecidedFlights = await readAndStore(dueRequests, signal);
+    const undecidedFlights = await readAndStoreBoards(dueRequests, signal);
 
     const decidingRequests = [...schedules].flatMap(([board, schedule]) => {
       const flightsToCover = undecidedFlights.filter((flight) => isOnBoard(flight, board));
       const isNeeded = flightsToCover.length > 0 && !schedule.isBackingOff();
       return isNeeded ? { board, isFull: true, flightsToCover } : [];
     });
-    if (decidingRequests.length > 0) await readAndStore(decidingRequests, signal);
+    if (decidingRequests.length > 0) await readAndStoreBoards(decidingRequests, signal);
   };
 }
 

@@ -42,9 +42,9 @@ export interface SkippedRow {
 }
 
 // PostgreSQL rejects NUL and unpaired surrogates, which would fail the ingest of all rows.
-function cleanText(text: string | null | undefined): string | null {
-  const cleanedText = (text ?? "").replace(/[\p{Cc}\p{Cs}\s]+/gu, " ").trim();
-  return cleanedText === "" || cleanedText === "-" ? null : cleanedText;
+function sanitizeFeedText(text: string | null | undefined): string | null {
+  const sanitizedText = (text ?? "").replace(/[\p{Cc}\p{Cs}\s]+/gu, " ").trim();
+  return sanitizedText === "" || sanitizedText === "-" ? null : sanitizedText;
 }
 
 function parseCarrierNumber(value: unknown): CarrierNumber | null {
@@ -52,7 +52,7 @@ function parseCarrierNumber(value: unknown): CarrierNumber | null {
   return parts && { carrierCode: parts.carrierCode, flightNumber: formatFlightNumber(parts) };
 }
 
-const textSchema = z.string().max(MAX_TEXT_LENGTH).nullish().transform(cleanText);
+const textSchema = z.string().max(MAX_TEXT_LENGTH).nullish().transform(sanitizeFeedText);
 
 // The feed omits the UTC offset; its times are local times at +03:00.
 export const feedTimeSchema = z.iso

@@ -20,7 +20,7 @@ export function startPeriodicTask(options: PeriodicTaskOptions): BackgroundTask 
   let consecutiveFailureCount = 0;
   let timer: NodeJS.Timeout | undefined;
 
-  async function runAndReschedule(): Promise<void> {
+  async function runAndRescheduleTask(): Promise<void> {
     try {
       await options.run(controller.signal);
       consecutiveFailureCount = 0;
@@ -31,11 +31,11 @@ export function startPeriodicTask(options: PeriodicTaskOptions): BackgroundTask 
     }
     if (controller.signal.aborted) return;
     timer = setTimeout(() => {
-      currentRun = runAndReschedule();
+      currentRun = runAndRescheduleTask();
     }, options.getDelayMs(consecutiveFailureCount));
   }
 
-  let currentRun = runAndReschedule();
+  let currentRun = runAndRescheduleTask();
 
   return {
     async stop() {

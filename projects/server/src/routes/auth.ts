@@ -8,7 +8,7 @@ import { json, type Response, Router } from "express";
 import pLimit from "p-limit";
 
 import { type AttemptSource, clearAttempts, recordAttempt } from "../auth/sign-in-throttle";
-import { forbidCaching, requireOrigin, requireSession } from "../auth/staff-access";
+import { disableCaching, requireOrigin, requireSession } from "../auth/staff-access";
 import { COOKIE_PREFIX, type StaffAuth } from "../auth/staff-auth";
 import type { ServerContext } from "../context";
 import { HttpError } from "../http/http-error";
@@ -62,7 +62,7 @@ export function createAuthRouter(
   }
 
   const router = Router();
-  router.use(forbidCaching, requireOrigin(config.WEB_URL));
+  router.use(disableCaching, requireOrigin(config.WEB_URL));
   router.use(cookieParser(config.AUTH_SECRET), json({ limit: "4kb" }));
 
   router.post("/sign-in/email", async (request, response) => {

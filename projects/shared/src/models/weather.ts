@@ -1,6 +1,10 @@
+import { millisecondsInHour } from "date-fns/constants";
 import * as z from "zod";
 
 import { isoTimeSchema } from "./common";
+
+/** An older weather observation is neither served nor shown. */
+export const MAX_OBSERVATION_AGE_MS = 2 * millisecondsInHour;
 
 const conditionCodeSchema = z.enum([
   "clear",

@@ -8,8 +8,8 @@ import { HUES } from "../../theme/hues";
 import { SPACING } from "../../theme/layout";
 import StarPattern from "./StarPattern";
 
-const START = { x: 0, y: 0 };
-const END = { x: 1, y: 1 };
+const GRADIENT_START = { x: 0, y: 0 };
+const GRADIENT_END = { x: 1, y: 1 };
 const ICON_STROKE_WIDTH = 1.75;
 
 export interface CategoryPlaceholderProps {
@@ -30,8 +30,8 @@ export default function CategoryPlaceholder({
       aria-hidden
       testID="category-placeholder"
       colors={HUES[hue].gradient}
-      start={START}
-      end={END}
+      start={GRADIENT_START}
+      end={GRADIENT_END}
       style={[StyleSheet.absoluteFill, styles.background]}
     >
       <StarPattern />

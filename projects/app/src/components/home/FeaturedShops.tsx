@@ -32,7 +32,7 @@ const CARD_HEIGHT_WITHOUT_TEXT = 76;
 const MAX_TEXT_HEIGHT = 2 * (TEXT_STYLES.heading.lineHeight + TEXT_STYLES.detailStrong.lineHeight);
 const MAX_FONT_SCALE = getMaxFontScale(TEXT_STYLES.detailStrong.fontSize);
 const RENDERED_CARD_COUNT = 5;
-const SWIPE_THRESHOLD = 10;
+const PAN_ACTIVATION_OFFSET = 10;
 
 function listFeaturedPlaces(places: Place[]): Place[] {
   return places
@@ -42,7 +42,7 @@ function listFeaturedPlaces(places: Place[]): Place[] {
 
 /** Leaves a vertical drag to the screen's scroll view. */
 function configurePanGesture(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
+  gesture.activeOffsetX([-PAN_ACTIVATION_OFFSET, PAN_ACTIVATION_OFFSET]);
 }
 
 /** Belongs inside the screen gutter, over which the carousel extends to both edges. */

@@ -1,5 +1,4 @@
-import { type ConditionCode, formatAirportTime } from "@leylek/shared";
-import { millisecondsInHour } from "date-fns/constants";
+import { type ConditionCode, formatAirportTime, MAX_OBSERVATION_AGE_MS } from "@leylek/shared";
 import type { LucideIcon } from "lucide-react-native";
 import Cloud from "lucide-react-native/icons/cloud";
 import CloudDrizzle from "lucide-react-native/icons/cloud-drizzle";
@@ -27,8 +26,6 @@ import { SPACING } from "../../theme/layout";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
-
-const MAX_OBSERVATION_AGE_MS = 2 * millisecondsInHour;
 
 const DAY_ICONS: Record<ConditionCode, LucideIcon> = {
   clear: Sun,

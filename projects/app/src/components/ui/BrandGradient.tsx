@@ -4,16 +4,16 @@ import { StyleSheet } from "react-native";
 
 import { FIXED_COLORS } from "../../theme/colors";
 
-const START = { x: 0, y: 0 };
-const END = { x: 1, y: 0 };
+const GRADIENT_START = { x: 0, y: 0 };
+const GRADIENT_END = { x: 1, y: 0 };
 
 /** Fills its parent, which clips it with `overflow: "hidden"`. */
 export default function BrandGradient(): ReactElement {
   return (
     <LinearGradient
       colors={FIXED_COLORS.brandGradient}
-      start={START}
-      end={END}
+      start={GRADIENT_START}
+      end={GRADIENT_END}
       style={StyleSheet.absoluteFill}
     />
   );

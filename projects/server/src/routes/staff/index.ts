@@ -2,7 +2,7 @@ import { json, Router } from "express";
 import * as z from "zod";
 
 import { readAuditLogPage } from "../../audit/audit-log";
-import { forbidCaching, getSession, requireOrigin, requireSession } from "../../auth/staff-access";
+import { disableCaching, getSession, requireOrigin, requireSession } from "../../auth/staff-access";
 import type { StaffAuth } from "../../auth/staff-auth";
 import { parseInput } from "../../http/parse-input";
 import { rejectUnknownRoute } from "../../middleware/error-handler";
@@ -20,7 +20,7 @@ const auditQuerySchema = z.object({ page: z.coerce.number().int().min(1).default
 
 export function createStaffRouter(dependencies: StatusDependencies, auth: StaffAuth): Router {
   const router = Router();
-  router.use(forbidCaching, requireSession(auth), requireOrigin(dependencies.config.WEB_URL));
+  router.use(disableCaching, requireSession(auth), requireOrigin(dependencies.config.WEB_URL));
 
   // These read files, so they precede the JSON parser.
   router.use(createImagesRouter(dependencies));

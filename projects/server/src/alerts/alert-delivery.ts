@@ -17,6 +17,7 @@ import {
 import {
   readTagGroups,
   type Recipient,
+  retryReplacedTokens,
   type TagGroupUpdate,
   type TagUpdate,
   updateTags,
@@ -103,9 +104,21 @@ function logFailures({ logger, platform }: DeliveryContext, attempts: PushAttemp
   }
 }
 
+async function handleInvalidTokens(
+  { database, clock, platform }: DeliveryContext,
+  attempts: PushAttempt[],
+): Promise<void> {
+  const failures = attempts.filter(({ outcome }) => outcome.type !== "accepted");
+  await retryReplacedTokens(database, failures, clock.getNow());
+  for (const { token, outcome } of failures) {
+    if (outcome.type !== "unregistered") continue;
+    await deleteUnregisteredDevice(database, { platform, token }, outcome.invalidSince);
+  }
+}
+
 /** Sends each tag of `tagIds` the alert that it is due, if any, and stores the outcomes. */
 export async function deliverBatch(context: DeliveryContext, tagIds: number[]): Promise<void> {
-  const { database, clock, platform } = context;
+  const { database, clock } = context;
   const { alerts, updates } = await planBatch(context, tagIds);
   await updateTags(database, updates);
 
@@ -115,9 +128,5 @@ export async function deliverBatch(context: DeliveryContext, tagIds: number[]): 
   await updateTags(database, outcomeUpdates);
   await recordAlertCounts(database, outcomeUpdates, now);
   logFailures(context, attempts);
-
-  for (const { token, outcome } of attempts) {
-    if (outcome.type !== "unregistered") continue;
-    await deleteUnregisteredDevice(database, { platform, token }, outcome.invalidSince);
-  }
+  await handleInvalidTokens(context, attempts);
 }

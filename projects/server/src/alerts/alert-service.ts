@@ -20,7 +20,12 @@ const RETRY_CHECK_INTERVAL_MS = 1000;
 const EXPIRY_INTERVAL_MS = millisecondsInMinute;
 // With a small pool of its own, a fan-out takes no connection from the API, and adds the results
 // of only a few queries to each event loop iteration.
-const DELIVERY_POOL_OPTIONS = { ...STALL_TIMEOUT_OPTIONS, max: 3 };
+const DELIVERY_POOL_OPTIONS = {
+  ...STALL_TIMEOUT_OPTIONS,
+  max: 3,
+  // This also limits the wait for a free connection. An outcome that is not stored is sent again.
+  connectionTimeoutMillis: 30_000,
+};
 
 export interface AlertService extends BackgroundTask {
   senders: PushSenders;

@@ -92,3 +92,28 @@ export async function updateTags(database: Database, updates: TagGroupUpdate[]):
     where tags.id = any(updates."tagIds")
   `.execute(database);
 }
+
+/** A failure of one token must not block the token that replaced it while the message was sent. */
+export async function retryReplacedTokens(
+  database: Database,
+  failedRecipients: Recipient[],
+  now: Date,
+): Promise<void> {
+  if (failedRecipients.length === 0) return;
+  await database
+    .updateTable("tags")
+    .from("devices")
+    .set({ failure: null, retryAt: now })
+    .whereRef("devices.id", "=", "tags.deviceId")
+    .where(
+      "tags.id",
+      "in",
+      failedRecipients.map(({ tagId }) => tagId),
+    )
+    .where(
+      "token",
+      "not in",
+      failedRecipients.map(({ token }) => token),
+    )
+    .execute();
+}

@@ -2,15 +2,17 @@ import path from "node:path";
 import { Worker } from "node:worker_threads";
 
 import { type BirpcReturn, createBirpc } from "birpc";
-import DataLoader from "dataloader";
 
 import type { BackgroundTask } from "../lib/periodic-task";
-import type { Http2Client, Http2Request, Http2Response } from "./http2-client";
+import type { Http2Client } from "./http2-client";
 import type { WorkerFunctions } from "./http2-worker";
+import { createThreadChannel } from "./thread-channel";
 import { TransportError } from "./transport-error";
 
 // The entry is beside this module, both in the source (.ts) and in the bundle (.js).
 const WORKER_URL = new URL(`http2-worker${path.extname(import.meta.url)}`, import.meta.url);
+// The client in the worker times each request out.
+const NO_TIMEOUT = -1;
 
 interface Http2Thread extends BackgroundTask {
   /** The first call starts the thread. */
@@ -27,29 +29,20 @@ function startWorker(): RunningWorker {
   const worker = new Worker(WORKER_URL);
   const functions = createBirpc<WorkerFunctions>(
     {},
-    {
-      post: (message) => worker.postMessage(message),
-      on: (listener) => worker.on("message", listener),
-      eventNames: ["closeConnections"],
-    },
+    { ...createThreadChannel(worker), eventNames: ["closeConnections"], timeout: NO_TIMEOUT },
   );
   return { worker, functions };
 }
 
 function createWorkerClient({ functions }: RunningWorker, origin: string): Http2Client {
-  // The requests that start together cross to the worker in one message.
-  const loader = new DataLoader<Http2Request, Http2Response>(
-    async (requests) => {
-      const results = await functions.postRequests(origin, requests);
-      return results.map((result) =>
-        "reason" in result ? new TransportError(result.reason) : result,
-      );
-    },
-    { cache: false },
-  );
+  const { postRequest, closeConnections } = functions;
   return {
-    postRequest: (request) => loader.load(request),
-    closeConnections: () => void functions.closeConnections(origin),
+    async postRequest(request) {
+      const result = await postRequest(origin, request);
+      if ("reason" in result) throw new TransportError(result.reason);
+      return result;
+    },
+    closeConnections: () => void closeConnections(origin),
   };
 }
 

@@ -10,6 +10,7 @@ import {
   type Http2Request,
   type Http2Response,
 } from "./http2-client.ts";
+import { createThreadChannel } from "./thread-channel.ts";
 import { TransportError } from "./transport-error.ts";
 
 /** Stands for a TransportError, whose class does not survive the copy to another thread. */
@@ -32,18 +33,12 @@ function serializeTransportError(error: unknown): TransportFailure {
 }
 
 const workerFunctions = {
-  postRequests: (origin: string, requests: readonly Http2Request[]) =>
-    Promise.all<Http2Response | TransportFailure>(
-      requests.map((request) =>
-        getClient(origin).postRequest(request).catch(serializeTransportError),
-      ),
-    ),
-  closeConnections: (origin: string) => getClient(origin).closeConnections(),
+  postRequest: (origin: string, request: Http2Request): Promise<Http2Response | TransportFailure> =>
+    getClient(origin).postRequest(request).catch(serializeTransportError),
+  closeConnections: (origin: string): void => getClient(origin).closeConnections(),
 };
 
 export type WorkerFunctions = typeof workerFunctions;
 
-createBirpc(workerFunctions, {
-  post: (message) => parentPort?.postMessage(message),
-  on: (listener) => parentPort?.on("message", listener),
-});
+if (!parentPort) throw new Error("http2-worker must run in a worker thread");
+createBirpc(workerFunctions, createThreadChannel(parentPort));

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
 
 import { startAlertStack } from "../support/alert-stack";
+import { seedTags } from "../support/seed-tags";
 import { startTestServer } from "../support/test-server";
 
 let stack;
@@ -83,6 +84,37 @@ it("sends one push to each tag of a fan-out that spans several batches", async (
   await flight.applyReads({ gate: "F7" }, { counter: "D-E" });
 
   expect(devices.map((device) => device.listMessages().length)).toEqual(new Array(120).fill(1));
+});
+
+it("repeats no push when the database stalls for 6 s during a fan-out", async () => {
+  const flight = await stack.addFlight({ gate: "G1" });
+  await seedTags(stack.server.databaseUrl, "G1", 800);
+  const countMessages = (messages) =>
+    messages.filter(({ data }) => data.flightId === flight.id).length;
+  pauseReplies("ios");
+  await flight.publishChange({ gate: "F7" });
+  await expect.poll(() => countMessages(stack.push.ios.attempts)).toBe(400);
+
+  await stack.queryDatabase("begin; lock table tags");
+  stack.push.ios.resumeReplies();
+  await stack.queryDatabase("select pg_sleep(6); commit");
+  await stack.waitForIdleQueue();
+
+  expect(countMessages(stack.push.messages)).toBe(800);
+});
+
+it("repeats no push that was in flight when the server began to stop", async () => {
+  const flight = await stack.addFlight();
+  const device = await stack.saveFlight(flight);
+  stack.push.ios.setLatency(2000);
+  onTestFinished(() => stack.push.ios.setLatency(0));
+  await flight.publishChange({ gate: "F7" });
+  await expect.poll(device.countAttempts).toBe(1);
+
+  await stack.server.restartServer();
+  await stack.waitForIdleQueue();
+
+  expect(device.countAttempts()).toBe(1);
 });
 
 it("retries a job that a database error interrupted", async () => {

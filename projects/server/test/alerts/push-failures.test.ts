@@ -115,6 +115,21 @@ describe("an invalid token", () => {
     );
   });
 
+  it("loses no alert when the device registers a new token before the reply", async () => {
+    const flight = await stack.addFlight();
+    const device = await stack.saveFlight(flight);
+    stack.push.ios.scriptReply(BAD_TOKEN_REPLY, { token: device.token });
+    stack.push.ios.pauseReplies();
+    await flight.publishChange({ gate: "F7" });
+    await expect.poll(device.countAttempts).toBe(1);
+
+    await device.registerDevice({ token: "replacement-token" });
+    stack.push.ios.resumeReplies();
+    await stack.waitForIdleQueue();
+
+    expect(device.listLeadingChanges()).toEqual(["New gate F7 (was A11)"]);
+  });
+
   it("loses no alert when the device then registers a new token", async () => {
     const { device } = await failGateAlert("ios", BAD_TOKEN_REPLY);
 

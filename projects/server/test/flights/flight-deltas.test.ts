@@ -53,6 +53,16 @@ it("sends whole flights without deltaFormat, after another client has asked for 
   expect(delta.flights).toMatchObject([{ operatingFlightNumber: "TK0001", gate: "F7" }]);
 });
 
+it("sends whole flights for a revision that is more than ten versions old", async () => {
+  for (let gateNumber = 1; gateNumber <= 11; gateNumber += 1) {
+    await changeFlight("TK0001", { gate: `F${gateNumber}` });
+  }
+
+  const delta = await api.getList({ sinceRevision: initialList.revision, deltaFormat: "patches" });
+
+  expect(delta.flights).toMatchObject([{ operatingFlightNumber: "TK0001", gate: "F11" }]);
+});
+
 it("answers the request after a delta with a 304", async () => {
   await changeFlight("TK0001", { gate: "F7" });
   const deltaResponse = await api.requestList({ sinceRevision: initialList.revision });

@@ -5,6 +5,7 @@ import { findFreePort } from "@leylek/launcher/ports";
 import { describe, expect, it, onTestFinished } from "vitest";
 
 import { createHttp2Client } from "../../src/push/http2-client";
+import { createHttp2Thread } from "../../src/push/http2-thread";
 import { startSender } from "../support/push-senders";
 
 function sendBurst(sendMessage, messageCount) {
@@ -65,4 +66,21 @@ it("ends a request that gets no reply after the timeout", async () => {
   await expect(client.postRequest({ path: "/", headers: {}, body: "{}" })).rejects.toThrow(
     "within 200 ms",
   );
+});
+
+it("returns a reply from the thread while another request is unanswered", async () => {
+  const server = createServer((request, response) => request.url === "/answered" && response.end());
+  onTestFinished(() => void server.close());
+  await once(server.listen(0, "127.0.0.1"), "listening");
+  const thread = createHttp2Thread();
+  onTestFinished(thread.stop);
+  const client = thread.createClient(`http://127.0.0.1:${server.address().port}`);
+  const settledPaths = [];
+
+  for (const path of ["/unanswered", "/answered"]) {
+    const recordPath = () => settledPaths.push(path);
+    client.postRequest({ path, headers: {}, body: "{}" }).then(recordPath, recordPath);
+  }
+
+  await expect.poll(() => settledPaths).toEqual(["/answered"]);
 });

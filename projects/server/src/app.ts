@@ -35,7 +35,7 @@ interface AppDependencies extends ServerContext {
 }
 
 export function createApp(dependencies: AppDependencies): Express {
-  const { config, logger, clock, database, contentCache, metricsRegistry } = dependencies;
+  const { config, logger, clock, contentCache, metricsRegistry } = dependencies;
   const staffAuth = createStaffAuth(dependencies);
   const staffRouters = {
     "/api/auth": createAuthRouter(dependencies, staffAuth),
@@ -44,7 +44,7 @@ export function createApp(dependencies: AppDependencies): Express {
   const publicRouters = {
     "/flights": createFlightsRouter(dependencies.flightCache, clock),
     "/airlines": createAirlinesRouter(dependencies.airlineCache),
-    "/media": createMediaRouter(database, contentCache),
+    "/media": createMediaRouter(dependencies, contentCache),
     "/places": createPlacesRouter(contentCache),
     "/articles": createArticlesRouter(contentCache),
     "/cityguide": createCityGuideRouter(contentCache),

@@ -1,4 +1,3 @@
-import { millisecondsInHour } from "date-fns/constants";
 import type { Logger } from "pino";
 import { Registry } from "prom-client";
 
@@ -20,7 +19,8 @@ import { startFeedPoller } from "./feed/feed-poller";
 import { watchFlights } from "./flights/flight-cache";
 import { startListener } from "./http/listener";
 import { type BackgroundTask, startPeriodicTask } from "./lib/periodic-task";
-import { deleteExpiredMedia } from "./media/media-store";
+import { cleanUpMedia } from "./media/media-cleanup";
+import { MEDIA_CLEANUP_INTERVAL_MS } from "./media/media-expiry";
 import { registerFeedAgeGauge } from "./metrics/feed-metrics";
 import { startMetricsListener } from "./metrics/metrics-listener";
 import { watchWeather } from "./weather/weather-cache";
@@ -28,7 +28,6 @@ import { startWeatherPoller } from "./weather/weather-poller";
 
 const CACHE_REFRESH_INTERVAL_MS = 250;
 const CACHE_RETRY_INTERVAL_MS = 2000;
-const MEDIA_EXPIRY_INTERVAL_MS = millisecondsInHour;
 
 /** Has a pool of its own without stall timeouts, because a migration may take minutes. */
 async function prepareDatabase(config: Config, logger: Logger, clock: Clock): Promise<void> {
@@ -90,10 +89,10 @@ export async function startServer(
         failureCount === 0 ? CACHE_REFRESH_INTERVAL_MS : CACHE_RETRY_INTERVAL_MS,
     }),
     startPeriodicTask({
-      name: "media expiry",
+      name: "media cleanup",
       logger,
-      run: () => deleteExpiredMedia(database, clock.getNow()),
-      getDelayMs: () => MEDIA_EXPIRY_INTERVAL_MS,
+      run: () => cleanUpMedia(database, clock.getNow()),
+      getDelayMs: () => MEDIA_CLEANUP_INTERVAL_MS,
     }),
     startFeedPoller(context, alertService.onFlightsChanged),
     startWeatherPoller(context),

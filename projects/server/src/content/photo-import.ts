@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
 import type { Database } from "../db/database";
+import { lockDataset } from "../db/dataset-revisions";
 import { encodePhoto } from "../media/image-pipeline";
 import { storeMedia } from "../media/media-store";
 import { photoStore } from "./content-stores";
@@ -23,6 +24,8 @@ export async function importLibraryPhoto(
 
   const renditions = await encodePhoto(input);
   await database.transaction().execute(async (transaction) => {
+    // Staff writes and the media cleanup also lock the dataset before any media row.
+    await lockDataset(transaction, "content");
     const fileName = await storeMedia(transaction, "webp", renditions);
     const photo = { id: key, fileName, credit, sourceChecksum };
     if (storedPhoto) await photoStore.updateRecord(transaction, photo, storedPhoto.version, now);

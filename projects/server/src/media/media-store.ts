@@ -4,7 +4,7 @@ import type { Database } from "../db/database";
 import { renderPng } from "./image-task";
 
 const FILE_NAME_HASH_LENGTH = 16;
-const SVG_CONTENT_TYPE = "image/svg+xml";
+export const SVG_CONTENT_TYPE = "image/svg+xml";
 
 /** One width of an image. */
 export interface Rendition {
@@ -15,6 +15,11 @@ export interface Rendition {
 export interface MediaFile {
   contentType: string;
   content: Buffer;
+}
+
+interface StoredMediaFile extends MediaFile {
+  /** Null while a record uses the file. */
+  expiresAt: Date | null;
 }
 
 async function insertRenditions(
@@ -65,26 +70,22 @@ export async function clearMediaExpiry(database: Database, fileName: string): Pr
     .execute();
 }
 
-export async function deleteExpiredMedia(database: Database, now: Date): Promise<void> {
-  await database.deleteFrom("media").where("expiresAt", "<=", now).execute();
-}
-
 /** Returns the rendition of `width` pixels, or the widest one when `width` is undefined. */
 export async function findMedia(
   database: Database,
   fileName: string,
   width?: number,
-): Promise<MediaFile | undefined> {
+): Promise<StoredMediaFile | undefined> {
   const query = database
     .selectFrom("media")
-    .select(["contentType", "content"])
+    .select(["contentType", "content", "expiresAt"])
     .where("fileName", "=", fileName)
     .orderBy("width", "desc")
     .limit(1);
   const widthQuery = width === undefined ? query : query.where("width", "=", width);
   const file = await widthQuery.executeTakeFirst();
   if (file?.contentType !== SVG_CONTENT_TYPE) return file;
-  return { contentType: "image/png", content: await renderPng(file.content) };
+  return { ...file, contentType: "image/png", content: await renderPng(file.content) };
 }
 
 export function getMediaUrl(publicUrl: string, fileName: string): string {

@@ -2,7 +2,7 @@ import { Router } from "express";
 import * as z from "zod";
 
 import type { ContentCache } from "../content/content-cache";
-import type { Database } from "../db/database";
+import type { ServerContext } from "../context";
 import { hasMatchingEtag } from "../http/conditional-request";
 import { HttpError } from "../http/http-error";
 import { parseInput } from "../http/parse-input";
@@ -13,8 +13,8 @@ export const mediaRequestSchema = z.object({
   width: z.coerce.number().int().min(1).max(10_000).optional(),
 });
 
-export function createMediaRouter(database: Database, contentCache: ContentCache): Router {
-  const mediaCache = createMediaCache(database, contentCache);
+export function createMediaRouter(context: ServerContext, contentCache: ContentCache): Router {
+  const mediaCache = createMediaCache(context, contentCache);
 
   return Router().get("/:fileName", async (request, response) => {
     const { fileName, width } = parseInput(mediaRequestSchema, {

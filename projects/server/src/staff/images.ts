@@ -1,6 +1,5 @@
 import { AD_CREATIVE_SIZE, PHOTO_WIDTHS } from "@leylek/shared";
 import { type ImageKind, MAX_IMAGE_PIXELS, type UploadedImage } from "@leylek/shared/staff";
-import { addHours } from "date-fns/addHours";
 
 import type { ServerContext } from "../context";
 import type { Database } from "../db/database";
@@ -12,10 +11,9 @@ import {
   InvalidImageError,
 } from "../media/image-pipeline";
 import { LOGO_SIZE } from "../media/logo-tile";
+import { getExpiryTime } from "../media/media-expiry";
 import { clearMediaExpiry, findMedia, getMediaUrl, storeMedia } from "../media/media-store";
 import { InvalidInputError } from "./staff-input";
-
-const UNSAVED_UPLOAD_RETENTION_HOURS = 7 * 24;
 
 /** Each kind has a rendition of a `width` that no other kind has. */
 const IMAGE_KINDS = {
@@ -43,13 +41,12 @@ export async function uploadImage(
 ): Promise<UploadedImage> {
   const { encode, format } = IMAGE_KINDS[kind];
   const renditions = await encode(file).catch(rethrowForStaff);
-  const expiresAt = addHours(clock.getNow(), UNSAVED_UPLOAD_RETENTION_HOURS);
-  const fileName = await storeMedia(database, format, renditions, expiresAt);
+  const fileName = await storeMedia(database, format, renditions, getExpiryTime(clock.getNow()));
   return { fileName, url: getMediaUrl(config.PUBLIC_URL, fileName) };
 }
 
 /**
- * Keeps an upload permanently. Call it in the transaction that saves the record which uses it.
+ * Marks an image as used. Call it in the transaction that saves the record which uses it.
  * @throws InvalidInputError for `field`, unless `fileName` is a stored image of `kind`.
  */
 export async function retainImage(

@@ -35,7 +35,7 @@ async function copyMedia(database: Database, fileName: string, copyName: string)
   await sql`
     insert into media (file_name, width, content_type, content)
     select ${copyName}, width, content_type, content from media where file_name = ${fileName}
-    on conflict do nothing
+    on conflict (file_name, width) do update set expires_at = null
   `.execute(database);
 }
 

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { getAdState, toAirportIsoTime } from "@leylek/shared";
 import type { AdInput, AdUpdate, StaffAd, StaffAdList } from "@leylek/shared/staff";
 
@@ -49,13 +47,12 @@ export async function readAd(context: ServerContext, id: string): Promise<StaffA
   return toStaffAd(context, await adEditor.readRecord(context.database, id));
 }
 
-export async function createAd(context: StaffContext, input: AdInput): Promise<StaffAd> {
-  const id = randomUUID();
-  await runStaffWrite(context, "ads", async (write) => {
+/** Returns false when `id` already exists. */
+export function createAd(context: StaffContext, id: string, input: AdInput): Promise<boolean> {
+  return runStaffWrite(context, "ads", async (write) => {
     await retainCreative(write, input);
-    await adEditor.createRecord(write, { ...input, id });
+    return adEditor.createRecord(write, { ...input, id });
   });
-  return readAd(context, id);
 }
 
 export async function saveAd(

@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { getLocalizedText } from "@leylek/shared";
 import type {
   ArticleInput,
@@ -43,16 +41,16 @@ export async function readArticle(
   return attachPhotos({ ...content, version }, storedPhotos, config.PUBLIC_URL);
 }
 
-export async function createArticle(
+/** Returns false when `id` already exists. */
+export function createArticle(
   context: StaffContext,
+  id: string,
   { section, sortOrder, isHidden, ...page }: ArticleInput,
-): Promise<StaffArticle> {
-  const id = randomUUID();
-  await runStaffWrite(context, "content", async (write) => {
+): Promise<boolean> {
+  return runStaffWrite(context, "content", async (write) => {
     const fields = await toPageFields(write, page);
-    await articleEditor.createRecord(write, { ...fields, id, section, sortOrder, isHidden });
+    return articleEditor.createRecord(write, { ...fields, id, section, sortOrder, isHidden });
   });
-  return readArticle(context, id);
 }
 
 export async function saveArticle(

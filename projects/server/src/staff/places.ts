@@ -1,5 +1,3 @@
-import { randomUUID } from "node:crypto";
-
 import { getLocalizedText, toAirportIsoTime } from "@leylek/shared";
 import {
   type FeaturedOrderInput,
@@ -85,13 +83,16 @@ export async function readPlace(
   return toStaffPlace(record, await readPlacePhotos(database), config.PUBLIC_URL);
 }
 
-export async function createPlace(context: StaffContext, input: PlaceInput): Promise<StaffPlace> {
-  const id = randomUUID();
-  await runStaffWrite(context, "content", async (write) => {
+/** Returns false when `id` already exists. */
+export function createPlace(
+  context: StaffContext,
+  id: string,
+  input: PlaceInput,
+): Promise<boolean> {
+  return runStaffWrite(context, "content", async (write) => {
     const fields = await toStoredFields(write, input, []);
-    await placeEditor.createRecord(write, { ...fields, id, featuredRank: null });
+    return placeEditor.createRecord(write, { ...fields, id, featuredRank: null });
   });
-  return readPlace(context, id);
 }
 
 export async function savePlace(

@@ -26,7 +26,8 @@ interface RecordEditor<Content> {
     id: string,
     version: number,
   ) => Promise<StoredRecord<Content>>;
-  createRecord: (write: StaffWrite, content: Content) => Promise<void>;
+  /** Returns false, and leaves the record as it is, when `content.id` already exists. */
+  createRecord: (write: StaffWrite, content: Content) => Promise<boolean>;
   /** Writes nothing when `changes` equal the stored values. */
   updateRecord: (
     write: StaffWrite,
@@ -74,8 +75,10 @@ export function createRecordEditor<Content extends { id: string; isHidden?: bool
     },
 
     async createRecord(write, content) {
-      await store.insertRecords(write.transaction, [content], write.now);
+      const insertedRecords = await store.insertRecords(write.transaction, [content], write.now);
+      if (insertedRecords.length === 0) return false;
       await recordChange(write, "create", content);
+      return true;
     },
 
     async updateRecord(write, record, changes) {

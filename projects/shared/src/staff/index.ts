@@ -4,6 +4,7 @@ export * from "./article";
 export * from "./audit";
 export * from "./error";
 export { addUrlScheme } from "./fields";
+export * from "./idempotency";
 export * from "./image";
 export * from "./place";
 export * from "./placeImport";

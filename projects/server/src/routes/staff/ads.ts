@@ -7,6 +7,7 @@ import type { ServerContext } from "../../context";
 import { parseInput } from "../../http/parse-input";
 import { createAd, deleteAd, listAds, readAd, saveAd } from "../../staff/ads";
 import { parseStaffInput } from "../../staff/staff-input";
+import { getNewRecordId } from "./idempotency-key";
 
 const deleteQuerySchema = z.object({ version: z.coerce.number().int() });
 
@@ -17,7 +18,9 @@ export function createStaffAdsRouter(context: ServerContext): Router {
     })
     .post("/ads", async (request, response) => {
       const input = parseStaffInput(adInputSchema, request.body);
-      response.status(201).json(await createAd(getStaffContext(context, response), input));
+      const id = getNewRecordId(request);
+      const isCreated = await createAd(getStaffContext(context, response), id, input);
+      response.status(isCreated ? 201 : 200).json(await readAd(context, id));
     })
     .get("/ads/:id", async (request, response) => {
       response.json(await readAd(context, request.params.id));

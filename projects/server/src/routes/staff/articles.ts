@@ -5,6 +5,7 @@ import { getStaffContext } from "../../auth/staff-access";
 import type { ServerContext } from "../../context";
 import { createArticle, listArticles, readArticle, saveArticle } from "../../staff/articles";
 import { parseStaffInput } from "../../staff/staff-input";
+import { getNewRecordId } from "./idempotency-key";
 
 export function createStaffArticlesRouter(context: ServerContext): Router {
   return Router()
@@ -13,7 +14,9 @@ export function createStaffArticlesRouter(context: ServerContext): Router {
     })
     .post("/articles", async (request, response) => {
       const input = parseStaffInput(articleInputSchema, request.body);
-      response.status(201).json(await createArticle(getStaffContext(context, response), input));
+      const id = getNewRecordId(request);
+      const isCreated = await createArticle(getStaffContext(context, response), id, input);
+      response.status(isCreated ? 201 : 200).json(await readArticle(context, id));
     })
     .get("/articles/:id", async (request, response) => {
       response.json(await readArticle(context, request.params.id));

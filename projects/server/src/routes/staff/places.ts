@@ -15,6 +15,7 @@ import {
   savePlace,
 } from "../../staff/places";
 import { parseStaffInput } from "../../staff/staff-input";
+import { getNewRecordId } from "./idempotency-key";
 
 export function createStaffPlacesRouter(context: ServerContext): Router {
   return Router()
@@ -23,7 +24,9 @@ export function createStaffPlacesRouter(context: ServerContext): Router {
     })
     .post("/places", async (request, response) => {
       const input = parseStaffInput(placeInputSchema, request.body);
-      response.status(201).json(await createPlace(getStaffContext(context, response), input));
+      const id = getNewRecordId(request);
+      const isCreated = await createPlace(getStaffContext(context, response), id, input);
+      response.status(isCreated ? 201 : 200).json(await readPlace(context, id));
     })
     .get("/places/:id", async (request, response) => {
       response.json(await readPlace(context, request.params.id));

@@ -1,34 +1,46 @@
 import { test } from "./screenshot-test";
 
-const FLIGHT_NUMBER = /^TK\d{4} · /;
 const NOW_MARKER = /^(Now|Şimdi) /;
+const FILTERS_BUTTON = { name: /^(Filters|Filtreler)/ };
+const ARRIVALS_TAB = { name: /Arrivals|Gelen/ };
+const TOMORROW_TAB = { name: /Tomorrow|Yarın/ };
+
+/** Does nothing on a tall screen, whose filters are always expanded. */
+async function toggleFilters(page) {
+  const button = page.getByRole("button", FILTERS_BUTTON);
+  if (await button.isVisible()) await button.click();
+}
+
+async function selectFilter(page, tab) {
+  await toggleFilters(page);
+  await page.getByRole("tab", { ...tab, selected: false }).click();
+  await toggleFilters(page);
+}
 
 test("schedule and search", async ({ page, launchApp, captureScreen }) => {
+  const londonRow = page.getByRole("button", { name: /London|Londra/ });
   await launchApp({ path: "/flights" });
   await captureScreen("flights-departures", page.getByText(NOW_MARKER));
 
   await page.getByRole("button", { name: /running late|Geciken/ }).click();
-  await captureScreen("flights-late-earlier", page.getByText(FLIGHT_NUMBER));
+  await captureScreen("flights-late-earlier", page.getByText(/^TK\d{4}/));
 
-  await page.getByRole("tab", { name: /Arrivals|Gelen/ }).click();
+  await selectFilter(page, ARRIVALS_TAB);
   await captureScreen("flights-arrivals", page.getByText(/^(Carousel|Bant)$/));
 
-  await page.getByRole("tab", { name: /Tomorrow|Yarın/ }).click();
+  await toggleFilters(page);
+  await page.getByRole("tab", TOMORROW_TAB).click();
   await captureScreen("flights-tomorrow", page.getByText(/^(Scheduled|Planlandı)$/));
 
   await page.getByRole("searchbox").fill("xx 5001");
-  await captureScreen("flights-search-codeshare", page.getByText(/^XX5001 · /));
+  await captureScreen("flights-search-codeshare", page.getByText(/^XX5001/));
 
   await page.getByRole("searchbox").fill("londra");
-  await captureScreen("flights-search-city", page.getByText(/ · LHR$/));
+  await captureScreen("flights-search-city", londonRow);
 
   await page.getByRole("searchbox").fill("turkish heathrow");
-  await page
-    .getByText(/ · LGW$/)
-    .first()
-    .waitFor({ state: "detached" });
-  await page.getByRole("tab", { name: /Tomorrow|Yarın/, selected: false }).click();
-  await captureScreen("flights-search-narrowed", page.getByText(/ · LHR$/));
+  await selectFilter(page, TOMORROW_TAB);
+  await captureScreen("flights-search-narrowed", londonRow);
 
   await page.getByRole("searchbox").fill("PC1234");
   await captureScreen("flights-no-results", page.getByText(/Sabiha Gökçen/));

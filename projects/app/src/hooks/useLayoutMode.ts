@@ -2,9 +2,10 @@ import { useWindowDimensions } from "react-native";
 
 import { useServices } from "../context/ServicesContext";
 
-// Screen widths in points, divided by the text size multiplier.
+// Screen sizes in points, divided by the text size multiplier.
 const MIN_REGULAR_WIDTH = 360;
 const MIN_NARROW_WIDTH = 290;
+const MIN_REGULAR_HEIGHT = 600;
 
 /** `narrow` is a small phone. `stacked` is large text, which needs one item on each line. */
 type LayoutMode = "regular" | "narrow" | "stacked";
@@ -15,4 +16,10 @@ export function useLayoutMode(): LayoutMode {
   const scaledWidth = useWindowDimensions().width / device.getFontScale();
   if (scaledWidth >= MIN_REGULAR_WIDTH) return "regular";
   return scaledWidth >= MIN_NARROW_WIDTH ? "narrow" : "stacked";
+}
+
+/** True when a full header would leave too little height for the content at this text size. */
+export function useIsShortScreen(): boolean {
+  const { device } = useServices();
+  return useWindowDimensions().height / device.getFontScale() < MIN_REGULAR_HEIGHT;
 }

@@ -9,3 +9,8 @@ export function joinDetails(...parts: OptionalText[]): string {
 export function joinLabelParts(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(", ");
 }
+
+/** Replaces the spaces in `text` with no-break spaces. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(" ", "\u00A0");
+}

@@ -2,16 +2,19 @@ import { directionSchema, getAirportDate, isSearchQuery } from "@leylek/shared";
 import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from "react";
 import { StyleSheet, type TextInput } from "react-native";
 
+import CompactFlightsHeader from "../components/flights/CompactFlightsHeader";
+import type { FlightFilters } from "../components/flights/flightFilters";
 import FlightListSkeleton from "../components/flights/FlightListSkeleton";
 import FlightSchedule from "../components/flights/FlightSchedule";
 import FlightSearchResults from "../components/flights/FlightSearchResults";
-import FlightsHeader, { type FlightFilters } from "../components/flights/FlightsHeader";
+import FlightsHeader from "../components/flights/FlightsHeader";
 import FlightDataBanner from "../components/status/FlightDataBanner";
 import NoConnectionView from "../components/status/NoConnectionView";
 import Screen from "../components/ui/Screen";
 import { useNow } from "../context/NowContext";
 import { useFlightLists } from "../hooks/useFlightLists";
 import { NO_SEARCH_FILTERS, useFlightSearch } from "../hooks/useFlightSearch";
+import { useIsShortScreen } from "../hooks/useLayoutMode";
 import type { TabScreenProps } from "../navigation/types";
 import { useOpenFlight } from "../navigation/useAppNavigation";
 import { SCREEN_GUTTER, SPACING } from "../theme/layout";
@@ -24,6 +27,7 @@ export default function FlightsScreen({
 }: TabScreenProps<"Flights">): ReactElement {
   const now = useNow();
   const openFlight = useOpenFlight();
+  const isShortScreen = useIsShortScreen();
   const [filters, setFilters] = useState(INITIAL_FILTERS);
   const { query, searchFilters, changeQuery, changeSearchFilters } = useFlightSearch();
 
@@ -95,11 +99,11 @@ export default function FlightsScreen({
     );
   }
 
+  const Header = isShortScreen ? CompactFlightsHeader : FlightsHeader;
   return (
     <Screen>
-      <FlightsHeader
-        filters={filters}
-        searchFilters={isSearching ? searchFilters : null}
+      <Header
+        selection={isSearching ? { ...filters, ...searchFilters } : filters}
         query={query}
         searchFieldRef={searchFieldRef}
         onChangeFilters={handleChangeFilters}
@@ -109,7 +113,8 @@ export default function FlightsScreen({
         <FlightDataBanner
           isOffline={lists.isOffline}
           feedCheckedAt={lists.feedCheckedAt}
-          style={styles.banner}
+          shape={isShortScreen ? "strip" : "card"}
+          style={!isShortScreen && styles.banner}
         />
       )}
       {renderList()}

@@ -16,6 +16,7 @@ import Screen from "../components/ui/Screen";
 import ScreenHeader from "../components/ui/ScreenHeader";
 import { useNow } from "../context/NowContext";
 import { useSavedFlights } from "../context/SavedFlightsContext";
+import { useLayoutMode } from "../hooks/useLayoutMode";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { useResource } from "../hooks/useResource";
 import { useSavedFlightPolling } from "../hooks/useSavedFlightPolling";
@@ -37,6 +38,8 @@ export default function HomeScreen(): ReactElement {
   const isContentOffline = useResource(PLACES_RESOURCE).isOffline;
   const queryClient = useQueryClient();
   const refreshControl = usePullToRefresh(() => queryClient.refetchQueries({ type: "active" }));
+  // In large text, the search button would push the gate of the next flight below the fold.
+  const areFlightsFirst = useLayoutMode() === "stacked" && savedFlights.length > 0;
 
   function handleSearch(): void {
     navigation.navigate("Tabs", { screen: "Flights", params: { shouldStartSearch: true } });
@@ -49,7 +52,7 @@ export default function HomeScreen(): ReactElement {
           <WeatherCard />
         </ScreenHeader>
         <View style={styles.section}>
-          <FlightSearchButton onPress={handleSearch} />
+          {!areFlightsFirst && <FlightSearchButton onPress={handleSearch} />}
           {savedFlights.length > 0 && (
             <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
           )}
@@ -60,6 +63,7 @@ export default function HomeScreen(): ReactElement {
             onSeeAll={() => navigation.navigate("Tabs", { screen: "Saved" })}
           />
           <ConnectionLink onPress={() => navigation.navigate("Tabs", { screen: "Saved" })} />
+          {areFlightsFirst && <FlightSearchButton onPress={handleSearch} />}
           <FeaturedShops />
           <Shortcuts />
           <AdBanner />

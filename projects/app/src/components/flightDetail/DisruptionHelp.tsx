@@ -10,10 +10,11 @@ import { StyleSheet } from "react-native";
 import { useNow } from "../../context/NowContext";
 import { useFlightLists } from "../../hooks/useFlightLists";
 import { useLocalization } from "../../i18n/useLocalization";
-import { getRelativeDayName } from "../../lib/dayLabels";
+import { getFlightDayName } from "../../lib/phaseText";
 import { ARTICLE_SECTION_STYLES } from "../../theme/categoryStyles";
 import { SPACING } from "../../theme/layout";
-import FlightRow, { FLIGHT_ROW_HEIGHT } from "../flights/FlightRow";
+import FlightRow from "../flights/FlightRow";
+import { FLIGHT_ROW_HEIGHT } from "../flights/FlightRowColumns";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Divider from "../ui/Divider";
@@ -69,7 +70,7 @@ export default function DisruptionHelp({
           <Fragment key={laterFlight.id}>
             <FlightRow
               flight={laterFlight}
-              title={getRelativeDayName(laterFlight.scheduledTime, now, t) ?? undefined}
+              title={getFlightDayName(laterFlight, now, t) ?? undefined}
               onPress={onOpenFlight}
             />
             <Divider />

@@ -2,6 +2,7 @@ import { type Direction, formatAirportDate } from "@leylek/shared";
 import type { ReactElement } from "react";
 
 import { useNow } from "../../context/NowContext";
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { getRelativeDayName } from "../../lib/dayLabels";
 import { joinDetails, joinLabelParts } from "../../lib/joinText";
@@ -23,10 +24,11 @@ export default function FlightGroupHeader({
   const styles = useStyles();
   const { t, language } = useLocalization();
   const dayName = getRelativeDayName(time, useNow(), t);
+  const isStacked = useLayoutMode() === "stacked";
   return (
     <AppText
       role="heading"
-      variant="detailStrong"
+      variant={isStacked ? "control" : "detailStrong"}
       style={[styles.header, direction === undefined && styles.scheduleHeader]}
     >
       {joinDetails(

@@ -1,7 +1,7 @@
 import { getOperatingCarrier } from "@leylek/shared";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
 import { useAirlineNames } from "../../hooks/useAirlines";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
@@ -75,7 +75,13 @@ export default function FlightItemList({
       ListFooterComponent={Divider}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
+      style={styles.list}
       onScrollBeginDrag={() => Keyboard.dismiss()}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The divider of the row at `initialIndex` overlaps the border above the list.
+  list: { marginTop: -1 },
+});

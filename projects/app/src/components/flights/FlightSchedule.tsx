@@ -7,8 +7,8 @@ import { useLocalization } from "../../i18n/useLocalization";
 import { buildSchedule, DAY_SELECTORS } from "../../lib/flightListItems";
 import StateView from "../ui/StateView";
 import EarlierFlightsToggle from "./EarlierFlightsToggle";
+import type { FlightFilters } from "./flightFilters";
 import FlightItemList from "./FlightItemList";
-import type { FlightFilters } from "./FlightsHeader";
 
 interface FlightScheduleProps {
   /** The flights of one direction. */

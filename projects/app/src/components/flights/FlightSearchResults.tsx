@@ -18,6 +18,7 @@ import type { SearchFilters } from "../../hooks/useFlightSearch";
 import { useStableArray } from "../../hooks/useStableArray";
 import { useLocalization } from "../../i18n/useLocalization";
 import { buildSearchItems, DAY_SELECTORS } from "../../lib/flightListItems";
+import { preventLineBreaks } from "../../lib/joinText";
 import StateView from "../ui/StateView";
 import FlightItemList from "./FlightItemList";
 
@@ -80,11 +81,8 @@ export default function FlightSearchResults({
   }
   if (incompleteView) return incompleteView;
 
-  const today = formatAirportDate(now, language, "dayMonth");
-  const tomorrow = formatAirportDate(
-    getAirportMidnight(getAirportDate(now, 1)),
-    language,
-    "dayMonth",
+  const [today, tomorrow] = [now, getAirportMidnight(getAirportDate(now, 1))].map((time) =>
+    preventLineBreaks(formatAirportDate(time, language, "dayMonth")),
   );
   const isNarrowed = direction !== null || day !== null;
   return (

@@ -1,18 +1,16 @@
 import { type Flight, formatAirportDate, formatAirportTime, getTimeDisplay } from "@leylek/shared";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { useLocalization } from "../../i18n/useLocalization";
 import AppText from "../ui/AppText";
 
-/** The effective time, over the struck-out scheduled time when the two differ. */
+/** The effective time, and its date when that is not the scheduled date. */
 export default function FlightTime({ flight }: { flight: Flight }): ReactElement {
   const { language } = useLocalization();
-  const { time, isLate, isCancelledOrDiverted, isRetimed, isOnAnotherDate } =
-    getTimeDisplay(flight);
+  const { time, isLate, isCancelledOrDiverted, isOnAnotherDate } = getTimeDisplay(flight);
   const settledColor = isCancelledOrDiverted ? "textSecondary" : "textPrimary";
   return (
-    <View>
+    <>
       <AppText
         variant="rowTitle"
         color={isLate ? "warning" : settledColor}
@@ -26,11 +24,6 @@ export default function FlightTime({ flight }: { flight: Flight }): ReactElement
           {formatAirportDate(time, language, "dayMonth")}
         </AppText>
       )}
-      {isRetimed && (
-        <AppText variant="detail" color="textSecondary" isTabular isStruckOut>
-          {formatAirportTime(flight.scheduledTime)}
-        </AppText>
-      )}
-    </View>
+    </>
   );
 }

@@ -1,39 +1,18 @@
-import type { Direction, ScopeFilter } from "@leylek/shared";
-import PlaneLanding from "lucide-react-native/icons/plane-landing";
-import PlaneTakeoff from "lucide-react-native/icons/plane-takeoff";
-import type { ComponentRef, ReactElement, Ref } from "react";
-import { StyleSheet, type TextInput, View } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import type { SearchFilters } from "../../hooks/useFlightSearch";
 import { useTimeZoneNote } from "../../hooks/useTimeZoneNote";
 import { useLocalization } from "../../i18n/useLocalization";
-import type { FlightDay } from "../../lib/flightListItems";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import Divider from "../ui/Divider";
 import FilterChipRow from "../ui/FilterChipRow";
 import ScreenHeader from "../ui/ScreenHeader";
 import SearchField from "../ui/SearchField";
 import SegmentedControl from "../ui/SegmentedControl";
-
-export interface FlightFilters {
-  direction: Direction;
-  day: FlightDay;
-  scope: ScopeFilter;
-}
-
-interface FlightsHeaderProps {
-  filters: FlightFilters;
-  /** During a search, they replace the direction and day of `filters`. */
-  searchFilters: SearchFilters | null;
-  query: string;
-  searchFieldRef: Ref<ComponentRef<typeof TextInput>>;
-  onChangeFilters: (changes: Partial<FlightFilters>) => void;
-  onChangeQuery: (query: string) => void;
-}
+import { type FlightsHeaderProps, useFilterControls } from "./flightFilters";
 
 export default function FlightsHeader({
-  filters,
-  searchFilters,
+  selection,
   query,
   searchFieldRef,
   onChangeFilters,
@@ -41,29 +20,14 @@ export default function FlightsHeader({
 }: FlightsHeaderProps): ReactElement {
   const { t } = useLocalization();
   const timeZoneNote = useTimeZoneNote();
-  const selection = searchFilters ?? filters;
+  const controls = useFilterControls(selection, onChangeFilters);
   return (
     <View>
       <ScreenHeader title={t("flightList.title")} subtitle={timeZoneNote}>
-        <SegmentedControl
-          shape="pill"
-          options={[
-            { value: "today", label: t("common.today") },
-            { value: "tomorrow", label: t("common.tomorrow") },
-          ]}
-          selectedValue={selection.day}
-          onSelect={(day) => onChangeFilters({ day })}
-        />
+        <SegmentedControl shape="pill" {...controls.day} />
       </ScreenHeader>
       <View style={styles.controls}>
-        <SegmentedControl
-          options={[
-            { value: "departure", label: t("flightList.departure"), icon: PlaneTakeoff },
-            { value: "arrival", label: t("flightList.arrival"), icon: PlaneLanding },
-          ]}
-          selectedValue={selection.direction}
-          onSelect={(direction) => onChangeFilters({ direction })}
-        />
+        <SegmentedControl {...controls.direction} />
         <SearchField
           ref={searchFieldRef}
           value={query}
@@ -71,15 +35,7 @@ export default function FlightsHeader({
           onChangeText={onChangeQuery}
         />
       </View>
-      <FilterChipRow
-        options={[
-          { value: "all", label: t("common.all") },
-          { value: "international", label: t("flightList.international") },
-          { value: "domestic", label: t("flightList.domestic") },
-        ]}
-        selectedValue={filters.scope}
-        onSelect={(scope) => onChangeFilters({ scope })}
-      />
+      <FilterChipRow {...controls.scope} />
       <Divider />
     </View>
   );

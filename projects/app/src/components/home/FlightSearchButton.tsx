@@ -1,6 +1,7 @@
 import Search from "lucide-react-native/icons/search";
 import type { ReactElement } from "react";
 
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { RADIUS, SPACING } from "../../theme/layout";
@@ -11,11 +12,13 @@ import Touchable from "../ui/Touchable";
 /** Looks like the search field of Flights, to which it leads. */
 export default function FlightSearchButton({ onPress }: { onPress: () => void }): ReactElement {
   const styles = useStyles();
-  const label = useLocalization().t("flightList.searchPlaceholder");
+  const { t } = useLocalization();
+  const isRegular = useLayoutMode() === "regular";
+  const label = t(isRegular ? "flightList.searchPlaceholder" : "homeFlights.findFlight");
   return (
     <Touchable accessibilityLabel={label} style={styles.field} onPress={onPress}>
       <Icon icon={Search} color="textSecondary" />
-      <AppText color="textSecondary" numberOfLines={1} style={styles.label}>
+      <AppText variant="field" color="textSecondary" numberOfLines={1} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

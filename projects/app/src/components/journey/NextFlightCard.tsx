@@ -26,7 +26,6 @@ import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Touchable from "../ui/Touchable";
 import AdviceNote from "./AdviceNote";
-import FactRow from "./FactRow";
 import LeadingFact from "./LeadingFact";
 import { PHASE_APPEARANCES } from "./phaseAppearance";
 import PhaseNotes from "./PhaseNotes";
@@ -40,7 +39,7 @@ interface NextFlightCardProps {
   onPress: (flightId: string, flightNumber: string) => void;
 }
 
-/** The phase card on Home. */
+/** The phase card on Home. In large text, the countdown and the warning follow the gate. */
 export default function NextFlightCard({
   copy: { flight, feedCheckedAt },
   flightNumber,
@@ -51,6 +50,7 @@ export default function NextFlightCard({
   const now = useNow();
   const getAirlineName = useAirlineNames();
   const layoutMode = useLayoutMode();
+  const isStacked = layoutMode === "stacked";
   const connection = useBookedConnection(flight.id);
 
   const phase = getFlightPhase(flight, now, feedCheckedAt, connection?.departure);
@@ -63,6 +63,11 @@ export default function NextFlightCard({
   const day = isDepartureTonight(phase, now)
     ? t("phase.tonight")
     : (getRelativeDayName(time, now, t) ?? formatAirportDate(time, language));
+  const warning = (tone === "danger" || phase.kind === "long_delay") && (
+    <AppText variant="heading" color={tone === "danger" ? "danger" : "warning"}>
+      {phaseTitle}
+    </AppText>
+  );
 
   return (
     <Touchable
@@ -76,7 +81,7 @@ export default function NextFlightCard({
     >
       <Card>
         <View style={styles.header}>
-          {layoutMode !== "stacked" && <AirlineLogo carrier={carrier} />}
+          {!isStacked && <AirlineLogo carrier={carrier} />}
           <View style={styles.names}>
             <AppText variant="rowTitle" numberOfLines={2}>
               {title}
@@ -87,18 +92,22 @@ export default function NextFlightCard({
           </View>
           {layoutMode === "regular" && <FlightStatusChip flight={flight} />}
         </View>
-        {(tone === "danger" || phase.kind === "long_delay") && (
-          <AppText variant="heading" color={tone === "danger" ? "danger" : "warning"}>
-            {phaseTitle}
-          </AppText>
-        )}
+        {!isStacked && warning}
         <View style={styles.facts}>
-          <FactRow>
-            <TimeFact flight={flight} countdownMinutes={phase.countdownMinutes} />
+          <View style={styles.timeAndGate}>
+            <TimeFact
+              flight={flight}
+              countdownMinutes={isStacked ? null : phase.countdownMinutes}
+            />
             <LeadingFact flight={flight} phase={phase} />
-          </FactRow>
-          <PhaseStatusLine flight={flight} hasStatus={layoutMode !== "regular"} />
+          </View>
+          <PhaseStatusLine
+            flight={flight}
+            hasStatus={layoutMode !== "regular"}
+            countdownMinutes={isStacked ? phase.countdownMinutes : null}
+          />
         </View>
+        {isStacked && warning}
         <View style={styles.notes}>
           <PhaseNotes flight={flight} phase={phase} />
           {advice !== null && (
@@ -116,5 +125,12 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   names: { flex: 1 },
   facts: { gap: SPACING.xs },
+  // `wrap-reverse` puts the gate above the time when the two do not fit in a row.
+  timeAndGate: {
+    flexDirection: "row",
+    flexWrap: "wrap-reverse",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+  },
   notes: { gap: SPACING.xs },
 });

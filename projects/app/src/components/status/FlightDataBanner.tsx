@@ -7,9 +7,10 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { useNow } from "../../context/NowContext";
 import { useChangeAnnouncement } from "../../hooks/useChangeAnnouncement";
 import { useLocalization } from "../../i18n/useLocalization";
-import Banner from "../ui/Banner";
+import { preventLineBreaks } from "../../lib/joinText";
+import Banner, { type BannerProps } from "../ui/Banner";
 
-interface FlightDataBannerProps {
+interface FlightDataBannerProps extends Pick<BannerProps, "shape"> {
   isOffline: boolean;
   feedCheckedAt: string | null;
   style?: StyleProp<ViewStyle>;
@@ -19,6 +20,7 @@ interface FlightDataBannerProps {
 export default function FlightDataBanner({
   isOffline,
   feedCheckedAt,
+  shape,
   style,
 }: FlightDataBannerProps): ReactElement | null {
   const { t, language } = useLocalization();
@@ -31,7 +33,9 @@ export default function FlightDataBanner({
   const message =
     feedCheckedAt === null
       ? t("common.neverUpdated")
-      : t("common.lastUpdated", { time: formatTimeWithDate(feedCheckedAt, now, language) });
+      : preventLineBreaks(
+          t("common.lastUpdated", { time: formatTimeWithDate(feedCheckedAt, now, language) }),
+        );
   return (
     <View style={style}>
       <Banner
@@ -39,6 +43,7 @@ export default function FlightDataBanner({
         icon={isOffline ? WifiOff : ClockAlert}
         title={title}
         message={message}
+        shape={shape}
       />
     </View>
   );

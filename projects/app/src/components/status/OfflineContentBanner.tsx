@@ -2,9 +2,9 @@ import WifiOff from "lucide-react-native/icons/wifi-off";
 import type { ReactElement } from "react";
 
 import { useLocalization } from "../../i18n/useLocalization";
-import Banner from "../ui/Banner";
+import Banner, { type BannerProps } from "../ui/Banner";
 
-export default function OfflineContentBanner(): ReactElement {
+export default function OfflineContentBanner({ shape }: Pick<BannerProps, "shape">): ReactElement {
   const { t } = useLocalization();
   return (
     <Banner
@@ -12,6 +12,7 @@ export default function OfflineContentBanner(): ReactElement {
       icon={WifiOff}
       title={t("common.offline")}
       message={t("common.offlineContent")}
+      shape={shape}
     />
   );
 }

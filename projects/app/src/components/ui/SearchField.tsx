@@ -1,7 +1,7 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ComponentRef, ReactElement, Ref } from "react";
-import { TextInput, View } from "react-native";
+import { type StyleProp, TextInput, View, type ViewStyle } from "react-native";
 
 import { useLocalization } from "../../i18n/useLocalization";
 import { createThemedStyles } from "../../theme/createThemedStyles";
@@ -16,37 +16,44 @@ const MAX_QUERY_LENGTH = 60;
 interface SearchFieldProps {
   value: string;
   placeholder: string;
+  accessibilityLabel?: string;
+  style?: StyleProp<ViewStyle>;
   ref?: Ref<ComponentRef<typeof TextInput>>;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 }
 
 export default function SearchField({
   value,
   placeholder,
+  accessibilityLabel = placeholder,
+  style,
   ref,
   onChangeText,
+  onFocus,
 }: SearchFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useLocalization();
   return (
-    <View style={[styles.field, value === "" && styles.emptyField]}>
+    <View style={[styles.field, value === "" && styles.emptyField, style]}>
       <Icon icon={Search} color="textSecondary" />
       <TextInput
         ref={ref}
         role="searchbox"
-        accessibilityLabel={placeholder}
+        accessibilityLabel={accessibilityLabel}
         value={value}
         placeholder={placeholder}
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={getMaxFontScale(TEXT_STYLES.body.fontSize)}
+        maxFontSizeMultiplier={getMaxFontScale(TEXT_STYLES.field.fontSize)}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}
         onChangeText={onChangeText}
+        onFocus={onFocus}
       />
       {value !== "" && (
         <Touchable
@@ -78,8 +85,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignSelf: "stretch",
     padding: 0,
     color: colors.textPrimary,
-    fontFamily: TEXT_STYLES.body.fontFamily,
-    fontSize: TEXT_STYLES.body.fontSize,
+    fontFamily: TEXT_STYLES.field.fontFamily,
+    fontSize: TEXT_STYLES.field.fontSize,
   },
   clearButton: { alignItems: "center", justifyContent: "center" },
 }));

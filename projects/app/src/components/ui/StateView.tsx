@@ -4,7 +4,7 @@ import { ScrollView, useWindowDimensions, View } from "react-native";
 
 import { getTint } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/createThemedStyles";
-import { RADIUS, SPACING } from "../../theme/layout";
+import { RADIUS, SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import AppText from "./AppText";
 import Button from "./Button";
 import Icon from "./Icon";
@@ -27,27 +27,34 @@ export default function StateView({ icon, title, message, action }: StateViewPro
   const styles = useStyles();
   const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    >
-      <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
-        <Icon icon={icon} size={isCompact ? "lg" : "xl"} color="accent" />
-      </View>
-      <AppText role="heading" variant="heading" style={styles.text}>
-        {title}
-      </AppText>
-      <AppText color="textSecondary" style={styles.text}>
-        {message}
-      </AppText>
+    <View style={styles.frame}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={action && styles.textAboveButton}
+        contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
+      >
+        <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
+          <Icon icon={icon} size={isCompact ? "lg" : "xl"} color="accent" />
+        </View>
+        <AppText role="heading" variant="heading" style={styles.text}>
+          {title}
+        </AppText>
+        <AppText color="textSecondary" style={styles.text}>
+          {message}
+        </AppText>
+      </ScrollView>
       {action && <Button label={action.label} style={styles.button} onPress={action.onPress} />}
-    </ScrollView>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  frame: { flexGrow: 1, flexShrink: 1 },
+  // The button follows the text, and stays on screen when the text has to scroll.
+  textAboveButton: { flexGrow: 0 },
   content: { alignItems: "center", gap: SPACING.sm, padding: SPACING.xl },
+  compactContent: { padding: SCREEN_GUTTER },
   iconCircle: {
     width: ICON_CIRCLE_SIZE,
     height: ICON_CIRCLE_SIZE,
@@ -65,5 +72,10 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: 0,
   },
   text: { maxWidth: MAX_TEXT_WIDTH, textAlign: "center" },
-  button: { marginTop: SPACING.md, paddingHorizontal: SPACING.xxl },
+  button: {
+    alignSelf: "center",
+    marginHorizontal: SCREEN_GUTTER,
+    marginBottom: SPACING.md,
+    paddingHorizontal: SPACING.xxl,
+  },
 }));

@@ -6,7 +6,7 @@ export const homeFlights = defineMessages({
   findFlight: { en: "Find a flight", tr: "Uçuş ara" },
   emptyTitle: {
     en: "Save a flight to follow it here",
-    tr: "Uçuşunuzu kaydedin, buradan takip edin",
+    tr: "Takip için uçuşunuzu kaydedin",
   },
   emptyMessage: {
     en: "Gate, time and status at a glance",

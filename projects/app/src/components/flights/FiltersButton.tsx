@@ -1,0 +1,63 @@
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useLocalization } from "../../i18n/useLocalization";
+import { joinLabelParts } from "../../lib/joinText";
+import { createThemedStyles } from "../../theme/createThemedStyles";
+import { RADIUS, SPACING } from "../../theme/layout";
+import AppText from "../ui/AppText";
+import Icon from "../ui/Icon";
+import Touchable from "../ui/Touchable";
+
+interface FiltersButtonProps {
+  /** Null leaves only the icon. */
+  labels: { direction: string; day: string } | null;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+export default function FiltersButton({
+  labels,
+  isExpanded,
+  onPress,
+}: FiltersButtonProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useLocalization();
+  return (
+    <Touchable
+      accessibilityLabel={joinLabelParts(t("flightList.filters"), labels?.direction, labels?.day)}
+      aria-expanded={isExpanded}
+      style={styles.button}
+      onPress={onPress}
+    >
+      {labels && (
+        <View>
+          <AppText variant="control" color="accent" style={styles.direction}>
+            {labels.direction}
+          </AppText>
+          <AppText variant="notice" color="textSecondary">
+            {labels.day}
+          </AppText>
+        </View>
+      )}
+      <Icon icon={isExpanded ? ChevronUp : SlidersHorizontal} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  direction: { marginBottom: -SPACING.xs },
+}));

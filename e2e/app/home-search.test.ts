@@ -33,3 +33,13 @@ test("focuses the search field on the first visit to Flights", async ({ page, op
   await expect(page.getByRole("searchbox")).toHaveValue("tk 1");
   await expect(page.getByRole("searchbox")).toBeFocused();
 });
+
+test("focuses the search field on a later visit to Flights", async ({ page, openPreview }) => {
+  await openPreview({ apiUrl: server.url, now: clock.getNow().toISOString(), path: "/flights" });
+  await expect(page.getByText("Now 13:52")).toBeInViewport();
+  await page.getByRole("tab", { name: "Home" }).click();
+
+  await page.getByRole("button", { name: "Flight number, airline or city" }).click();
+
+  await expect(page.getByRole("searchbox")).toBeFocused();
+});

@@ -42,14 +42,6 @@ test("keeps a saved flight across a reload", async ({ page }) => {
   await expect(page.getByText("1 of 20")).toBeVisible();
 });
 
-test("moves from the search field of Home into that of Flights", async ({ page }) => {
-  await page.getByRole("tab", { name: "Home" }).click();
-
-  await page.getByRole("button", { name: "Flight number, airline or city" }).click();
-
-  await expect(page.getByRole("searchbox")).toBeFocused();
-});
-
 test("triggers a gate change from the sample-data bar and opens its notification", async ({
   page,
 }) => {

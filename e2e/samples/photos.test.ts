@@ -3,7 +3,7 @@ import { importLibraryPhoto } from "@leylek/server/content/photo-import";
 import { readPhotoLibrary } from "@leylek/server/content/photo-library";
 import { afterAll, beforeAll, expect, it } from "vitest";
 
-import { startServerWithDatabase } from "../../projects/server/test/support/stored-content";
+import { startServerWithDatabase } from "../../projects/server/test/support/test-server";
 import { getSamplePath } from "./sample-data";
 
 const IMPORT_TIMEOUT_MS = 600_000;
@@ -16,7 +16,7 @@ beforeAll(async () => {
   for (const photo of libraryPhotos) {
     await importLibraryPhoto(server.database, photo, server.clock.getNow());
   }
-  await server.restart();
+  await server.restartServer();
 }, IMPORT_TIMEOUT_MS);
 afterAll(() => server.stop());
 
@@ -53,7 +53,7 @@ it("credits every photo of the places", async () => {
 it.each(["/places", "/articles"])(
   "sends %s with its photos in at most 60 KB with gzip",
   async (path) => {
-    const { headers } = await server.request(path, {
+    const { headers } = await server.sendRequest(path, {
       method: "HEAD",
       headers: { "Accept-Encoding": "gzip" },
     });

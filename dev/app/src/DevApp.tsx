@@ -12,7 +12,7 @@ import SampleDataBar from "./SampleDataBar";
 
 const dependencies = createDevDependencies();
 
-function MarkedApp(): ReactElement {
+function AppWithSampleDataBar(): ReactElement {
   const deviceInsets = useSafeAreaInsets();
   const { insets = deviceInsets, isToolbarHidden = false } = previewOptions;
   return (
@@ -26,7 +26,7 @@ function MarkedApp(): ReactElement {
 export default function DevApp(): ReactElement {
   return (
     <SafeAreaProvider>
-      <MarkedApp />
+      <AppWithSampleDataBar />
     </SafeAreaProvider>
   );
 }

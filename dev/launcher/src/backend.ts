@@ -47,7 +47,6 @@ export interface Backend {
   environment: Environment;
   clock: Clock;
   feed: FeedSimulator;
-  metar: Awaited<ReturnType<typeof startMetarSimulator>>;
   push: PushSimulator;
   /** Resolves when the API serves the first feed read that has a row. */
   waitForFlights: () => Promise<void>;
@@ -126,7 +125,6 @@ async function startServices(
     environment,
     clock,
     feed,
-    metar,
     push,
     async waitForFlights() {
       for (const direction of directionSchema.options) {

@@ -1,7 +1,7 @@
 import { buildWeather } from "@leylek/fixtures/factories";
 import { startFixtureServer } from "@leylek/fixtures/server";
-import { getAirportDate, toAirportIsoTime } from "@leylek/shared";
-import { generateFeedRows } from "@leylek/simulators/feed";
+import { toAirportIsoTime } from "@leylek/shared";
+import { generateRowsForDays } from "@leylek/simulators/feed";
 
 import { getDevAddresses, getPublicUrl, printAddresses } from "./addresses";
 import { createMetroCommand, runCommands } from "./commands";
@@ -24,8 +24,7 @@ await runScript(async (stopSignal) => {
 
   function updateLiveData(): void {
     const now = new Date();
-    const dates = [-1, 0, 1].map((dayOffset) => getAirportDate(now, dayOffset));
-    const rows = dates.flatMap((date) => generateFeedRows(date, now));
+    const rows = generateRowsForDays(now, [-1, 0, 1]);
     const time = toAirportIsoTime(now);
     const weather = buildWeather({ observedAt: time, updatedAt: time });
     server.setData({ ...mapFlights(rows, now), weather });

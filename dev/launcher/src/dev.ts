@@ -29,10 +29,14 @@ await runScript(async (stopSignal) => {
   const seedSteps = startSeedSteps(backend);
   try {
     stopSignal.throwIfAborted();
+    const controlUrl = `${getPublicUrl(addresses, "feed")}/control`;
     printAddresses(addresses, {
       "Staff portal": `${getPublicUrl(addresses, "web")}/portal`,
       "Staff login": `${TEST_LOGIN.email} / ${TEST_LOGIN.password}`,
-      "Change a flight": `curl -X PATCH ${getPublicUrl(addresses, "feed")}/control/flights/TK0001 --json '{"gate":"F7"}'`,
+      "Change a flight": `curl -X PATCH ${controlUrl}/flights/TK0001 --json '{"gate":"F7"}'`,
+      "Fail the feed": `curl -X PUT ${controlUrl}/failure --json '{"mode":"status","statusCode":503}'`,
+      "End the failure": `curl -X DELETE ${controlUrl}/failure`,
+      "Reset the feed": `curl -X POST ${controlUrl}/reset`,
     });
     await runCommands([createMetroCommand(addresses), createWebCommand(addresses, backend.url)]);
   } finally {

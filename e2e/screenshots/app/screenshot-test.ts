@@ -5,16 +5,14 @@ import { startFixtureServer } from "@leylek/fixtures/server";
 import { loadSampleContent } from "@leylek/launcher/sample-data/sample-content";
 import { createFlightMapper } from "@leylek/launcher/sample-data/sample-flights";
 import { REPOSITORY_DIRECTORY } from "@leylek/launcher/settings";
-import { findAirline, getAirportDate, toAirportIsoTime } from "@leylek/shared";
-import { generateFeedRows } from "@leylek/simulators/feed";
+import { findAirline, toAirportIsoTime } from "@leylek/shared";
+import { generateRowsForDays } from "@leylek/simulators/feed";
 
 import { test as appTest } from "../../support/app-test";
 import { emulateFontScale } from "./font-scale";
 
 function generateFlights(mediaUrl, now) {
-  const rows = [-1, 0, 1].flatMap((dayOffset) =>
-    generateFeedRows(getAirportDate(now, dayOffset), now),
-  );
+  const rows = generateRowsForDays(now, [-1, 0, 1]);
   return createFlightMapper(mediaUrl)(rows, now).flights;
 }
 

@@ -1,13 +1,14 @@
 import type { FixtureData } from "@leylek/fixtures/server";
 import { drawLogo } from "@leylek/server/airlines/airline-logo";
 import airlineTable from "@leylek/server/content/airlines.json" with { type: "json" };
-import { parseFeedRow } from "@leylek/server/feed/feed-row";
 import { mergeFeedRow } from "@leylek/server/flights/flight-merge";
 import { type StoredFlight, toFlight } from "@leylek/server/flights/stored-flight";
 import { renderPng } from "@leylek/server/media/image-task";
 import { getMediaUrl } from "@leylek/server/media/media-store";
 import { type Airline, getAirportDate } from "@leylek/shared";
-import { type FeedRow, getRowDirection, getRowScope } from "@leylek/simulators/feed";
+import type { WireRow } from "@leylek/simulators/feed";
+
+import { parseWireRow } from "../wire-row";
 
 const FICTIONAL_AIRLINE = { iata: "XX", icao: null, en: "Example Air", tr: null, icon: undefined };
 
@@ -49,13 +50,11 @@ export function listSampleAirlines(publicUrl: string): Airline[] {
  * Returns a function that maps feed rows by the server's rules. It compares each flight with its
  * state at the previous call, which gives the previous gate and the change events.
  */
-export function createFlightMapper(publicUrl: string): (rows: FeedRow[], now: Date) => FlightData {
+export function createFlightMapper(publicUrl: string): (rows: WireRow[], now: Date) => FlightData {
   let flightsById = new Map<string, StoredFlight>();
 
-  function mergeRow(wireRow: FeedRow, now: Date): StoredFlight | undefined {
-    const board = { direction: getRowDirection(wireRow), scope: getRowScope(wireRow) };
-    const row = parseFeedRow(wireRow, board);
-    if ("reason" in row) throw new Error(`Invalid row ${row.flightNumber}: ${row.reason}`);
+  function mergeRow(wireRow: WireRow, now: Date): StoredFlight | undefined {
+    const row = parseWireRow(wireRow);
     // The id is the same in every run, so a saved flight survives a restart of the fixture server.
     const id = `${row.flightNumber}-${getAirportDate(row.scheduledTime)}`;
     const storedFlight = flightsById.get(id);

@@ -4,17 +4,17 @@ import type { Response } from "express";
 import type { BoardRequest } from "./board-request";
 import {
   FEED_TIME_PATTERN,
-  type FeedRow,
   getRowDirection,
   getRowScope,
   toFeedTime,
+  type WireRow,
 } from "./feed-row";
 
 const MAX_PAGE_SIZE = 50;
 const DEFAULT_LOOKBACK_MINUTES = 30;
 
 export interface BoardPage {
-  rows: FeedRow[];
+  rows: WireRow[];
   hasNextPage: boolean;
   nextStartTime: string;
 }
@@ -29,7 +29,7 @@ function compareTimes(first: string, second: string): number {
 }
 
 /** A row with no valid time, which a test may serve, belongs to every page. */
-function getSelectionTime(row: FeedRow, startTime: string): string {
+function getSelectionTime(row: WireRow, startTime: string): string {
   const times = [row.estimatedDatetime, row.scheduledDatetime];
   return times.find((time) => FEED_TIME_PATTERN.test(time)) ?? startTime;
 }
@@ -39,7 +39,7 @@ function getSelectionTime(row: FeedRow, startTime: string): string {
  * page repeats the rows of the last estimate, and the list stops at midnight whatever `endDate` is.
  */
 export function selectBoardPage(
-  rows: FeedRow[],
+  rows: WireRow[],
   request: BoardRequest,
   startTime: string,
 ): BoardPage {

@@ -2,10 +2,10 @@ import cors from "cors";
 import express, { Router } from "express";
 
 import { type FeedFailure, feedFailureSchema } from "./feed-failure";
-import { feedRowSchema } from "./feed-row";
+import { wireRowSchema } from "./feed-row";
 import { flightSelectorSchema, type RowStore } from "./row-store";
 
-const rowChangesSchema = feedRowSchema.partial();
+const rowChangesSchema = wireRowSchema.partial();
 
 export function createControlRouter(
   rowStore: RowStore,

@@ -6,7 +6,7 @@ export const FEED_TIME_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/;
 
 const feedTimeSchema = z.string().regex(FEED_TIME_PATTERN, "expected YYYY-MM-DDTHH:mm:ss");
 
-export const feedRowSchema = z.strictObject({
+export const wireRowSchema = z.strictObject({
   /** 0 for an arrival, 1 for a departure. */
   flightNature: z.literal([0, 1]),
   isInternational: z.literal([0, 1]),
@@ -27,17 +27,18 @@ export const feedRowSchema = z.strictObject({
   counter: z.string().optional(),
   codeshare: z.array(z.string()).nullish(),
 });
-export type FeedRow = z.infer<typeof feedRowSchema>;
+/** A row as the feed sends it. The server parses it into a FeedRow. */
+export type WireRow = z.infer<typeof wireRowSchema>;
 
 export function toFeedTime(instant: Instant): string {
   return toAirportIsoTime(instant).slice(0, 19);
 }
 
-export function getRowDirection(row: FeedRow): Direction {
+export function getRowDirection(row: WireRow): Direction {
   return row.flightNature === 1 ? "departure" : "arrival";
 }
 
-export function getRowScope(row: FeedRow): Scope {
+export function getRowScope(row: WireRow): Scope {
   return row.isInternational === 1 ? "international" : "domestic";
 }
 
@@ -45,7 +46,7 @@ export function getRowScope(row: FeedRow): Scope {
  * TK0001 to New York, scheduled for 14:50 on Saturday 9 January 2027.
  * `estimatedDatetime` defaults to `scheduledDatetime`.
  */
-export function buildFeedRow(overrides: Partial<FeedRow> = {}): FeedRow {
+export function buildFeedRow(overrides: Partial<WireRow> = {}): WireRow {
   const scheduledDatetime = overrides.scheduledDatetime ?? "2027-01-09T14:50:00";
   return {
     flightNature: 1,
@@ -69,7 +70,7 @@ export function buildFeedRow(overrides: Partial<FeedRow> = {}): FeedRow {
 }
 
 /** LH1300 from Frankfurt, scheduled for 18:05 on Saturday 9 January 2027. */
-export function buildArrivalFeedRow(overrides: Partial<FeedRow> = {}): FeedRow {
+export function buildArrivalFeedRow(overrides: Partial<WireRow> = {}): WireRow {
   return buildFeedRow({
     flightNature: 0,
     flightNumber: "LH1300",

@@ -130,7 +130,7 @@ describe("failures", () => {
     expect(response.headers.get("Retry-After")).toBe("120");
   });
 
-  it("holds the response back in slow mode", async () => {
+  it("delays the response in slow mode", async () => {
     feed.setFailure({ mode: "slow", delayMs: 600_000 });
 
     await expect(requestBoard({}, AbortSignal.timeout(200))).rejects.toThrow("timeout");

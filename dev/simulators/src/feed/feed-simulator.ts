@@ -6,7 +6,7 @@ import { getStartTime, selectBoardPage, sendBoardPage } from "./board-page";
 import { type BoardRequest, parseBoardRequest } from "./board-request";
 import { createControlRouter } from "./control-routes";
 import { type FeedFailure, isRequestAffected, sendFailure } from "./feed-failure";
-import type { FeedRow } from "./feed-row";
+import type { WireRow } from "./feed-row";
 import type { GeneratorOptions } from "./generator/day-plan";
 import { createGeneratedRowSource } from "./generator/generated-rows";
 import { createRowStore, FlightNotFoundError, type RowStore } from "./row-store";
@@ -16,7 +16,7 @@ const MAX_LOGGED_REQUEST_COUNT = 10_000;
 
 export interface FeedContent extends GeneratorOptions {
   /** The rows to serve. Without them, the simulator generates the rows of any date. */
-  rows?: FeedRow[];
+  rows?: WireRow[];
 }
 
 interface FeedSimulatorOptions extends FeedContent, ListenOptions {

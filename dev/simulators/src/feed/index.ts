@@ -1,10 +1,10 @@
 export {
   buildArrivalFeedRow,
   buildFeedRow,
-  type FeedRow,
+  type WireRow,
   getRowDirection,
   getRowScope,
   toFeedTime,
 } from "./feed-row";
 export { type FeedContent, type FeedSimulator, startFeedSimulator } from "./feed-simulator";
-export { generateFeedRows } from "./generator/generated-rows";
+export { generateFeedRows, generateRowsForDays } from "./generator/generated-rows";

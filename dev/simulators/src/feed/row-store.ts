@@ -1,10 +1,10 @@
 import { directionSchema, getAirportDate } from "@leylek/shared";
 import * as z from "zod";
 
-import { type FeedRow, getRowDirection } from "./feed-row";
+import { getRowDirection, type WireRow } from "./feed-row";
 
 /** Returns at least the rows whose estimate falls on `date` (`YYYY-MM-DD`). */
-export type RowSource = (date: string) => FeedRow[];
+export type RowSource = (date: string) => WireRow[];
 
 export const flightSelectorSchema = z.object({
   /** The scheduled date before any change. By default today, or else the first that has the flight. */
@@ -18,34 +18,34 @@ export class FlightNotFoundError extends Error {}
 export interface RowStore {
   listRows: RowSource;
   /** Serves `rows` from now on, without validation, and discards the changes of `updateFlight`. */
-  setRows: (rows: FeedRow[]) => void;
+  setRows: (rows: WireRow[]) => void;
   /**
    * Fixes the given fields of one row, on top of earlier changes, and returns the row.
    * @throws FlightNotFoundError when no row has the operating number `flightNumber`.
    */
   updateFlight: (
     flightNumber: string,
-    changes: Partial<FeedRow>,
+    changes: Partial<WireRow>,
     selector?: FlightSelector,
-  ) => FeedRow;
+  ) => WireRow;
   /** Discards the changes of `updateFlight`. */
   resetFlights: () => void;
 }
 
-function getRowKey(row: FeedRow): string {
+function getRowKey(row: WireRow): string {
   return `${row.flightNature} ${row.flightNumber} ${row.scheduledDatetime}`;
 }
 
 export function createRowStore(initialSource: RowSource, getNow: () => Date): RowStore {
-  const changesByRowKey = new Map<string, Partial<FeedRow>>();
+  const changesByRowKey = new Map<string, Partial<WireRow>>();
   let listSourceRows = initialSource;
 
-  function applyChanges(row: FeedRow): FeedRow {
+  function applyChanges(row: WireRow): WireRow {
     const changes = changesByRowKey.get(getRowKey(row));
     return changes ? { ...row, ...changes } : row;
   }
 
-  function findSourceRow(flightNumber: string, selector: FlightSelector): FeedRow {
+  function findSourceRow(flightNumber: string, selector: FlightSelector): WireRow {
     const date = selector.date ?? getAirportDate(getNow());
     const rows = listSourceRows(date)
       .filter((row) => row.flightNumber === flightNumber)

@@ -1,7 +1,7 @@
+import { seedTags } from "@leylek/launcher/seed-tags";
 import { afterAll, beforeAll, expect, it, onTestFinished } from "vitest";
 
 import { startAlertStack } from "../support/alert-stack";
-import { seedTags } from "../support/seed-tags";
 import { startTestServer } from "../support/test-server";
 
 let stack;

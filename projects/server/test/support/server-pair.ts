@@ -2,12 +2,12 @@ import { EventEmitter } from "node:events";
 
 import { startBackend } from "@leylek/launcher/backend";
 import { createTestDatabase } from "@leylek/launcher/database";
+import { seedTags } from "@leylek/launcher/seed-tags";
 import { buildFeedRow } from "@leylek/simulators/feed";
 import { vi } from "vitest";
 
 import { DEPARTURES_PATH } from "./api-paths";
 import { startDatabaseProxy } from "./database-proxy";
-import { seedTags } from "./seed-tags";
 
 /** Covers the timeouts by which a server detects a dead process or a stalled connection. */
 export const RECOVERY_TIMEOUT_MS = 120_000;

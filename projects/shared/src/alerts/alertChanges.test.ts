@@ -1,11 +1,7 @@
-import { buildFlight, buildNotifiedState } from "@leylek/fixtures/factories";
+import { buildFlight, buildNotifiedState, toIsoTime } from "@leylek/fixtures/factories";
 import { describe, expect, it } from "vitest";
 
 import { detectAlertChanges } from "./alertChanges";
-
-function toIsoTime(clockTime) {
-  return `2027-01-09T${clockTime}:00+03:00`;
-}
 
 /** The flight is scheduled for 14:50. */
 function detectChanges(lastFields, flightFields) {

@@ -1,14 +1,10 @@
-import { buildFlight } from "@leylek/fixtures/factories";
+import { buildFlight, toIsoTime } from "@leylek/fixtures/factories";
 import * as fc from "fast-check";
 import { expect, it } from "vitest";
 
 import { getNotifiedState, planAlert } from "./alertPlan";
 
 const ALL_TYPES = ["status", "gate", "time", "carousel"];
-
-function toIsoTime(clockTime) {
-  return `2027-01-09T${clockTime}:00+03:00`;
-}
 
 /**
  * Saves a flight scheduled for 14:50 in the state of the first read, and returns the changes of

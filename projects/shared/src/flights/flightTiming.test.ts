@@ -1,4 +1,4 @@
-import { buildFlight } from "@leylek/fixtures/factories";
+import { buildFlight, toIsoTime } from "@leylek/fixtures/factories";
 import { describe, expect, it } from "vitest";
 
 import type { Flight } from "../models";
@@ -9,10 +9,6 @@ import {
   isFlightPending,
   isFlightRelevant,
 } from "./flightTiming";
-
-function toIsoTime(clockTime: string) {
-  return `2027-01-09T${clockTime}:00+03:00`;
-}
 
 describe("getEffectiveTime", () => {
   it.each([

@@ -114,7 +114,11 @@ describe("a connection with a sufficient buffer", () => {
 });
 
 describe("a connection with a sufficient buffer and a gate deadline of 14:20", () => {
-  function assessAt(clockTime: string, departure: Partial<Flight>, checkTime = clockTime) {
+  function assessConnectionAt(
+    clockTime: string,
+    departure: Partial<Flight>,
+    checkTime = clockTime,
+  ) {
     const feedCheckedAt = `2027-01-09T${checkTime}:00+03:00`;
     return assessConnection(
       { ...buildArrivalLeg({ status: "landed" }), feedCheckedAt },
@@ -137,13 +141,13 @@ describe("a connection with a sufficient buffer and a gate deadline of 14:20", (
     ["14:40", { status: "gate_closed" }, "insufficient", "gate_closed"],
     ["14:40", { status: "cancelled" }, "insufficient", "cancelled"],
   ])("at %s with %j is %s, warning %s", (clockTime, departure, expectedVerdict, expectedKind) => {
-    const { verdict, warning } = assessAt(clockTime, departure);
+    const { verdict, warning } = assessConnectionAt(clockTime, departure);
 
     expect([verdict, warning?.kind]).toEqual([expectedVerdict, expectedKind]);
   });
 
   it("is insufficient after the deadline on stale data too", () => {
-    expect(assessAt("14:25", {}, "13:00").verdict).toBe("insufficient");
+    expect(assessConnectionAt("14:25", {}, "13:00").verdict).toBe("insufficient");
   });
 });
 
@@ -161,7 +165,7 @@ describe("the city time after a 12:40 arrival", () => {
 });
 
 describe("a layover from a 12:40 landing to a 21:40 departure", () => {
-  function assessAt(clockTime: string) {
+  function assessLayoverAt(clockTime: string) {
     return assessConnection(
       buildArrivalLeg({ status: "landed" }),
       buildDepartureLeg({ scheduledTime: "2027-01-09T21:40:00+03:00" }),
@@ -174,14 +178,14 @@ describe("a layover from a 12:40 landing to a 21:40 departure", () => {
     ["14:40", 60],
     ["14:41", null],
   ])("at %s leaves %j minutes in the city", (clockTime, expectedMinutes) => {
-    expect(assessAt(clockTime).cityMinutes).toBe(expectedMinutes);
+    expect(assessLayoverAt(clockTime).cityMinutes).toBe(expectedMinutes);
   });
 
   it.each([
     ["13:53", false],
     ["13:54", true],
   ])("at %s sets hasTransferTimeElapsed to %j", (clockTime, expected) => {
-    expect(assessAt(clockTime).hasTransferTimeElapsed).toBe(expected);
+    expect(assessLayoverAt(clockTime).hasTransferTimeElapsed).toBe(expected);
   });
 });
 

@@ -1,15 +1,11 @@
-import { buildArrival, buildFlight, buildSavedFlight } from "@leylek/fixtures/factories";
+import { buildArrival, buildFlight, buildSavedFlight, toIsoTime } from "@leylek/fixtures/factories";
 import { describe, expect, it } from "vitest";
 
 import { groupSavedFlights, isSavedFlightExpired, selectHomeFlights } from "./savedFlightListing";
 
 const NOW = new Date("2027-01-09T15:00:00+03:00");
 
-function toIsoTime(time, day = "09") {
-  return `2027-01-${day}T${time}:00+03:00`;
-}
-
-function buildSaved(id, time, overrides = {}) {
+function buildSavedFlightAt(id, time, overrides = {}) {
   return buildSavedFlight({
     flight: buildFlight({ id, scheduledTime: toIsoTime(time), ...overrides }),
   });
@@ -40,13 +36,15 @@ describe("groupSavedFlights at 15:00", () => {
       "past",
     ],
   ])("groups a flight that is %s", (_description, time, overrides, expectedGroup) => {
-    const groups = groupSavedFlights([buildSaved("flight", time, overrides)], NOW);
+    const groups = groupSavedFlights([buildSavedFlightAt("flight", time, overrides)], NOW);
 
     expect(listIds(groups[expectedGroup])).toEqual(["flight"]);
   });
 
   it("orders both groups by their distance from now", () => {
-    const savedFlights = ["08:00", "20:00", "11:00", "16:00"].map((time) => buildSaved(time, time));
+    const savedFlights = ["08:00", "20:00", "11:00", "16:00"].map((time) =>
+      buildSavedFlightAt(time, time),
+    );
 
     const { upcoming, past } = groupSavedFlights(savedFlights, NOW);
 
@@ -59,30 +57,32 @@ describe("isSavedFlightExpired for a flight scheduled on 9 January at 14:50", ()
     ["departed", "14:49", null, false],
     ["departed", "14:50", null, true],
     ["scheduled", "14:50", null, true],
-    ["delayed", "15:00", toIsoTime("16:00", "10"), false],
-    ["delayed", "17:00", toIsoTime("16:00", "10"), true],
-    ["landed", "17:00", toIsoTime("16:00", "10"), false],
+    ["delayed", "15:00", toIsoTime("16:00", "2027-01-10"), false],
+    ["delayed", "17:00", toIsoTime("16:00", "2027-01-10"), true],
+    ["landed", "17:00", toIsoTime("16:00", "2027-01-10"), false],
   ])(
     "with status %s on 10 January at %s and estimate %s is %s",
     (status, time, estimatedTime, expected) => {
       const flight = buildFlight({ status, estimatedTime });
 
-      expect(isSavedFlightExpired(flight, new Date(toIsoTime(time, "10")))).toBe(expected);
+      expect(isSavedFlightExpired(flight, new Date(toIsoTime(time, "2027-01-10")))).toBe(expected);
     },
   );
 });
 
 describe("selectHomeFlights at 15:00", () => {
   it("returns the three soonest pending flights", () => {
-    const savedFlights = ["22:00", "16:00", "20:00", "18:00"].map((time) => buildSaved(time, time));
+    const savedFlights = ["22:00", "16:00", "20:00", "18:00"].map((time) =>
+      buildSavedFlightAt(time, time),
+    );
 
     expect(listIds(selectHomeFlights(savedFlights, NOW))).toEqual(["16:00", "18:00", "20:00"]);
   });
 
   it("orders a delayed flight by its estimate", () => {
     const savedFlights = [
-      buildSaved("delayed", "15:30", { estimatedTime: toIsoTime("19:00") }),
-      buildSaved("punctual", "17:00"),
+      buildSavedFlightAt("delayed", "15:30", { estimatedTime: toIsoTime("19:00") }),
+      buildSavedFlightAt("punctual", "17:00"),
     ];
 
     expect(listIds(selectHomeFlights(savedFlights, NOW))).toEqual(["punctual", "delayed"]);
@@ -90,9 +90,9 @@ describe("selectHomeFlights at 15:00", () => {
 
   it("puts pending flights before landed ones, and departed ones last", () => {
     const savedFlights = [
-      buildSaved("departed", "14:45", { status: "departed" }),
-      buildSaved("landed", "14:00", { direction: "arrival", status: "landed" }),
-      buildSaved("pending", "22:00"),
+      buildSavedFlightAt("departed", "14:45", { status: "departed" }),
+      buildSavedFlightAt("landed", "14:00", { direction: "arrival", status: "landed" }),
+      buildSavedFlightAt("pending", "22:00"),
     ];
 
     expect(listIds(selectHomeFlights(savedFlights, NOW))).toEqual([
@@ -107,8 +107,8 @@ describe("selectHomeFlights at 15:00", () => {
     ["09:00", ["pending", "cancelled"]],
   ])("ranks a cancelled %s flight with the pending ones for 6 h", (time, expectedIds) => {
     const savedFlights = [
-      buildSaved("pending", "16:00"),
-      buildSaved("cancelled", time, { status: "cancelled" }),
+      buildSavedFlightAt("pending", "16:00"),
+      buildSavedFlightAt("cancelled", time, { status: "cancelled" }),
     ];
 
     expect(listIds(selectHomeFlights(savedFlights, NOW))).toEqual(expectedIds);

@@ -2,7 +2,7 @@ import { DELAY_THRESHOLD_MINUTES } from "@leylek/shared";
 import { addMinutes } from "date-fns/addMinutes";
 import { millisecondsInMinute } from "date-fns/constants";
 
-import { type FeedRow, toFeedTime } from "../feed-row";
+import { toFeedTime, type WireRow } from "../feed-row";
 import type { FlightPlan } from "./day-plan";
 
 /** When the feed first shows each fact, in minutes after the scheduled time. */
@@ -38,7 +38,7 @@ function getAnnouncedDelayMinutes(plan: FlightPlan, minutesAfterSchedule: number
   return Math.min(plan.delayMinutes, MAX_FIRST_DELAY_MINUTES);
 }
 
-function getDepartureProgress(plan: FlightPlan, minutesAfterSchedule: number): Partial<FeedRow> {
+function getDepartureProgress(plan: FlightPlan, minutesAfterSchedule: number): Partial<WireRow> {
   const minutesAfterEstimate = minutesAfterSchedule - plan.delayMinutes;
   const gate = plan.finalAssignment;
   if (minutesAfterEstimate >= STEP_MINUTES.departed) return { gate, remark: "Kalktı" };
@@ -60,7 +60,7 @@ function getEnRouteRemark(delayMinutes: number): string {
   return delayMinutes <= -DELAY_THRESHOLD_MINUTES ? "Erken Geliş" : "Zamanında";
 }
 
-function getArrivalProgress(plan: FlightPlan, minutesAfterSchedule: number): Partial<FeedRow> {
+function getArrivalProgress(plan: FlightPlan, minutesAfterSchedule: number): Partial<WireRow> {
   const minutesAfterEstimate = minutesAfterSchedule - plan.delayMinutes;
   const carousel = plan.finalAssignment;
   if (minutesAfterEstimate >= STEP_MINUTES.diversion && plan.disruption === "diversion") {
@@ -81,7 +81,7 @@ function getArrivalProgress(plan: FlightPlan, minutesAfterSchedule: number): Par
 }
 
 /** Returns the fields of a flight's row that change as the day runs, as they are at `now`. */
-export function getFlightProgress(plan: FlightPlan, now: Date): Partial<FeedRow> {
+export function getFlightProgress(plan: FlightPlan, now: Date): Partial<WireRow> {
   const minutesAfterSchedule =
     (now.getTime() - plan.scheduledTime.getTime()) / millisecondsInMinute;
   if (plan.disruption === "cancellation") {

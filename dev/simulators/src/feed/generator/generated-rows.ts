@@ -1,14 +1,14 @@
 import { getAirportDate, getAirportMidnight } from "@leylek/shared";
 import { startOfMinute } from "date-fns/startOfMinute";
 
-import { buildArrivalFeedRow, buildFeedRow, type FeedRow, toFeedTime } from "../feed-row";
+import { buildArrivalFeedRow, buildFeedRow, toFeedTime, type WireRow } from "../feed-row";
 import type { RowSource } from "../row-store";
 import { type FlightPlan, type GeneratorOptions, planDay } from "./day-plan";
 import { getFeedAirlineName, getFeedCityName } from "./feed-names";
 import { getFlightProgress } from "./flight-progress";
 
-function createRow(plan: FlightPlan, now: Date): FeedRow {
-  const fields: Partial<FeedRow> = {
+function createRow(plan: FlightPlan, now: Date): WireRow {
+  const fields: Partial<WireRow> = {
     isInternational: plan.scope === "international" ? 1 : 0,
     flightNumber: plan.flightNumber,
     airlineCode: plan.carrierCode,
@@ -29,16 +29,27 @@ export function generateFeedRows(
   date: string,
   now: Date,
   options: GeneratorOptions = {},
-): FeedRow[] {
+): WireRow[] {
   return planDay(date, options).map((plan) => createRow(plan, now));
+}
+
+/** Returns the rows of each day that is one of `dayOffsets` days from the date of `now`. */
+export function generateRowsForDays(
+  now: Date,
+  dayOffsets: number[],
+  options: GeneratorOptions = {},
+): WireRow[] {
+  return dayOffsets.flatMap((dayOffset) =>
+    generateFeedRows(getAirportDate(now, dayOffset), now, options),
+  );
 }
 
 /** The rows change once a minute, so all the pages of that minute share one generated day. */
 export function createGeneratedRowSource(getNow: () => Date, options: GeneratorOptions): RowSource {
-  const rowsByDate = new Map<string, FeedRow[]>();
+  const rowsByDate = new Map<string, WireRow[]>();
   let cachedMinuteMs = 0;
 
-  function listScheduledRows(date: string): FeedRow[] {
+  function listScheduledRows(date: string): WireRow[] {
     const minute = startOfMinute(getNow());
     if (minute.getTime() !== cachedMinuteMs) rowsByDate.clear();
     cachedMinuteMs = minute.getTime();

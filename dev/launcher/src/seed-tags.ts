@@ -1,8 +1,7 @@
+import { createDatabase } from "@leylek/server/db/database";
+import { createLogger } from "@leylek/server/lib/logger";
 import { alertTypeSchema } from "@leylek/shared";
 import { sql } from "kysely";
-
-import { createDatabase } from "../../src/db/database";
-import { createLogger } from "../../src/lib/logger";
 
 /**
  * Tags each flight at `gate` on `tagsPerFlight` new devices, half on each platform.

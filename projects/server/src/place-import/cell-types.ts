@@ -8,7 +8,7 @@ import {
 const TRUE_WORDS = ["yes", "y", "true", "1", "x", "evet", "e", "dogru", "var"];
 const FALSE_WORDS = ["no", "n", "false", "0", "hayir", "h", "yanlis", "yok"];
 const NO_VALUE_PATTERN = /^([-–—]|n\/a|yok)?$/i;
-const NUMBER_PATTERN = /^[+-]?\d+(\.\d*)?$/;
+const NUMBER_PATTERN = /^[+-]?\d+(\.\d*)?(E[+-]\d+)?$/i;
 
 export interface CellType<Value> {
   /** Returns undefined for text that is not a value of this type. */

@@ -2,6 +2,11 @@ import type { CellType } from "./cell-types";
 import type { Column } from "./sheet-columns";
 import type { SheetRow } from "./sheet-reader";
 
+/** #N/A, #REF!, #NAME? and #DIV/0!, also as Excel writes them in Turkish. */
+const FORMULA_ERROR_PATTERN = /^#(N\/A|YOK|\p{Lu}+(\/0)?[!?])$/u;
+const FORMULA_ERROR_MESSAGE =
+  "The formula in this cell has an error. Correct it, or type the value.";
+
 /** The first message for each invalid column of a row. */
 export type RowErrors = Map<Column, string>;
 
@@ -22,6 +27,10 @@ export function createRowReader({ cells }: SheetRow): RowReader {
 
   function rejectCell(column: Column, message: string): void {
     if (!errors.has(column)) errors.set(column, message);
+  }
+
+  for (const [column, text] of cells) {
+    if (FORMULA_ERROR_PATTERN.test(text)) rejectCell(column, FORMULA_ERROR_MESSAGE);
   }
 
   return {

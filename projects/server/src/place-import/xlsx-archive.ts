@@ -10,6 +10,7 @@ const MAX_EXCEL_ROW_NUMBER = 1_048_576;
 const XML_PART_PATTERN = /\.(xml|rels)$/;
 const ROW_OR_CELL_TAG_PATTERN = /<(?:\w+:)?(row|c)\s[^<>]*>/g;
 const REFERENCE_PATTERN = /\sr\s*=\s*["']([^"']*)/;
+const ERROR_TYPE_PATTERN = /\st\s*=\s*["']e["']/;
 /** A1 to ZZ9999. */
 const ALLOWED_CELL_PATTERN = /^[A-Z]{1,2}\d{1,4}$/;
 
@@ -53,12 +54,20 @@ function checkExtent(xml: string): void {
   }
 }
 
+/** The reader would return a formula error such as #N/A as an empty cell, which clears a field. */
+function convertErrorCellsToText(xml: string): string {
+  return xml.replace(ROW_OR_CELL_TAG_PATTERN, (tag) => tag.replace(ERROR_TYPE_PATTERN, ' t="str"'));
+}
+
 /**
  * Returns an uncompressed copy of the workbook `file` that is safe to read whole into memory.
  * @throws SheetLimitError
  */
 export function repackWorkbook(file: Buffer): Buffer {
-  const parts = unpackXmlParts(file);
-  for (const [, content] of parts) checkExtent(content.toString());
+  const parts = unpackXmlParts(file).map(([name, content]): [string, Buffer] => {
+    const xml = content.toString();
+    checkExtent(xml);
+    return [name, Buffer.from(convertErrorCellsToText(xml))];
+  });
   return Buffer.from(zipSync(Object.fromEntries(parts), { level: 0 }));
 }

@@ -47,6 +47,7 @@ it.each([
     { "Duty-free": "DOĞRU", Hidden: "0" },
     { dutyFree: true, isHidden: false },
   ],
+  [{ X: "1,705E+02", Y: "-1.35E+02" }, { position: { x: 170.5, y: -135 } }],
   [{ X: "170,5", Y: "−135" }, { position: { x: 170.5, y: -135 } }],
   [
     { Floor: "2. kat", Gate: "Gate f 7" },
@@ -84,6 +85,9 @@ it.each([
   [{ Name: "" }, "Name", "Enter the name"],
   [{ Name: "a".repeat(81) }, "Name", "80 characters or fewer"],
   [{ Açıklama: "a".repeat(601) }, "Açıklama", "600 characters or fewer"],
+  [{ Name: "#REF!" }, "Name", "The formula in this cell has an error."],
+  [{ Description: "#N/A" }, "Description", "The formula in this cell has an error."],
+  [{ Açıklama: "#DEĞER!" }, "Açıklama", "The formula in this cell has an error."],
   [{ Category: "casino" }, "Category", "Use one of these: Duty-free, Local gifts"],
   [{ Zone: "" }, "Zone", "Choose a zone."],
   [{ KAT: "2,5" }, "KAT", "Enter a whole number"],

@@ -78,6 +78,13 @@ describe("a workbook", () => {
     expect((await planFile(file)).places).toMatchObject([{ open24: true }]);
   });
 
+  it("rejects a cell with a formula error instead of reading it as empty", async () => {
+    const errorCell = '<c r="E2" t="e"><f>1/0</f><v>#DIV/0!</v></c>';
+    const file = await editWorksheet((xml) => xml.replace(/<c r="E2".*?<\/c>/, errorCell));
+
+    expect((await planFile(file)).errors).toMatchObject([{ column: "Closes", value: "#DIV/0!" }]);
+  });
+
   it("counts leading empty rows in a row number", async () => {
     const file = await buildWorkbook([[null], [null], HEADERS, CELLS]);
 

@@ -11,6 +11,7 @@ import Screen from "../components/ui/Screen";
 import ScreenHeader from "../components/ui/ScreenHeader";
 import StateView from "../components/ui/StateView";
 import { useSavedFlights } from "../context/SavedFlightsContext";
+import { useLayoutMode } from "../hooks/useLayoutMode";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { useSavedFlightPolling } from "../hooks/useSavedFlightPolling";
 import { useTimeZoneNote } from "../hooks/useTimeZoneNote";
@@ -22,6 +23,7 @@ export default function SavedScreen(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const timeZoneNote = useTimeZoneNote();
+  const isStacked = useLayoutMode() === "stacked";
   const savedFlights = useSavedFlights();
   const { isOffline, feedCheckedAt, refresh } = useSavedFlightPolling();
   const refreshControl = usePullToRefresh(refresh);
@@ -43,17 +45,23 @@ export default function SavedScreen(): ReactElement {
     );
   }
 
+  // In large text, the count would add a line to the fixed header, so it follows the list.
+  const usage = (
+    <AppText variant="detail" color="textSecondary" isTabular style={isStacked && styles.note}>
+      {t("saved.usage", { flightCount: savedFlights.length, limit: MAX_SAVED_FLIGHT_COUNT })}
+    </AppText>
+  );
+
   return (
     <Screen>
       <ScreenHeader title={t("saved.title")} subtitle={timeZoneNote}>
-        <AppText variant="detail" color="textSecondary" isTabular>
-          {t("saved.usage", { flightCount: savedFlights.length, limit: MAX_SAVED_FLIGHT_COUNT })}
-        </AppText>
+        {!isStacked && usage}
       </ScreenHeader>
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
         {savedFlights.some(({ alertsOn }) => alertsOn) && <EnableAlertsBanner />}
         <SavedFlightList savedFlights={savedFlights} />
+        {isStacked && usage}
         <AppText variant="detail" color="textSecondary" style={styles.note}>
           {t("saved.removalNote")}
         </AppText>

@@ -33,7 +33,7 @@ export default function EnableAlertsBanner({
       onPress={requestPermission}
     >
       <Banner tone="info" icon={BellOff} title={title} message={message}>
-        <AppText variant="detailStrong" color="info" style={styles.action}>
+        <AppText variant="control" color="info" style={styles.action}>
           {action}
         </AppText>
       </Banner>

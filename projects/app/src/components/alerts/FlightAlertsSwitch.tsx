@@ -2,6 +2,7 @@ import type { SavedFlight } from "@leylek/shared";
 import type { ReactElement } from "react";
 
 import { useAlertStatus } from "../../hooks/useAlertStatus";
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useSavedFlightActions } from "../../hooks/useSavedFlightActions";
 import { useLocalization } from "../../i18n/useLocalization";
 import { joinLabelParts } from "../../lib/joinText";
@@ -25,6 +26,7 @@ export default function FlightAlertsSwitch({
   const styles = useStyles();
   const { t } = useLocalization();
   const { setAlertsOn } = useSavedFlightActions();
+  const isStacked = useLayoutMode() === "stacked";
   const status = useAlertStatus(savedFlight);
   const { icon, textColor } = ALERT_STATUS_STYLES[status];
   const label = t(`alerts.${status}`);
@@ -37,7 +39,7 @@ export default function FlightAlertsSwitch({
       style={styles.row}
       onChange={(isOn) => setAlertsOn(savedFlight.flight.id, isOn)}
     >
-      <Icon icon={icon} size="sm" color={textColor} />
+      {!isStacked && <Icon icon={icon} size="sm" color={textColor} />}
       <AppText variant="detail" color={textColor} style={styles.label}>
         {label}
       </AppText>

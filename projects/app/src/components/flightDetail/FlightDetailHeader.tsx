@@ -30,9 +30,14 @@ export default function FlightDetailHeader({
   const { t, language } = useLocalization();
   const getAirlineName = useAirlineNames();
   const layoutMode = useLayoutMode();
+  // Large text would truncate the city after its first letters.
+  const title =
+    layoutMode === "stacked"
+      ? `${carrier.flightNumber} ${flight.airportCode}`
+      : formatFlightTitle(flight, carrier.flightNumber, language);
   return (
     <DetailHeader
-      title={formatFlightTitle(flight, carrier.flightNumber, language)}
+      title={title}
       subtitle={joinDetails(
         formatAirportDate(flight.scheduledTime, language),
         isUpdating ? t("flight.updating") : getAirlineName(carrier),

@@ -28,11 +28,11 @@ export default function FlightDetailSkeleton(): ReactElement {
         <SkeletonBlock height={4} />
       </Card>
       <Card>
-        <SkeletonBlock height={192} radius="control" />
         <FactRow>
           <SkeletonBlock width={112} height={32} />
           <SkeletonBlock width={80} height={32} />
         </FactRow>
+        <SkeletonBlock height={192} radius="control" />
       </Card>
     </Skeleton>
   );

@@ -1,3 +1,4 @@
+import { getFlightAssignment } from "@leylek/shared";
 import Luggage from "lucide-react-native/icons/luggage";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
@@ -27,21 +28,46 @@ interface FlightPhaseCardProps extends PhaseProps {
   riskAdvice: string | null;
 }
 
-/** With little space, the route and the counters move below the time, the gate and the status. */
+/**
+ * Keeps the time, the gate and the status on the first screen. The route and the counters move below
+ * them on a small phone, and in large text so does the headline, which can fill the screen.
+ */
 export default function FlightPhaseCard({
   flight,
   phase,
   riskAdvice,
 }: FlightPhaseCardProps): ReactElement {
   const localization = useLocalization();
-  const isRegular = useLayoutMode() === "regular";
+  const layoutMode = useLayoutMode();
+  const isRegular = layoutMode === "regular";
+  const isStacked = layoutMode === "stacked";
   const { kind, onwardLeg } = phase;
   // The headline of an approaching arrival is its countdown.
   const countdownMinutes = kind === "approaching" ? null : phase.countdownMinutes;
+  // In large text, "Not yet announced" would take a row of its own above the headline.
+  const isAssignmentLast =
+    isStacked && getFlightAssignment(onwardLeg?.flight ?? flight).value === null;
+
   const route = <FlightRoute flight={flight} />;
+  const assignment = onwardLeg ? (
+    <OnwardGateFact leg={onwardLeg} />
+  ) : (
+    <AssignmentFact flight={flight} phase={phase} />
+  );
+  const keyFacts = (
+    <View style={styles.facts}>
+      <FactRow isWrapReversed={isStacked}>
+        <TimeFact flight={flight} />
+        {isRegular && <CheckInFact flight={flight} phase={phase} />}
+        {!isAssignmentLast && assignment}
+      </FactRow>
+      <PhaseStatusLine flight={flight} countdownMinutes={countdownMinutes} />
+    </View>
+  );
 
   return (
     <Card isPadded={false}>
+      {isStacked && <View style={styles.body}>{keyFacts}</View>}
       <PhaseHeadline flight={flight} phase={phase} />
       <View style={styles.body}>
         {isRegular && (
@@ -50,18 +76,7 @@ export default function FlightPhaseCard({
             <Divider />
           </>
         )}
-        <View style={styles.facts}>
-          <FactRow>
-            <TimeFact flight={flight} />
-            {isRegular && <CheckInFact flight={flight} phase={phase} />}
-            {onwardLeg ? (
-              <OnwardGateFact leg={onwardLeg} />
-            ) : (
-              <AssignmentFact flight={flight} phase={phase} />
-            )}
-          </FactRow>
-          <PhaseStatusLine flight={flight} countdownMinutes={countdownMinutes} />
-        </View>
+        {!isStacked && keyFacts}
         {riskAdvice !== null && (
           <AdviceNote icon={TriangleAlert} tone="danger">
             {localization.t("connection.riskNotice", { advice: riskAdvice })}
@@ -76,9 +91,10 @@ export default function FlightPhaseCard({
         <PhaseProgress flight={flight} phase={phase} />
         {!isRegular && (
           <>
-            <Divider />
+            {!isStacked && <Divider />}
             {route}
             <CheckInFact flight={flight} phase={phase} layout="inline" />
+            {isAssignmentLast && assignment}
           </>
         )}
       </View>

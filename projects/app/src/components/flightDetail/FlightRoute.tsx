@@ -21,13 +21,17 @@ export default function FlightRoute({ flight }: { flight: Flight }): ReactElemen
   return (
     <View accessible accessibilityLabel={`${origin.city} – ${destination.city}`}>
       <View style={styles.row}>
-        <AppText variant="title">{origin.code}</AppText>
-        <View style={styles.line} />
+        <View style={[styles.row, styles.half]}>
+          <AppText variant="title">{origin.code}</AppText>
+          <View style={styles.line} />
+        </View>
         <View style={styles.plane}>
           <Icon icon={Plane} color="accent" />
         </View>
-        <View style={styles.line} />
-        <AppText variant="title">{destination.code}</AppText>
+        <View style={[styles.row, styles.half]}>
+          <View style={styles.line} />
+          <AppText variant="title">{destination.code}</AppText>
+        </View>
       </View>
       <View style={styles.row}>
         {[origin, destination].map((airport, index) => (
@@ -53,6 +57,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "space-between",
     gap: SPACING.md,
   },
+  half: { flex: 1 },
   line: { flex: 1, height: 2, borderRadius: RADIUS.pill, backgroundColor: colors.border },
   // The glyph points north-east.
   plane: { transform: [{ rotate: "45deg" }] },

@@ -36,7 +36,6 @@ export default function GateRouteCard({
 
   return (
     <Card isPadded={false}>
-      <GateRouteDiagram gate={gate} route={route} />
       <View style={styles.summary}>
         <FactRow>
           <View accessible>
@@ -58,6 +57,7 @@ export default function GateRouteCard({
           </AppText>
         )}
       </View>
+      <GateRouteDiagram gate={gate} route={route} />
     </Card>
   );
 }

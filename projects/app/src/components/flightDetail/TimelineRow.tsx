@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useNow } from "../../context/NowContext";
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import type { TimelineEntry } from "../../lib/flightTimeline";
 import { joinDetails, joinLabelParts } from "../../lib/joinText";
@@ -21,6 +22,7 @@ interface TimelineRowProps {
 export default function TimelineRow({ entry, isNewest, isLast }: TimelineRowProps): ReactElement {
   const styles = useStyles();
   const { language } = useLocalization();
+  const isStacked = useLayoutMode() === "stacked";
   const time = formatTimeWithDate(entry.changedAt, useNow(), language);
   return (
     <View
@@ -29,7 +31,7 @@ export default function TimelineRow({ entry, isNewest, isLast }: TimelineRowProp
       accessibilityLabel={joinLabelParts(time, ...entry.descriptions)}
       style={styles.row}
     >
-      <View style={styles.track}>
+      <View style={[styles.track, isStacked && styles.stackedTrack]}>
         <View style={[styles.dot, isNewest && styles.newestDot]} />
         {!isLast && <View style={styles.line} />}
       </View>
@@ -48,6 +50,7 @@ export default function TimelineRow({ entry, isNewest, isLast }: TimelineRowProp
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: "row", gap: SPACING.md },
   track: { alignItems: "center", gap: SPACING.xs, paddingTop: SPACING.xs },
+  stackedTrack: { paddingTop: SPACING.md },
   dot: {
     width: DOT_SIZE,
     height: DOT_SIZE,

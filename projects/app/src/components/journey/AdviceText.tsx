@@ -1,17 +1,24 @@
 import type { ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
 
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { FONTS } from "../../theme/typography";
 import AppText from "../ui/AppText";
 
 // A time or a gate. The capture group makes `split` keep the matches.
 const EMPHASIS_PATTERN = /(\d\d:\d\d|\b[A-G]\d{1,2}[A-Z]?\b)/;
 
+/** Starts each clause on a new line, and keeps a range such as "12–18" whole with a word joiner. */
+function formatForLargeText(advice: string): string {
+  return advice.replaceAll(" · ", "\n").replaceAll("–", "–\u2060");
+}
+
 /** A sentence whose times and gates are bold. */
 export default function AdviceText({ children }: { children: string }): ReactElement {
+  const text = useLayoutMode() === "stacked" ? formatForLargeText(children) : children;
   return (
     <AppText variant="detail" style={styles.text}>
-      {children.split(EMPHASIS_PATTERN).map((part, index) =>
+      {text.split(EMPHASIS_PATTERN).map((part, index) =>
         EMPHASIS_PATTERN.test(part) ? (
           <Text key={index} style={styles.emphasis}>
             {part}

@@ -66,7 +66,7 @@ export default function Fact({
 }
 
 const styles = StyleSheet.create({
-  fact: { maxWidth: "100%", gap: SPACING.xs },
+  fact: { maxWidth: "100%", alignSelf: "stretch", gap: SPACING.xs },
   rightAlignedFact: { alignItems: "flex-end" },
   inlineFact: {
     flexDirection: "row",
@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "space-between",
   },
-  value: { minHeight: VALUE_HEIGHT, flexDirection: "row", alignItems: "center" },
+  value: { minHeight: VALUE_HEIGHT, flexGrow: 1, flexDirection: "row", alignItems: "center" },
   rightAlignedText: { textAlign: "right" },
 });

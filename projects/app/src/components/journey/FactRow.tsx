@@ -3,9 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../theme/layout";
 
+interface FactRowProps {
+  /** Puts the children that do not fit above the others. */
+  isWrapReversed?: boolean;
+  children: ReactNode;
+}
+
 /** Spreads its children over a row, and wraps those that do not fit. */
-export default function FactRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+export default function FactRow({ isWrapReversed = false, children }: FactRowProps): ReactElement {
+  return <View style={[styles.row, isWrapReversed && styles.reversedWrap]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
@@ -17,4 +23,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
+  reversedWrap: { flexWrap: "wrap-reverse" },
 });

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     bottom: 0,
     left: 0,
     alignItems: "flex-end",
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.md,
   },
   creditText: { fontFamily: FONTS.regular },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import AppText from "./AppText";
 import BackButton from "./BackButton";
@@ -18,6 +19,7 @@ export default function DetailHeader({
   subtitle,
   children,
 }: DetailHeaderProps): ReactElement {
+  const subtitleVariant = useLayoutMode() === "stacked" ? "notice" : "detail";
   return (
     <View style={styles.header}>
       <BackButton />
@@ -26,7 +28,7 @@ export default function DetailHeader({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="detail" color="textSecondary" numberOfLines={1}>
+          <AppText variant={subtitleVariant} color="textSecondary" numberOfLines={1}>
             {subtitle}
           </AppText>
         )}

@@ -10,6 +10,11 @@ import {
 import type { SavedConnection } from "../hooks/useConnections";
 import type { Localization } from "../i18n/useLocalization";
 
+/** Lets a line break after the dash of a range, but not inside "9 h 26 min". */
+export function preventDurationBreaks(duration: string): string {
+  return duration.replace(/(?<!–) /g, "\u00A0");
+}
+
 /** Words a negative bound as a shortfall, so that no minus sign is shown. */
 function formatBuffer(
   { minMinutes, maxMinutes }: MinuteRange,
@@ -17,14 +22,15 @@ function formatBuffer(
 ): string {
   if (maxMinutes < 0) {
     const deficit = { minMinutes: -maxMinutes, maxMinutes: -minMinutes };
-    return t("connection.deficit", { duration: formatMinuteRange(deficit, language) });
+    const duration = preventDurationBreaks(formatMinuteRange(deficit, language));
+    return t("connection.deficit", { duration });
   }
   if (maxMinutes === 0) return t("connection.noSurplus");
   if (minMinutes < 0) {
     return t("connection.possibleSurplus", { duration: formatDuration(maxMinutes, language) });
   }
   return t("connection.surplus", {
-    duration: formatMinuteRange({ minMinutes, maxMinutes }, language),
+    duration: preventDurationBreaks(formatMinuteRange({ minMinutes, maxMinutes }, language)),
   });
 }
 

@@ -28,7 +28,7 @@ export default function ConnectionAnswerRow({
     departure: departure.savedNumber,
   });
   return (
-    <View style={[styles.container, !isStacked && styles.row]}>
+    <View style={[styles.container, isStacked ? styles.column : styles.row]}>
       <AppText variant="detail" color="textSecondary" style={styles.summary}>
         {summary}
       </AppText>
@@ -43,6 +43,7 @@ export default function ConnectionAnswerRow({
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.lg },
+  column: { paddingBottom: SPACING.sm },
   row: {
     flexDirection: "row",
     alignItems: "center",

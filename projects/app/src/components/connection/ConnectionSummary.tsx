@@ -12,7 +12,11 @@ import { StyleSheet, View } from "react-native";
 import { useChangeAnnouncement } from "../../hooks/useChangeAnnouncement";
 import type { SavedConnection } from "../../hooks/useConnections";
 import { useLocalization } from "../../i18n/useLocalization";
-import { formatConnectionAdvice, formatConnectionHeadline } from "../../lib/connectionText";
+import {
+  formatConnectionAdvice,
+  formatConnectionHeadline,
+  preventDurationBreaks,
+} from "../../lib/connectionText";
 import { joinDetails } from "../../lib/joinText";
 import { SPACING } from "../../theme/layout";
 import AdviceNote from "../journey/AdviceNote";
@@ -38,7 +42,7 @@ export default function ConnectionSummary({
   const hasLayover = layoverMinutes >= 0 && !isBlockingWarning(warning);
   const caption = joinDetails(
     t("connection.title"),
-    hasLayover && formatDuration(layoverMinutes, language),
+    hasLayover && preventDurationBreaks(formatDuration(layoverMinutes, language)),
   );
   const headline = formatConnectionHeadline(connection, assessment, localization);
   useChangeAnnouncement(headline);
@@ -48,7 +52,7 @@ export default function ConnectionSummary({
     return (
       <View style={styles.summary}>
         <Caption>{caption}</Caption>
-        <AppText variant="title">
+        <AppText role="heading" variant="title">
           {hasLayover ? t("connection.separateTicketsTitle", { duration }) : headline}
         </AppText>
         <AppText variant="bodyMedium" color="textSecondary">
@@ -65,7 +69,7 @@ export default function ConnectionSummary({
         <Caption>{caption}</Caption>
         <VerdictChip verdict={verdict} />
       </FactRow>
-      <AppText aria-live="polite" variant="title">
+      <AppText role="heading" aria-live="polite" variant="title">
         {headline}
       </AppText>
       {advice !== null && (

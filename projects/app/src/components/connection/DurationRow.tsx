@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
+import { preventDurationBreaks } from "../../lib/connectionText";
 import { joinLabelParts } from "../../lib/joinText";
 import { RADIUS, SPACING } from "../../theme/layout";
 import AppText from "../ui/AppText";
@@ -31,7 +32,7 @@ export default function DurationRow({ label, range, color }: DurationRowProps): 
         >
           {label}
         </AppText>
-        <AppText variant="detailStrong">{duration}</AppText>
+        <AppText variant="detailStrong">{preventDurationBreaks(duration)}</AppText>
       </View>
     </View>
   );

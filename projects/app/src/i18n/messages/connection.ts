@@ -19,8 +19,12 @@ export const connection = defineMessages({
   insufficient: { en: "At risk", tr: "Riskli" },
   unconfirmed: { en: "Can’t confirm", tr: "Doğrulanamıyor" },
 
-  surplus: { en: "{{duration}} to spare", tr: "{{duration}} pay var" },
-  possibleSurplus: { en: "Up to {{duration}} to spare", tr: "En çok {{duration}} pay var" },
+  // The no-break spaces make a headline wrap between its phrases on a small phone.
+  surplus: { en: "{{duration}} to\u00A0spare", tr: "{{duration}} pay\u00A0var" },
+  possibleSurplus: {
+    en: "Up to {{duration}} to\u00A0spare",
+    tr: "En çok {{duration}} pay\u00A0var",
+  },
   noSurplus: { en: "No time to spare", tr: "Hiç pay yok" },
   deficit: { en: "{{duration}} short", tr: "{{duration}} eksik" },
   possibleDeficit: {
@@ -33,11 +37,11 @@ export const connection = defineMessages({
     tr: "Kabin ekibine haber verin veya havayolunuzun aktarma bankosuna gidin.",
   },
   landsAfterDeparture: {
-    en: "You land after {{flightNumber}} leaves",
-    tr: "{{flightNumber}} siz inmeden kalkıyor",
+    en: "You land after {{flightNumber}}\u00A0leaves",
+    tr: "Siz inmeden {{flightNumber}} kalkıyor",
   },
-  cancelled: { en: "{{flightNumber}} is cancelled", tr: "{{flightNumber}} iptal edildi" },
-  diverted: { en: "{{flightNumber}} was diverted", tr: "{{flightNumber}} yönlendirildi" },
+  cancelled: { en: "{{flightNumber}} is\u00A0cancelled", tr: "{{flightNumber}} iptal\u00A0edildi" },
+  diverted: { en: "{{flightNumber}} was\u00A0diverted", tr: "{{flightNumber}} yönlendirildi" },
   rebookingAdvice: {
     en: "Ask your airline to rebook your journey.",
     tr: "Yolculuğunuzun yeniden düzenlenmesi için havayolunuza başvurun.",
@@ -46,7 +50,7 @@ export const connection = defineMessages({
     en: "Boarding for {{flightNumber}} has ended",
     tr: "{{flightNumber}} için biniş sona erdi",
   },
-  last_call: { en: "Last call for {{flightNumber}}", tr: "{{flightNumber}} için son çağrı" },
+  last_call: { en: "Last call for {{flightNumber}}", tr: "{{flightNumber}} için son\u00A0çağrı" },
   deadline_passed: {
     en: "It’s past the time to be at the gate for {{flightNumber}}",
     tr: "{{flightNumber}} için kapıda olma saati geçti",
@@ -67,7 +71,7 @@ export const connection = defineMessages({
   walk: { en: "Walk to gate {{gate}}", tr: "{{gate}} kapısına yürüyüş" },
   walkToUnknownGate: { en: "Walk (gate not yet announced)", tr: "Yürüyüş (kapı belli değil)" },
   gate_lead: { en: "At the gate by {{time}}", tr: "Kapıda olun: en geç {{time}}" },
-  required: { en: "You need about", tr: "Gereken tahmini süre" },
+  required: { en: "You need about", tr: "Gereken süre" },
   available: { en: "You have", tr: "Süreniz" },
 
   separateTicketsTitle: { en: "Allow about {{duration}}", tr: "Yaklaşık {{duration}} ayırın" },

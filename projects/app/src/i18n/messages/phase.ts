@@ -9,8 +9,8 @@ export const phase = defineMessages({
   gateTitle: { en: "Leaves from gate {{gate}}", tr: "Kalkış kapısı {{gate}}" },
   goToGateTitle: { en: "Go to gate {{gate}}", tr: "{{gate}} kapısına gidin" },
   gateChangedTitle: { en: "The gate has changed", tr: "Kapı değişti" },
-  boardingTitle: { en: "Boarding at gate {{gate}}", tr: "Biniş başladı: kapı {{gate}}" },
-  lastCallTitle: { en: "Last call at gate {{gate}}", tr: "Son çağrı: kapı {{gate}}" },
+  boardingTitle: { en: "Boarding at gate {{gate}}", tr: "Biniş başladı: kapı\u00A0{{gate}}" },
+  lastCallTitle: { en: "Last call at gate {{gate}}", tr: "Son çağrı: kapı\u00A0{{gate}}" },
   gateClosedTitle: { en: "Boarding has ended", tr: "Biniş sona erdi" },
   departedTitle: { en: "This flight has left", tr: "Uçak kalktı" },
   dueTitle: { en: "Due to land at {{time}}", tr: "Beklenen iniş {{time}}" },
@@ -30,7 +30,10 @@ export const phase = defineMessages({
     tr: "{{counters}} kontuarı genellikle {{time}} itibarıyla kapanır.",
   },
   checkInNotExtended: { en: "The delay doesn’t extend it.", tr: "Gecikme bu süreyi uzatmaz." },
-  gateDeadline: { en: "Be at the gate by {{time}}", tr: "Kapıda olun: en geç {{time}}" },
+  gateDeadline: {
+    en: "Be at the gate by\u00A0{{time}}",
+    tr: "Kapıda olun: en\u00A0geç\u00A0{{time}}",
+  },
   goToGateNow: { en: "Go to the gate now", tr: "Hemen kapıya gidin" },
   findGateNow: {
     en: "Find your gate on the airport screens now",

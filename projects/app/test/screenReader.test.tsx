@@ -1,4 +1,4 @@
-import { buildFlight, buildSavedFlight } from "@leylek/fixtures/factories";
+import { buildArrival, buildFlight, buildSavedFlight } from "@leylek/fixtures/factories";
 import { screen, waitFor } from "@testing-library/react-native";
 import { AccessibilityInfo, Platform } from "react-native";
 
@@ -19,6 +19,12 @@ it("reads the struck-out time of a cancelled flight as cancelled", async () => {
   await renderFlightDetail(buildFlight({ status: "cancelled" }));
 
   expect(screen.getByLabelText("Cancelled, Scheduled 14:50")).toBeOnTheScreen();
+});
+
+it("reads the struck-out time of a diverted flight as diverted", async () => {
+  await renderFlightDetail(buildArrival({ status: "diverted" }));
+
+  expect(screen.getByLabelText("Diverted, Scheduled 18:05")).toBeOnTheScreen();
 });
 
 it("reads the new gate before the replaced one on Home", async () => {

@@ -1,7 +1,13 @@
 import { buildArrival, buildFlight } from "@leylek/fixtures/factories";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { listFlightNumbers, openFlight, pressButton, pressTab } from "./support/actions";
+import {
+  findFlightRow,
+  listFlightNumbers,
+  openFlight,
+  pressButton,
+  pressTab,
+} from "./support/actions";
 import { renderSavedFlights } from "./support/savedFlights";
 
 const ARRIVAL = buildArrival({ scheduledTime: "2027-01-09T18:05:00+03:00", carousel: "18A" });
@@ -21,10 +27,11 @@ async function renderConnection({ arrival, departure, answer = "Yes, on one book
     { ...ARRIVAL, ...arrival },
     { ...DEPARTURE, ...departure },
   ];
-  await renderSavedFlights(legs, { data: { flights: [...legs, ...LATER_FLIGHTS] } });
+  const app = await renderSavedFlights(legs, { data: { flights: [...legs, ...LATER_FLIGHTS] } });
   await pressTab("Saved");
   await pressButton(answer);
   await screen.findByRole("button", { name: /^Change, / });
+  return app;
 }
 
 describe.each([
@@ -65,6 +72,30 @@ it("keeps the carousel on separate tickets", async () => {
   await openFlight("LH1300");
 
   expect(await screen.findByText("Bags at carousel 18A")).toBeOnTheScreen();
+});
+
+describe("the saved row of the inbound leg", () => {
+  it("omits the carousel on one booking", async () => {
+    await renderConnection();
+
+    expect(await findFlightRow("LH1300")).not.toHaveAccessibleName(RECLAIM_TEXT);
+    expect(screen.queryByText(RECLAIM_TEXT)).toBeNull();
+  });
+
+  it("shows the carousel on separate tickets", async () => {
+    await renderConnection({ answer: "Yes, on separate tickets" });
+
+    expect(await findFlightRow("LH1300")).toHaveAccessibleName(/Carousel 18A/);
+  });
+});
+
+it("shares the inbound leg without its carousel", async () => {
+  const { phone } = await renderConnection();
+  await openFlight("LH1300");
+
+  await pressButton("Share");
+
+  expect(phone.sharedTexts).toEqual([expect.not.stringMatching(RECLAIM_TEXT)]);
 });
 
 it("points to the transfer signs instead of check-in on the onward leg", async () => {

@@ -7,13 +7,15 @@ import {
   getAirportDate,
   getDelayMinutes,
   getEffectiveTime,
+  getFlightPhase,
   getPickupWindow,
+  getTimeDisplay,
   STATUS_LABELS,
 } from "@leylek/shared";
 
 import type { Localization } from "../i18n/useLocalization";
 import { getRelativeDayName } from "./dayLabels";
-import { joinLabelParts } from "./joinText";
+import { joinLabelParts, preventLineBreaks } from "./joinText";
 import {
   formatCheckInAdvice,
   formatCounters,
@@ -43,8 +45,14 @@ const FIXED_ADVICE_KEYS = {
 } as const;
 
 /** Calling such a departure "tomorrow" makes travellers come a night late. */
-export function isDepartureTonight({ departureNight }: FlightPhase, now: Date): boolean {
+function isDepartureTonight({ departureNight }: FlightPhase, now: Date): boolean {
   return departureNight?.eveningDate === getAirportDate(now);
+}
+
+/** Names the day of the displayed time, such as "Today" or "Tonight". Null for a distant date. */
+export function getFlightDayName(flight: Flight, now: Date, t: Localization["t"]): string | null {
+  if (isDepartureTonight(getFlightPhase(flight, now, null), now)) return t("phase.tonight");
+  return getRelativeDayName(getTimeDisplay(flight).time, now, t);
 }
 
 /** Returns the one fact that matters in the phase. */
@@ -59,7 +67,8 @@ export function formatPhaseTitle(
     case "upcoming": {
       if (isDepartureTonight(phase, now)) return t("phase.tonightTitle");
       const time = getEffectiveTime(flight);
-      return joinLabelParts(getRelativeDayName(time, now, t), formatAirportDate(time, language));
+      const date = preventLineBreaks(formatAirportDate(time, language));
+      return joinLabelParts(getRelativeDayName(time, now, t), date);
     }
     case "long_delay":
       return t("phase.longDelayTitle", {

@@ -39,6 +39,7 @@ import { useLocalization } from "../i18n/useLocalization";
 import { formatRiskAdvice } from "../lib/connectionText";
 import { formatShareText } from "../lib/flightFacts";
 import { reportError } from "../lib/reportError";
+import { omitTransferCarousel } from "../lib/transferCarousel";
 import type { StackScreenProps } from "../navigation/types";
 import { useOpenPlace } from "../navigation/useAppNavigation";
 import { SCREEN_GUTTER, SPACING } from "../theme/layout";
@@ -97,7 +98,13 @@ export default function FlightDetailScreen({
   }
 
   function handleShare(): void {
-    const options = { flight, feedCheckedAt, flightNumber: carrier.flightNumber, webUrl, now };
+    const options = {
+      flight: omitTransferCarousel(flight, connection),
+      feedCheckedAt,
+      flightNumber: carrier.flightNumber,
+      webUrl,
+      now,
+    };
     shareText(formatShareText(options, localization)).catch(reportError);
   }
 

@@ -13,12 +13,11 @@ import { useAirlineNames } from "../../hooks/useAirlines";
 import { useBookedConnection } from "../../hooks/useConnections";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
-import { getRelativeDayName } from "../../lib/dayLabels";
 import type { FlightCopy } from "../../lib/feedCheckTimes";
 import { listFlightFacts } from "../../lib/flightFacts";
 import { joinDetails, joinLabelParts } from "../../lib/joinText";
 import { formatChangeNotice } from "../../lib/journeyText";
-import { formatPhaseAdvice, formatPhaseTitle, isDepartureTonight } from "../../lib/phaseText";
+import { formatPhaseAdvice, formatPhaseTitle, getFlightDayName } from "../../lib/phaseText";
 import { SPACING } from "../../theme/layout";
 import AirlineLogo from "../flights/AirlineLogo";
 import FlightStatusChip from "../flights/FlightStatusChip";
@@ -26,6 +25,7 @@ import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Touchable from "../ui/Touchable";
 import AdviceNote from "./AdviceNote";
+import FactRow from "./FactRow";
 import LeadingFact from "./LeadingFact";
 import { PHASE_APPEARANCES } from "./phaseAppearance";
 import PhaseNotes from "./PhaseNotes";
@@ -60,9 +60,7 @@ export default function NextFlightCard({
   const carrier = getCarrierByNumber(flight, flightNumber);
   const title = formatFlightTitle(flight, carrier.flightNumber, language);
   const { time } = getTimeDisplay(flight);
-  const day = isDepartureTonight(phase, now)
-    ? t("phase.tonight")
-    : (getRelativeDayName(time, now, t) ?? formatAirportDate(time, language));
+  const day = getFlightDayName(flight, now, t) ?? formatAirportDate(time, language);
   const warning = (tone === "danger" || phase.kind === "long_delay") && (
     <AppText variant="heading" color={tone === "danger" ? "danger" : "warning"}>
       {phaseTitle}
@@ -94,13 +92,13 @@ export default function NextFlightCard({
         </View>
         {!isStacked && warning}
         <View style={styles.facts}>
-          <View style={styles.timeAndGate}>
+          <FactRow isWrapReversed>
             <TimeFact
               flight={flight}
               countdownMinutes={isStacked ? null : phase.countdownMinutes}
             />
             <LeadingFact flight={flight} phase={phase} />
-          </View>
+          </FactRow>
           <PhaseStatusLine
             flight={flight}
             hasStatus={layoutMode !== "regular"}
@@ -125,12 +123,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   names: { flex: 1 },
   facts: { gap: SPACING.xs },
-  // `wrap-reverse` puts the gate above the time when the two do not fit in a row.
-  timeAndGate: {
-    flexDirection: "row",
-    flexWrap: "wrap-reverse",
-    justifyContent: "space-between",
-    gap: SPACING.sm,
-  },
   notes: { gap: SPACING.xs },
 });

@@ -1,10 +1,11 @@
-import { formatAirportDate, type SavedFlight } from "@leylek/shared";
+import { formatAirportDate, getTimeDisplay, type SavedFlight } from "@leylek/shared";
 import type { ReactElement } from "react";
 
 import { useNow } from "../../context/NowContext";
-import { useLayoutMode } from "../../hooks/useLayoutMode";
+import { useBookedConnection } from "../../hooks/useConnections";
 import { useLocalization } from "../../i18n/useLocalization";
-import { getRelativeDayName } from "../../lib/dayLabels";
+import { getFlightDayName } from "../../lib/phaseText";
+import { omitTransferCarousel } from "../../lib/transferCarousel";
 import FlightRow from "../flights/FlightRow";
 
 interface SavedFlightRowProps {
@@ -21,18 +22,17 @@ export default function SavedFlightRow({
   onDelete,
 }: SavedFlightRowProps): ReactElement {
   const { t, language, localize } = useLocalization();
+  const connection = useBookedConnection(flight.id);
   const day =
-    getRelativeDayName(flight.scheduledTime, useNow(), t) ??
-    formatAirportDate(flight.scheduledTime, language, "dayMonth");
-  // Large text would truncate the day beside the flight number.
-  const dayProps = useLayoutMode() === "stacked" ? { note: day } : { detail: day };
+    getFlightDayName(flight, useNow(), t) ??
+    formatAirportDate(getTimeDisplay(flight).time, language, "dayMonth");
 
   return (
     <FlightRow
-      flight={flight}
+      flight={omitTransferCarousel(flight, connection)}
       flightNumber={savedNumber}
       title={t(`saved.${flight.direction}`, { city: localize(flight.cityName) })}
-      {...dayProps}
+      detail={day}
       accessibilityActions={onDelete && [{ name: "delete", label: t("saved.delete") }]}
       onAccessibilityAction={({ nativeEvent }) => {
         if (nativeEvent.actionName === "delete") onDelete?.();

@@ -2,10 +2,10 @@ import { buildArrival, buildCodeshare, buildFlight } from "@leylek/fixtures/fact
 import { screen } from "@testing-library/react-native";
 
 import { findFlightRow, openFlight, pressButton, pressTab, typeSearch } from "./support/actions";
-import { waitForIdleNetwork } from "./support/network";
+import { startUnansweredPoll, waitForIdleNetwork } from "./support/network";
 import { advancePolling } from "./support/queryTimers";
 import { renderPath } from "./support/renderApp";
-import { renderFlights } from "./support/renderFlights";
+import { renderFlights, renderLoadedFlights } from "./support/renderFlights";
 
 const FLIGHT = buildFlight({
   status: "on_time",
@@ -92,6 +92,16 @@ describe("a cached flight", () => {
     await advancePolling();
 
     expect(screen.queryByText(/Updating…/)).toBeNull();
+  });
+
+  it("keeps the offline banner while the next poll is in progress", async () => {
+    const app = await renderLoadedFlights([FLIGHT]);
+    app.disconnectNetwork();
+    await openFlight("TK0001");
+
+    await startUnansweredPoll(app.server);
+
+    expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
   });
 });
 

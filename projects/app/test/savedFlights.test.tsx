@@ -9,7 +9,7 @@ import {
   pressTab,
 } from "./support/actions";
 import { buildEveningFlights } from "./support/departures";
-import { waitForIdleNetwork } from "./support/network";
+import { startUnansweredPoll, waitForIdleNetwork } from "./support/network";
 import { advancePolling } from "./support/queryTimers";
 import { renderApp } from "./support/renderApp";
 import {
@@ -20,6 +20,7 @@ import {
   renderSavedFlights,
 } from "./support/savedFlights";
 
+const OFFLINE = { scenario: { isUnavailable: true, pathPrefix: "/flights/" } };
 const NEW_GATE_ROW = { name: /^TK0001 .*F7/ };
 
 describe("the Saved tab", () => {
@@ -55,6 +56,26 @@ describe("the Saved tab", () => {
     expect(listFlightNumbers()).toEqual(["LH1300", "TK0001"]);
   });
 
+  it.each([
+    ["departure", "TK0001 · Tonight", DEPARTURE],
+    ["arrival", "LH1300 · Tomorrow", ARRIVAL],
+  ])("labels the %s that is delayed past midnight %s", async (_direction, expectedText, flight) => {
+    await renderSavedFlights([{ ...flight, estimatedTime: "2027-01-10T01:20:00+03:00" }]);
+
+    await pressTab("Saved");
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it("keeps the offline banner while the next poll is in progress", async () => {
+    const { server } = await renderSavedFlights([DEPARTURE], OFFLINE);
+    await pressTab("Saved");
+
+    await startUnansweredPoll(server);
+
+    expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+  });
+
   it("starts a saved row with its direction in Turkish", async () => {
     const arrival = buildArrival({ cityName: { en: "Diyarbakır", tr: "Diyarbakır" } });
     await renderSavedFlights([arrival], { languageCode: "tr" });
@@ -66,7 +87,6 @@ describe("the Saved tab", () => {
 });
 
 describe("24 h after the scheduled time", () => {
-  const OFFLINE = { scenario: { isUnavailable: true, pathPrefix: "/flights/" } };
   const DELAYED_FLIGHT = {
     ...GATE_CHANGED_DEPARTURE,
     status: "delayed",

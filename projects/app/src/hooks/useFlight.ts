@@ -7,6 +7,7 @@ import { type FlightCopy, selectNewestCopy } from "../lib/feedCheckTimes";
 import { findListedCopies } from "../services/api/flightQueries";
 import { getFlightDetailResource } from "../services/api/flightResources";
 import { useResource } from "./useResource";
+import { useStableOfflineState } from "./useStableOfflineState";
 
 interface FlightState {
   copy: FlightCopy | undefined;
@@ -25,6 +26,7 @@ export function useFlight(flightId: string): FlightState {
   const { data, feedCheckedAt, isOffline, isNotFound, isFetching, refresh } = useResource(
     getFlightDetailResource(flightId),
   );
+  const isStillOffline = useStableOfflineState(isOffline, isFetching);
   const [refreshedFlightId, setRefreshedFlightId] = useState<string>();
   if (!isFetching && refreshedFlightId !== flightId) setRefreshedFlightId(flightId);
   const isUpdating = refreshedFlightId !== flightId && !isOffline;
@@ -37,7 +39,8 @@ export function useFlight(flightId: string): FlightState {
   return {
     copy,
     changeEvents: data?.changeEvents ?? [],
-    isOffline,
+    // Without a copy, Retry shows the skeleton while its request is in progress.
+    isOffline: copy ? isStillOffline : isOffline,
     isNotFound,
     isUpdating,
     refresh,

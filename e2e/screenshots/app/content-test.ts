@@ -49,6 +49,16 @@ export function clickBack(page) {
   return clickButton(page, /^(Back|Geri)$/);
 }
 
+/** Clicks a tab or chip of Shop & Dine. A short screen keeps them behind the Filters button. */
+export async function clickPlaceFilter(page, filter) {
+  const filtersButton = page.getByRole("button", { name: /^(Filters|Filtreler)/ });
+  await filter.or(filtersButton).waitFor();
+  const isCollapsible = await filtersButton.isVisible();
+  if (isCollapsible) await filtersButton.click();
+  await filter.click();
+  if (isCollapsible) await filtersButton.click();
+}
+
 export function scrollToCenter(locator) {
   return locator.first().evaluate((element) => element.scrollIntoView({ block: "center" }));
 }

@@ -1,17 +1,20 @@
 import {
   clickBack,
   clickButton,
+  clickPlaceFilter,
   scrollToCenter,
   testWithAndWithoutPhotos,
   testWithPhotos,
 } from "./content-test";
+import { test } from "./screenshot-test";
 
 const ZONE_LABEL = /^(ZONE|BÖLGE)$/;
 
 testWithAndWithoutPhotos("Home and places", async ({ page, launchApp, captureScreen }) => {
   await launchApp();
   const featuredShop = page.getByText("Unifree Duty Free");
-  await captureScreen("home-weather", featuredShop);
+  await featuredShop.waitFor();
+  await captureScreen("home-weather", page.getByText(/^-?\d+°/));
 
   await scrollToCenter(featuredShop);
   await captureScreen("home-featured", featuredShop);
@@ -27,7 +30,7 @@ testWithAndWithoutPhotos("Home and places", async ({ page, launchApp, captureScr
   await page.getByRole("tab", { name: /Shop & Dine|Mağaza & Yemek/ }).click();
   await captureScreen("places-shops", page.getByText(/airside|hava tarafı/));
 
-  await page.getByRole("tab", { name: /Dining|Yeme içme/ }).click();
+  await clickPlaceFilter(page, page.getByRole("tab", { name: /Dining|Yeme içme/ }));
   await captureScreen("places-dining", page.getByText("Backhaus"));
 
   await page.getByRole("searchbox").fill("lego");
@@ -40,6 +43,19 @@ testWithAndWithoutPhotos("Home and places", async ({ page, launchApp, captureScr
   await clickButton(page, /^(Open now|Şu an açık), /);
   await scrollToCenter(page.getByText(/^(Sunday|Pazar)$/));
   await captureScreen("place-hours", page.getByText(ZONE_LABEL));
+});
+
+test("place filters", async ({ page, launchApp, captureScreen }) => {
+  await launchApp({ path: "/places" });
+  await clickPlaceFilter(page, page.getByRole("tab", { name: /Dining|Yeme içme/ }));
+  await clickPlaceFilter(page, page.getByRole("button", { name: /^(Restaurant|Restoran)$/ }));
+  await captureScreen("places-category", page.getByText(/^(Restaurant|Restoran) · /));
+
+  const filtersButton = page.getByRole("button", { name: /^(Filters|Filtreler)/ });
+  if (await filtersButton.isVisible()) {
+    await filtersButton.click();
+    await captureScreen("places-filters", page.getByRole("tab", { name: /Dining|Yeme içme/ }));
+  }
 });
 
 testWithPhotos("photo credit", async ({ page, launchApp, captureScreen }) => {

@@ -59,7 +59,7 @@ describe("Shop & Dine", () => {
     const rows = await screen.findAllByRole("button", { name: /^Bean Bar/ });
 
     expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
-      "Bean Bar, Coffee, Pier F, Near F4, Open 24 hours, Int’l airside",
+      "Bean Bar, Coffee, Pier F, Near F4, Open 24 hours, International airside",
       "Bean Bar, Coffee, Domestic departures, Open 24 hours, Domestic airside",
       "Bean Bar, Coffee, Arrivals hall, Open 24 hours, Landside",
     ]);

@@ -5,19 +5,17 @@ import {
   SERVICE_SECTIONS,
 } from "@leylek/shared";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import ArticleList from "../components/article/ArticleList";
+import OfflineListBanner from "../components/content/OfflineListBanner";
 import ThumbnailListSkeleton from "../components/content/ThumbnailListSkeleton";
 import MissingContentView from "../components/status/MissingContentView";
-import OfflineContentBanner from "../components/status/OfflineContentBanner";
 import DetailHeader from "../components/ui/DetailHeader";
 import Screen from "../components/ui/Screen";
 import { useResource } from "../hooks/useResource";
 import { useLocalization } from "../i18n/useLocalization";
 import type { StackScreenProps } from "../navigation/types";
 import { ARTICLES_RESOURCE } from "../services/api/contentResources";
-import { SCREEN_GUTTER, SPACING } from "../theme/layout";
 
 /** Services and Info: all their sections, or the one that the route names. */
 export default function ArticleListScreen({
@@ -42,11 +40,7 @@ export default function ArticleListScreen({
       ) : (
         <DetailHeader title={title} />
       )}
-      {state.isOffline && articles.length > 0 && (
-        <View style={styles.banner}>
-          <OfflineContentBanner />
-        </View>
-      )}
+      {state.isOffline && articles.length > 0 && <OfflineListBanner />}
       {articles.length === 0 ? (
         <MissingContentView state={state} skeleton={<ThumbnailListSkeleton />} />
       ) : (
@@ -60,7 +54,3 @@ export default function ArticleListScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.xs },
-});

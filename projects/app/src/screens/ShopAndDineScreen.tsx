@@ -1,21 +1,22 @@
 import { filterPlaces, listPlaceCategories } from "@leylek/shared";
 import { type ReactElement, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
+import OfflineListBanner from "../components/content/OfflineListBanner";
 import ThumbnailListSkeleton from "../components/content/ThumbnailListSkeleton";
+import CompactPlacesHeader from "../components/places/CompactPlacesHeader";
 import NoPlacesFoundView from "../components/places/NoPlacesFoundView";
+import type { PlaceFilters } from "../components/places/placeFilters";
 import PlaceList from "../components/places/PlaceList";
-import PlacesHeader, { type PlaceFilters } from "../components/places/PlacesHeader";
+import PlacesHeader from "../components/places/PlacesHeader";
 import MissingContentView from "../components/status/MissingContentView";
-import OfflineContentBanner from "../components/status/OfflineContentBanner";
 import Screen from "../components/ui/Screen";
 import { useNow } from "../context/NowContext";
+import { useIsShortScreen } from "../hooks/useLayoutMode";
 import { useNearGateFilter } from "../hooks/useNearGateFilter";
 import { useResource } from "../hooks/useResource";
 import type { TabScreenProps } from "../navigation/types";
 import { useOpenPlace } from "../navigation/useAppNavigation";
 import { PLACES_RESOURCE } from "../services/api/contentResources";
-import { SCREEN_GUTTER, SPACING } from "../theme/layout";
 
 const INITIAL_FILTERS: PlaceFilters = {
   type: "shop",
@@ -30,6 +31,7 @@ export default function ShopAndDineScreen({
 }: TabScreenProps<"ShopAndDine">): ReactElement {
   const now = useNow();
   const openPlace = useOpenPlace();
+  const Header = useIsShortScreen() ? CompactPlacesHeader : PlacesHeader;
   const state = useResource(PLACES_RESOURCE);
   const [filters, setFilters] = useState(INITIAL_FILTERS);
 
@@ -83,23 +85,15 @@ export default function ShopAndDineScreen({
 
   return (
     <Screen>
-      <PlacesHeader
+      <Header
         filters={filters}
         categories={listPlaceCategories(places, filters.type)}
         nearGateFilter={nearGateFilter}
         onSelectNearFlight={handleSelectNearFlight}
         onChangeFilters={(changes) => setFilters({ ...filters, ...changes })}
       />
-      {state.isOffline && places.length > 0 && (
-        <View style={styles.banner}>
-          <OfflineContentBanner />
-        </View>
-      )}
+      {state.isOffline && places.length > 0 && <OfflineListBanner />}
       {renderList()}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SCREEN_GUTTER, paddingTop: SPACING.sm },
-});

@@ -1,20 +1,22 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
 
 import { useLayoutMode } from "../../hooks/useLayoutMode";
+import { preventLineBreaks } from "../../lib/joinText";
 import type { CategoryStyle } from "../../theme/categoryStyles";
-import { SPACING } from "../../theme/layout";
+import { ICON_SIZE, RADIUS, SPACING } from "../../theme/layout";
+import { FONTS } from "../../theme/typography";
 import AppText from "../ui/AppText";
 import Card from "../ui/Card";
 import Touchable from "../ui/Touchable";
 import ContentPhoto from "./ContentPhoto";
 
-export const THUMBNAIL_WIDTHS = { regular: 92, narrow: 69, stacked: 46 };
-const ICON_SIZE = 30;
+export const THUMBNAIL_WIDTHS = { regular: 84, narrow: 69, stacked: 40 };
+const THUMBNAIL_ICON_SIZE = 30;
 
 interface ThumbnailRowProps {
   title: string;
-  /** Shown at the end of the title's line, or under a title that leaves no room. */
+  /** Shown at the end of the title's line, or after the detail in large text. */
   note?: string | null;
   detail: string;
   photoUrl: string | undefined;
@@ -36,24 +38,40 @@ export default function ThumbnailRow({
   onPress,
 }: ThumbnailRowProps): ReactElement {
   const layoutMode = useLayoutMode();
+  const photoProps = { url: photoUrl, size: "thumbnail", categoryStyle } as const;
+
+  // Large text needs the card's whole width, so the thumbnail takes room only from the title.
+  if (layoutMode === "stacked") {
+    return (
+      <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress}>
+        <Card isPadded={false} style={styles.stack}>
+          <View style={styles.stackHeader}>
+            <View style={styles.stackThumbnail}>
+              <ContentPhoto {...photoProps} iconSize={ICON_SIZE.lg} />
+            </View>
+            <AppText variant="rowTitle" style={styles.title} numberOfLines={4}>
+              {title}
+            </AppText>
+          </View>
+          <AppText variant="detail" color="textSecondary">
+            {detail}{" "}
+            {note ? <Text style={styles.inlineNote}>{preventLineBreaks(note)}</Text> : null}
+          </AppText>
+          {children}
+        </Card>
+      </Touchable>
+    );
+  }
+
   return (
     <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress}>
       <Card isPadded={false} style={styles.row}>
         <View style={{ width: THUMBNAIL_WIDTHS[layoutMode] }}>
-          <ContentPhoto
-            url={photoUrl}
-            size="thumbnail"
-            categoryStyle={categoryStyle}
-            iconSize={ICON_SIZE}
-          />
+          <ContentPhoto {...photoProps} iconSize={THUMBNAIL_ICON_SIZE} />
         </View>
         <View style={styles.content}>
           <View style={styles.titleLine}>
-            <AppText
-              variant="rowTitle"
-              style={styles.title}
-              numberOfLines={layoutMode === "stacked" ? 3 : 2}
-            >
+            <AppText variant="rowTitle" style={styles.title} numberOfLines={2}>
               {title}
             </AppText>
             {note ? (
@@ -83,4 +101,14 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   title: { flexShrink: 1 },
+  stack: { padding: SPACING.md },
+  stackHeader: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  stackThumbnail: {
+    alignSelf: "flex-start",
+    width: THUMBNAIL_WIDTHS.stacked,
+    height: THUMBNAIL_WIDTHS.stacked,
+    borderRadius: RADIUS.control,
+    overflow: "hidden",
+  },
+  inlineNote: { fontFamily: FONTS.bold },
 });

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useNow } from "../../context/NowContext";
 import { useLocalization } from "../../i18n/useLocalization";
 import StateView from "../ui/StateView";
-import type { PlaceFilters } from "./PlacesHeader";
+import type { PlaceFilters } from "./placeFilters";
 
 interface NoPlacesFoundViewProps {
   /** All places, unfiltered. */

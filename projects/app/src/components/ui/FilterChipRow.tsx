@@ -1,5 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { type ComponentRef, type ReactElement, type ReactNode, useRef } from "react";
+import {
+  type LayoutRectangle,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import FilterChip from "./FilterChip";
@@ -17,8 +23,20 @@ export default function FilterChipRow<Value extends string>({
   children,
   onSelect,
 }: FilterChipRowProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  // A row that mounts with a selection, such as in an expanded header, must show it. The first
+  // option is the default, and scrolling to it would hide `children`.
+  function handleChipLayout(value: Value, { x, width }: LayoutRectangle): void {
+    const isFirstOption = value === options[0]?.value;
+    if (value !== selectedValue || isFirstOption || x + width <= windowWidth) return;
+    scrollViewRef.current?.scrollTo({ x: x + (width - windowWidth) / 2, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -27,13 +45,17 @@ export default function FilterChipRow<Value extends string>({
     >
       {children}
       {options.map(({ value, label, icon }) => (
-        <FilterChip
+        <View
           key={value}
-          label={label}
-          icon={icon}
-          isSelected={value === selectedValue}
-          onPress={() => onSelect(value)}
-        />
+          onLayout={({ nativeEvent }) => handleChipLayout(value, nativeEvent.layout)}
+        >
+          <FilterChip
+            label={label}
+            icon={icon}
+            isSelected={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );

@@ -32,7 +32,7 @@ export default function FiltersButton({
   const { t } = useLocalization();
   return (
     <Touchable
-      accessibilityLabel={joinLabelParts(t("flightList.filters"), labels?.title, labels?.detail)}
+      accessibilityLabel={joinLabelParts(t("common.filters"), labels?.title, labels?.detail)}
       aria-expanded={isExpanded}
       style={styles.button}
       onPress={onPress}

@@ -5,6 +5,7 @@ export const common = defineMessages({
   retry: { en: "Retry", tr: "Tekrar dene" },
   loading: { en: "Loading", tr: "Yükleniyor" },
   clearSearch: { en: "Clear search", tr: "Aramayı temizle" },
+  filters: { en: "Filters", tr: "Filtreler" },
   all: { en: "All", tr: "Tümü" },
   seeAll: { en: "See all", tr: "Tümünü gör" },
   yesterday: { en: "Yesterday", tr: "Dün" },

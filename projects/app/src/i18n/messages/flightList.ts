@@ -8,7 +8,6 @@ export const flightList = defineMessages({
   domestic: { en: "Domestic", tr: "İç hatlar" },
   searchPlaceholder: { en: "Flight number, airline or city", tr: "Uçuş no, havayolu veya şehir" },
   shortSearchPlaceholder: { en: "Search", tr: "Uçuş ara" },
-  filters: { en: "Filters", tr: "Filtreler" },
   now: { en: "Now {{time}}", tr: "Şimdi {{time}}" },
   showEarlierDelayed: {
     en: "Earlier flights running late ({{flightCount}})",

@@ -3,10 +3,12 @@ import { defineMessages } from "../defineMessages";
 export const places = defineMessages({
   title: { en: "Shop & Dine", tr: "Mağaza & Yemek" },
   searchPlaceholder: { en: "Search by name", tr: "İsme göre ara" },
+  shortSearchPlaceholder: { en: "Search", tr: "Ara" },
   nearGate: { en: "Near {{gate}}", tr: "{{gate}} yakını" },
   openNow: { en: "Open now", tr: "Şu an açık" },
   closedNow: { en: "Closed now", tr: "Şu an kapalı" },
   closed: { en: "Closed", tr: "Kapalı" },
+  closesAt: { en: "Closes {{time}}", tr: "Kapanış {{time}}" },
   allDay: { en: "24 hours", tr: "24 saat" },
   everyDay: { en: "24 hours, every day", tr: "Her gün 24 saat" },
   unknownHoursHint: { en: "Ask at an information desk", tr: "Danışmaya sorabilirsiniz" },
@@ -23,15 +25,15 @@ export const places = defineMessages({
   clearFilters: { en: "Clear filters", tr: "Filtreleri temizle" },
   otherTypeMessage: {
     en: "That name is listed under {{type}}.",
-    tr: "Aradığınız isim {{type}} sekmesinde.",
+    tr: "Aradığınız isim {{type}} listesinde.",
   },
-  showOtherType: { en: "Show in {{type}}", tr: "{{type}} sekmesinde göster" },
+  showOtherType: { en: "Show in {{type}}", tr: "Listeye geç" },
   notFoundTitle: { en: "Place not found", tr: "Mekân bulunamadı" },
   notFoundMessage: {
     en: "It is no longer listed. It may have closed or moved.",
     tr: "Artık listede yok. Kapanmış veya taşınmış olabilir.",
   },
-  browse: { en: "Browse Shop & Dine", tr: "Diğer mekânlara bak" },
+  browse: { en: "Browse Shop & Dine", tr: "Listeyi aç" },
 });
 
 /** The terminal areas, short enough for a chip. */

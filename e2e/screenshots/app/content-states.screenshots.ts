@@ -1,8 +1,9 @@
-import { clickBack, clickButton } from "./content-test";
+import { clickBack, clickButton, scrollToCenter } from "./content-test";
 import { test } from "./screenshot-test";
 
 const GUIDE_TAB = { name: /^(Guide|Rehber)$/ };
 const PLACES_TAB = { name: /Shop & Dine|Mağaza & Yemek/ };
+const ZONE_LABEL = /^(ZONE|BÖLGE)$/;
 const OFFLINE = /offline|Çevrimdışı/;
 
 /** Starts on a stack screen and captures each content list once `locator` shows. */
@@ -59,6 +60,8 @@ test("offline", async ({ page, launchApp, captureScreen }) => {
   await captureLists({ page, captureScreen }, "offline", page.getByText(OFFLINE));
 
   await clickButton(page, /(airside|hava tarafı)$/);
-  await page.getByText(/OpenStreetMap/).waitFor({ state: "detached" });
-  await captureScreen("place-offline", page.getByText(/^(ZONE|BÖLGE)$/));
+  await captureScreen("place-offline", page.getByText(ZONE_LABEL));
+
+  await scrollToCenter(page.getByText(ZONE_LABEL));
+  await captureScreen("place-offline-location", page.getByText(ZONE_LABEL));
 });

@@ -1,5 +1,5 @@
 import { buildPhotoCredit, buildPlace, buildWeeklyHours } from "@leylek/fixtures/factories";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { pressButton } from "./support/actions";
@@ -17,7 +17,7 @@ async function renderPlace(place, data) {
 it("expands the hours of the week", async () => {
   await renderPlace(buildPlace({ hours: [...buildWeeklyHours("06:00", "22:00").slice(1), null] }));
 
-  await pressButton("Open now, Open until 22:00");
+  await pressButton("Open now, Closes 22:00");
 
   expect(screen.getByLabelText("Today, Saturday, 06:00–22:00")).toBeOnTheScreen();
   expect(screen.getByLabelText("Sunday, Closed")).toBeOnTheScreen();
@@ -27,7 +27,7 @@ it("lists a day from midnight to midnight as 24 hours", async () => {
   const hours = buildWeeklyHours("06:00", "22:00").with(0, { open: "00:00", close: "00:00" });
   await renderPlace(buildPlace({ hours }));
 
-  await pressButton("Open now, Open until 22:00");
+  await pressButton("Open now, Closes 22:00");
 
   expect(screen.getByLabelText("Monday, 24 hours")).toBeOnTheScreen();
 });
@@ -37,17 +37,30 @@ it("keeps the zone, floor and gate when the location image fails", async () => {
 
   await failImage("http://localhost/media/location-light.png");
 
-  expect(screen.queryByLabelText("Location in the terminal")).toBeNull();
   expect(screen.getByLabelText("Zone, Pier F")).toBeOnTheScreen();
   expect(screen.getByLabelText("Floor, 2 · Departures")).toBeOnTheScreen();
   expect(screen.getByLabelText("Nearest gate, F4")).toBeOnTheScreen();
+});
+
+it.each([
+  ["a position as a dot in a halo", { position: { x: 410, y: -217 } }, 2],
+  ["a nearest gate as one circle", { nearestGate: "F4" }, 1],
+  ["a zone without a circle", {}, 0],
+])("draws %s when the location image fails", async (_marker, location, expectedCircleCount) => {
+  await renderPlace(buildPlace(location));
+
+  await failImage("http://localhost/media/location-light.png");
+
+  const figure = screen.getByLabelText("Location in the terminal");
+  expect(within(figure).getByText("F", { hidden: true })).toBeOnTheScreen();
+  expect(figure.queryAll((node) => node.type === "RNSVGCircle")).toHaveLength(expectedCircleCount);
 });
 
 it("links an illustrative photo to its author and licence", async () => {
   const { phone } = await renderPlace(buildPlace({ photos: [PHOTO_URL] }), {
     photoCredits: { [PHOTO_URL]: buildPhotoCredit() },
   });
-  await pressButton("Illustrative photo · Credits");
+  await pressButton("Illustrative photo, Credits");
 
   await pressButton("CC BY 4.0");
 

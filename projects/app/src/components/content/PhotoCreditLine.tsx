@@ -4,9 +4,10 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useOpenLink } from "../../hooks/useOpenLink";
 import { useLocalization } from "../../i18n/useLocalization";
-import { joinDetails } from "../../lib/joinText";
+import { joinDetails, joinLabelParts } from "../../lib/joinText";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { MIN_TOUCH_SIZE, RADIUS, SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import AppText from "../ui/AppText";
@@ -19,23 +20,28 @@ export default function PhotoCreditLine({ credit }: { credit: PhotoCredit }): Re
   const styles = useStyles();
   const { t } = useLocalization();
   const openLink = useOpenLink();
+  const isStacked = useLayoutMode() === "stacked";
   const [isExpanded, setIsExpanded] = useState(false);
   const { author, license, licenseUrl, sourceUrl, isIllustrative } = credit;
-  const caption = joinDetails(
+  const captionParts = [
     isIllustrative ? t("content.illustrativePhoto") : t("content.photo"),
     t("content.credits"),
-  );
+  ];
 
   return (
     <View style={styles.container}>
       <Touchable
-        accessibilityLabel={caption}
+        accessibilityLabel={joinLabelParts(...captionParts)}
         aria-expanded={isExpanded}
         style={styles.toggle}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <AppText variant="detail" color="textSecondary" style={styles.caption}>
-          {caption}
+        <AppText
+          variant={isStacked ? "notice" : "detail"}
+          color="textSecondary"
+          style={styles.caption}
+        >
+          {joinDetails(...captionParts)}
         </AppText>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size="sm" color="textSecondary" />
       </Touchable>

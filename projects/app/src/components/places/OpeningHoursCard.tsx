@@ -20,7 +20,8 @@ export default function OpeningHoursCard({ place }: { place: Place }): ReactElem
   const timeZoneNote = useTimeZoneNote();
   const [isExpanded, setIsExpanded] = useState(false);
   const isOpen = isPlaceOpen(place, now);
-  const openingLabel = formatOpeningState(getOpeningState(place, now), language);
+  const openingState = getOpeningState(place, now);
+  const openingLabel = formatOpeningState(openingState, language);
 
   if (isOpen === null) {
     return (
@@ -35,12 +36,18 @@ export default function OpeningHoursCard({ place }: { place: Place }): ReactElem
     );
   }
 
+  function formatHoursSummary(): string {
+    if (place.open24) return t("places.everyDay");
+    if (openingState.kind !== "open_until") return openingLabel;
+    return t("places.closesAt", { time: openingState.time });
+  }
+
   const title = isOpen ? t("places.openNow") : t("places.closedNow");
-  const detail = place.open24 ? t("places.everyDay") : joinDetails(openingLabel, timeZoneNote);
+  const details = [formatHoursSummary(), place.open24 ? null : timeZoneNote];
   return (
     <Card isPadded={false}>
       <Touchable
-        accessibilityLabel={joinLabelParts(title, detail)}
+        accessibilityLabel={joinLabelParts(title, ...details)}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
       >
@@ -48,7 +55,7 @@ export default function OpeningHoursCard({ place }: { place: Place }): ReactElem
           icon={Clock}
           hue={isOpen ? "green" : "red"}
           title={title}
-          detail={detail}
+          detail={joinDetails(...details)}
           trailingIcon={isExpanded ? ChevronUp : ChevronDown}
         />
       </Touchable>

@@ -1,6 +1,11 @@
-import { formatFloor, type Place, TERMINAL_ATTRIBUTION, ZONE_LABELS } from "@leylek/shared";
-import MapPin from "lucide-react-native/icons/map-pin";
-import { type ReactElement, useState } from "react";
+import {
+  formatFloor,
+  LOCATION_VIEW_ASPECT_RATIO,
+  type Place,
+  TERMINAL_ATTRIBUTION,
+  ZONE_LABELS,
+} from "@leylek/shared";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useLocalization } from "../../i18n/useLocalization";
@@ -12,16 +17,13 @@ import { useTheme } from "../../theme/useTheme";
 import AppText from "../ui/AppText";
 import Caption from "../ui/Caption";
 import Card from "../ui/Card";
-import Icon from "../ui/Icon";
 import RemoteImage from "../ui/RemoteImage";
-
-const LOCATION_IMAGE_ASPECT_RATIO = 3 / 2;
+import PlaceLocationDiagram from "./PlaceLocationDiagram";
 
 export default function PlaceLocationCard({ place }: { place: Place }): ReactElement {
   const styles = useStyles();
   const { t, language, localize } = useLocalization();
   const imageUrl = place.locationImageUrls[useTheme().name];
-  const [failedImageUrl, setFailedImageUrl] = useState<string | null>(null);
 
   function renderField(label: string, value: string): ReactElement {
     return (
@@ -34,25 +36,19 @@ export default function PlaceLocationCard({ place }: { place: Place }): ReactEle
 
   return (
     <Card isPadded={false}>
-      {imageUrl !== failedImageUrl && (
-        <View style={styles.figure}>
-          <View
-            accessible
-            role="img"
-            accessibilityLabel={t("places.locationImage")}
-            style={styles.image}
-          >
-            <RemoteImage
-              url={imageUrl}
-              placeholder={<Icon icon={MapPin} size="xl" color="textSecondary" />}
-              onFailure={setFailedImageUrl}
-            />
-          </View>
-          <AppText variant="micro" color="textSecondary" style={styles.attribution}>
-            {TERMINAL_ATTRIBUTION}
-          </AppText>
+      <View style={styles.figure}>
+        <View
+          accessible
+          role="img"
+          accessibilityLabel={t("places.locationImage")}
+          style={styles.image}
+        >
+          <RemoteImage url={imageUrl} placeholder={<PlaceLocationDiagram place={place} />} />
         </View>
-      )}
+        <AppText variant="micro" color="textSecondary" style={styles.attribution}>
+          {TERMINAL_ATTRIBUTION}
+        </AppText>
+      </View>
       <View style={styles.fields}>
         {renderField(t("places.zone"), localize(ZONE_LABELS[place.zone]))}
         {place.floor !== null && renderField(t("places.floor"), formatFloor(place.floor, language))}
@@ -64,12 +60,14 @@ export default function PlaceLocationCard({ place }: { place: Place }): ReactEle
 
 const useStyles = createThemedStyles((colors) => ({
   figure: { backgroundColor: colors.surfaceVariant },
-  image: {
-    aspectRatio: LOCATION_IMAGE_ASPECT_RATIO,
-    alignItems: "center",
-    justifyContent: "center",
+  image: { aspectRatio: LOCATION_VIEW_ASPECT_RATIO, overflow: "hidden" },
+  attribution: { paddingHorizontal: SPACING.md, textAlign: "right", fontFamily: FONTS.regular },
+  fields: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: SPACING.md,
+    columnGap: SPACING.lg,
+    padding: SPACING.lg,
   },
-  attribution: { paddingHorizontal: SPACING.sm, textAlign: "right", fontFamily: FONTS.regular },
-  fields: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md, padding: SPACING.lg },
   field: { flexGrow: 1, maxWidth: "100%" },
 }));

@@ -1,10 +1,11 @@
-import { type PierId, TERMINAL_LAYOUT, type TerminalShape } from "@leylek/shared";
+import { type PierId, TERMINAL_LAYOUT } from "@leylek/shared";
 import type { ReactElement } from "react";
-import { Circle, Path } from "react-native-svg";
+import { Circle } from "react-native-svg";
 
 import { useDiagram } from "./DiagramContext";
 import DiagramLabel from "./DiagramLabel";
 import DiagramLayer from "./DiagramLayer";
+import DiagramShapes from "./DiagramShapes";
 
 const METRO_RADIUS_METERS = 55;
 /** South of the centre, where a pin on the middle block would cover it. */
@@ -13,12 +14,6 @@ const CAR_PARK_LABEL_OFFSET_METERS = 45;
 interface TerminalPlanProps {
   hasTransport: boolean;
   unlabelledPier?: PierId;
-}
-
-function renderShapes(shapes: TerminalShape[], color: string): ReactElement[] {
-  return shapes.map(({ path, strokeWidth }) => (
-    <Path key={path} d={path} fill={color} stroke={color} strokeWidth={strokeWidth} />
-  ));
 }
 
 /** The buildings and their letters. */
@@ -32,8 +27,8 @@ export default function TerminalPlan({
   return (
     <>
       <DiagramLayer>
-        {renderShapes([landsideHall], colors.hall)}
-        {renderShapes([mainBuilding, ...piers], colors.building)}
+        <DiagramShapes shapes={[landsideHall]} color={colors.hall} />
+        <DiagramShapes shapes={[mainBuilding, ...piers]} color={colors.building} />
       </DiagramLayer>
       {pierLabels
         .filter(({ pier }) => pier !== unlabelledPier)
@@ -45,7 +40,7 @@ export default function TerminalPlan({
       {hasTransport && (
         <>
           <DiagramLayer>
-            {renderShapes(carParks, colors.hall)}
+            <DiagramShapes shapes={carParks} color={colors.hall} />
             <Circle
               cx={metroStation.x}
               cy={metroStation.y}

@@ -142,6 +142,23 @@ describe("article body", () => {
     expect(screen.getByText("45 TL")).toBeOnTheScreen();
   });
 
+  it("reads a table row as one element that names its columns", async () => {
+    await renderArticleBody(FARE_TABLE);
+
+    expect(
+      await screen.findByLabelText("To, Gayrettepe, Change, Metrobüs, Fare, Approximately 40 TL"),
+    ).toHaveProp("accessible", true);
+  });
+
+  it("leaves a link in a table row to screen readers", async () => {
+    await renderArticleBody(
+      '<table><tr><td>Taxi</td><td><a href="tel:1">Call</a></td></tr></table>',
+    );
+
+    expect(await screen.findByRole("link", { name: "Call" })).toBeOnTheScreen();
+    expect(screen.queryByLabelText("Taxi, Call")).toBeNull();
+  });
+
   it.each(["https://example.com/fares", "tel:+904441442", "mailto:help@example.com"])(
     "opens the link %s",
     async (url) => {

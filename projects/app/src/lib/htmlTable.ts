@@ -1,5 +1,7 @@
 import type { TNode } from "@native-html/render";
 
+import { joinLabelParts } from "./joinText";
+
 /** A cell this short, such as "27 min", counts as one word. */
 const MAX_UNWRAPPED_LENGTH = 8;
 
@@ -19,6 +21,16 @@ export function getNodeText(node: TNode): string {
 export function listTableRows(node: TNode): TNode[][] {
   if (node.tagName !== "tr") return node.children.flatMap(listTableRows);
   return [node.children.filter(({ tagName }) => tagName === "th" || tagName === "td")];
+}
+
+function hasLink(node: TNode): boolean {
+  return node.tagName === "a" || node.children.some(hasLink);
+}
+
+/** Names each cell after its column. A row with a link gets no label, which would hide the link. */
+export function formatRowLabel(cells: TNode[], columnNames: string[]): string | undefined {
+  if (cells.some(hasLink)) return undefined;
+  return joinLabelParts(...cells.flatMap((cell, index) => [columnNames[index], getNodeText(cell)]));
 }
 
 /** In em of Inter Bold. React Native cannot measure text before it is laid out. */

@@ -5,11 +5,11 @@ import {
   TNodeChildrenRenderer,
   useContentWidth,
 } from "@native-html/render";
-import { Fragment, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useServices } from "../../context/ServicesContext";
-import { getNodeText, listTableRows, measureColumns } from "../../lib/htmlTable";
+import { formatRowLabel, getNodeText, listTableRows, measureColumns } from "../../lib/htmlTable";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { SPACING } from "../../theme/layout";
 import { TEXT_STYLES } from "../../theme/typography";
@@ -25,6 +25,7 @@ export default function HtmlTable({ tnode }: CustomRendererProps<TBlock>): React
   const fontSize = TEXT_STYLES.bodyMedium.fontSize * useServices().device.getFontScale();
   const rows = listTableRows(tnode);
   const headerCells = rows[0]?.every((cell) => cell.tagName === "th") ? rows[0] : undefined;
+  const columnNames = headerCells?.map(getNodeText) ?? [];
   const columnStyles = measureColumns(rows).map(({ minWidth, maxWidth }) => ({
     width: minWidth * fontSize,
     flexGrow: 1 + maxWidth - minWidth,
@@ -48,14 +49,13 @@ export default function HtmlTable({ tnode }: CustomRendererProps<TBlock>): React
   }
 
   function renderStack(cells: TNode[]): ReactElement {
-    const labels = headerCells?.map(getNodeText) ?? [];
     return (
       <View style={styles.stack}>
         {cells.map((cell, index) => (
           <View key={index}>
-            {labels[index] ? (
+            {columnNames[index] ? (
               <AppText variant="chip" color="textSecondary">
-                {labels[index]}
+                {columnNames[index]}
               </AppText>
             ) : null}
             <TNodeChildrenRenderer tnode={cell} />
@@ -65,15 +65,20 @@ export default function HtmlTable({ tnode }: CustomRendererProps<TBlock>): React
     );
   }
 
+  function renderRow(cells: TNode[], index: number): ReactElement {
+    const label = formatRowLabel(cells, cells === headerCells ? [] : columnNames);
+    return (
+      <View key={index} accessible={label !== undefined} accessibilityLabel={label}>
+        {index > 0 && <Divider />}
+        {isStacked ? renderStack(cells) : renderColumns(cells)}
+      </View>
+    );
+  }
+
   const visibleRows = isStacked ? rows.filter((cells) => cells !== headerCells) : rows;
   return (
     <Card isPadded={false} style={styles.table}>
-      {visibleRows.map((cells, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          {isStacked ? renderStack(cells) : renderColumns(cells)}
-        </Fragment>
-      ))}
+      {visibleRows.map(renderRow)}
     </Card>
   );
 }

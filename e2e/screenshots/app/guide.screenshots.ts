@@ -30,6 +30,10 @@ testWithAndWithoutPhotos("guide", async ({ page, launchApp, captureScreen }) => 
 
 test("tables and maps", async ({ page, launchApp, captureScreen }) => {
   await launchApp({ path: "/guide" });
+  const petsRow = page.getByRole("button", { name: /^(Pets|Evcil hayvanlar), / });
+  await scrollToCenter(petsRow);
+  await captureScreen("guide-info", petsRow);
+
   await clickButton(page, /^(Parking|Otopark)$/);
   await captureScreen("services-parking", page.getByText(/^(Valet parking|Vale hizmeti)$/));
 

@@ -4,6 +4,7 @@ import ArticlePage from "../components/article/ArticlePage";
 import ContentScrollView from "../components/content/ContentScrollView";
 import PageSkeleton from "../components/content/PageSkeleton";
 import PhotoCard from "../components/content/PhotoCard";
+import CityGuideSkeleton from "../components/guide/CityGuideSkeleton";
 import MissingContentView from "../components/status/MissingContentView";
 import AppText from "../components/ui/AppText";
 import DetailHeader from "../components/ui/DetailHeader";
@@ -26,10 +27,15 @@ export default function CityGuideScreen({
   const header = <DetailHeader title={t("guide.cityGuide")} subtitle={t("guide.cityGuideTitle")} />;
 
   if (!state.data || state.data.sections.length === 0) {
+    const skeleton = route.params?.sectionId ? (
+      <PageSkeleton />
+    ) : (
+      <CityGuideSkeleton cardHeight={SECTION_CARD_HEIGHT} />
+    );
     return (
       <Screen>
         {header}
-        <MissingContentView state={state} skeleton={<PageSkeleton />} />
+        <MissingContentView state={state} skeleton={skeleton} />
       </Screen>
     );
   }

@@ -7,6 +7,7 @@ import BusFront from "lucide-react-native/icons/bus-front";
 import Car from "lucide-react-native/icons/car";
 import CarTaxiFront from "lucide-react-native/icons/car-taxi-front";
 import Cigarette from "lucide-react-native/icons/cigarette";
+import FileText from "lucide-react-native/icons/file-text";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Landmark from "lucide-react-native/icons/landmark";
 import Luggage from "lucide-react-native/icons/luggage";
@@ -46,6 +47,7 @@ const ICONS_BY_ARTICLE_ID = new Map([
   ["fast-track-and-buggies", Zap],
   ["customs-allowances", Luggage],
   ["cash-jewellery-and-phones", Banknote],
+  ["flying-with-children", FileText],
   ["baggage-problems", Luggage],
 ]);
 

@@ -13,6 +13,7 @@ export const FONTS = {
 export const TEXT_STYLES = {
   display: { fontFamily: FONTS.black, fontSize: 38, lineHeight: 44, letterSpacing: -1.2 },
   title: { fontFamily: FONTS.black, fontSize: 28, lineHeight: 35, letterSpacing: -0.5 },
+  barTitle: { fontFamily: FONTS.extraBold, fontSize: 19, lineHeight: 24, letterSpacing: -0.1 },
   heading: { fontFamily: FONTS.extraBold, fontSize: 18, lineHeight: 24, letterSpacing: -0.1 },
   field: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 24 },
   rowTitle: { fontFamily: FONTS.extraBold, fontSize: 16, lineHeight: 21 },
@@ -36,6 +37,7 @@ const DEFAULT_MAX_FONT_SCALE = 2;
 const MAX_FONT_SCALES = new Map([
   [TEXT_STYLES.display.fontSize, 1.2],
   [TEXT_STYLES.title.fontSize, 1.25],
+  [TEXT_STYLES.barTitle.fontSize, 1.3],
   [TEXT_STYLES.heading.fontSize, 1.75],
   [TEXT_STYLES.field.fontSize, 1.5],
   [TEXT_STYLES.control.fontSize, 1.3],

@@ -7,8 +7,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { SCRIM_COLORS } from "../../theme/hues";
 import { FADE_DURATION_MS, SCREEN_GUTTER, SPACING } from "../../theme/layout";
-import AppText from "../ui/AppText";
 import BackButton from "../ui/BackButton";
+import BarTitle from "../ui/BarTitle";
 import HeroStatusBar from "./HeroStatusBar";
 
 interface HeroTopBarProps {
@@ -34,11 +34,7 @@ export default function HeroTopBar({ title, hasPhoto, isOpaque }: HeroTopBarProp
       )}
       <Animated.View style={[StyleSheet.absoluteFill, styles.background, fadeStyle]} />
       <BackButton />
-      {isOpaque && (
-        <AppText variant="heading" numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
-      )}
+      {isOpaque && <BarTitle style={styles.title}>{title}</BarTitle>}
     </View>
   );
 }

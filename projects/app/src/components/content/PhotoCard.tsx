@@ -58,7 +58,7 @@ export default function PhotoCard({
         <AppText variant="heading" color="textOnBrand" numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="detailStrong" color="textOnBrand" numberOfLines={2}>
+        <AppText variant="detailStrong" color="textOnBrand" numberOfLines={3}>
           {detail}
         </AppText>
       </PhotoOverlay>

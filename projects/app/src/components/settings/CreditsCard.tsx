@@ -3,13 +3,16 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useLocalization } from "../../i18n/useLocalization";
+import { preventLineBreaks } from "../../lib/joinText";
 import AppText from "../ui/AppText";
 import Caption from "../ui/Caption";
 import Card from "../ui/Card";
 import Divider from "../ui/Divider";
 
+const TERMINAL_SOURCES = TERMINAL_ATTRIBUTION.replaceAll("© ", preventLineBreaks);
+
 const CREDITS = [
-  { name: "terminal", source: `${TERMINAL_ATTRIBUTION} (ODbL)` },
+  { name: "terminal", source: `${TERMINAL_SOURCES} (ODbL)` },
   { name: "airport", source: "mborsetti/airportsdata (MIT)\nOpenTravelData (CC BY 4.0)" },
   { name: "airline", source: "vradarserver/standing-data (CC0)" },
   { name: "logo", source: "soaring-symbols (MIT)" },

@@ -5,6 +5,7 @@ import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import AppText from "./AppText";
 import BackButton from "./BackButton";
+import BarTitle from "./BarTitle";
 
 interface DetailHeaderProps {
   title: string;
@@ -24,9 +25,7 @@ export default function DetailHeader({
     <View style={styles.header}>
       <BackButton />
       <View style={styles.titles}>
-        <AppText role="heading" variant="heading" numberOfLines={1}>
-          {title}
-        </AppText>
+        <BarTitle role="heading">{title}</BarTitle>
         {subtitle !== undefined && (
           <AppText variant={subtitleVariant} color="textSecondary" numberOfLines={1}>
             {subtitle}

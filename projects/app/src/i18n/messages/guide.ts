@@ -23,7 +23,7 @@ export const guide = defineMessages({
     en: "It is no longer in the guide. Another page may cover the topic now.",
     tr: "Bu sayfa artık rehberde yok. Konu başka bir sayfaya taşınmış olabilir.",
   },
-  browse: { en: "Browse the guide", tr: "Rehbere göz at" },
+  browse: { en: "Browse the guide", tr: "Rehberi aç" },
 });
 
 export const infoSummaries = defineMessages({

@@ -1,6 +1,6 @@
 title:
   en: At the airport with children
-  tr: Çocuklarla havalimanında
+  tr: Çocuklarla terminalde
 summary:
   en: Play areas, baby care and pushchairs
   tr: Oyun alanları, bebek bakımı ve pusetler

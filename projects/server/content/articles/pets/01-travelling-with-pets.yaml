@@ -44,8 +44,8 @@ body:
     ülkenin giriş kurallarını erkenden öğrenin. AB ülkeleri için testler ve bekleme süreleri
     yaklaşık dört ayı bulabilir.</p>
     <h2>Türk Hava Yolları'nda</h2>
-    <p>Kedi, köpek ve küçük ötücü kuşlar kabul edilir. Sınırlar Temmuz 2026'ya aittir ve taşıma kabı
-    dahildir.</p>
+    <p>Kedi, köpek ve küçük ötücü kuşlar kabul edilir. Sınırlar Temmuz 2026'ya aittir ve taşıma
+    kabını da kapsar.</p>
     <table>
       <thead><tr><th>Yer</th><th>Ağırlık</th><th>Boyut (cm)</th></tr></thead>
       <tbody>

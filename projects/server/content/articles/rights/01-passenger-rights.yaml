@@ -89,7 +89,7 @@ body:
         <tr><td>3.500 km üzeri</td><td>600 €</td><td>4 sa</td></tr>
       </tbody>
     </table>
-    <p>Tutarlar Temmuz 2026 itibarıyladır. Başka bir uçuşa aktarılırsanız ve varıştaki gecikme süre
+    <p>Tutarlar Temmuz 2026'ya aittir. Başka bir uçuşa aktarılırsanız ve varıştaki gecikme süre
     sınırını aşmazsa tazminat yarıya indirilebilir. Türk lirasıyla ödemede, ödeme günündeki Merkez
     Bankası satış kuru esas alınır.</p>
     <p>Kötü hava koşulları, doğal afet, güvenlik riski veya grev gibi olağanüstü hâllerde tazminat
@@ -106,7 +106,7 @@ body:
     </table>
     <p>Ayrıca iki telefon görüşmesi veya mesaj, konaklama gerekiyorsa otel ve ulaşım hakkınız
     vardır.</p>
-    <h2>Alt sınıfta uçurulduysanız</h2>
+    <h2>Alt sınıfa alındıysanız</h2>
     <p>Ücret farkına ek olarak bilet bedelinin 1.500 km'ye kadar %30'u, 3.500 km'ye kadar %50'si,
     daha uzun uçuşlarda %75'i iade edilir.</p>
     <h2>AB ve Birleşik Krallık kuralları</h2>

@@ -16,8 +16,8 @@ export const flightList = defineMessages({
   showAllEarlier: { en: "Show all earlier flights", tr: "Önceki tüm uçuşları göster" },
   emptyTitle: { en: "No flights listed", tr: "Listelenen uçuş yok" },
   emptyMessage: {
-    en: "The airport hasn’t published these flights yet. Try again in a few minutes.",
-    tr: "Havalimanı bu uçuşları henüz yayımlamadı. Birkaç dakika sonra tekrar deneyin.",
+    en: "These flights aren’t published yet. Try again shortly.",
+    tr: "Bu uçuşlar henüz yayımlanmadı. Birazdan tekrar deneyin.",
   },
   refresh: { en: "Refresh", tr: "Yenile" },
   noResultsTitle: { en: "No flights found", tr: "Uçuş bulunamadı" },

@@ -14,9 +14,9 @@ export const UNREACHABLE_RESULT = {
 } satisfies ApiResult<never>;
 
 /** Calls a server action from the browser. A failed request gives a result instead of throwing. */
-export async function callAction<Data>(
-  action: () => Promise<ApiResult<Data>>,
-): Promise<ApiResult<Data>> {
+export async function callAction<Result extends ApiResult<unknown>>(
+  action: () => Promise<Result>,
+): Promise<Result | { data: null; error: ApiError }> {
   try {
     return await action();
   } catch (error) {

@@ -1,6 +1,6 @@
 import "server-only";
 
-import { staffErrorResponseSchema } from "@leylek/shared/staff";
+import { IDEMPOTENCY_KEY_HEADER, staffErrorResponseSchema } from "@leylek/shared/staff";
 import { refresh } from "next/cache";
 import { cookies } from "next/headers";
 import { notFound, redirect } from "next/navigation";
@@ -10,10 +10,12 @@ import { fetchApi } from "./api";
 import { type ApiResult, UNREACHABLE_RESULT } from "./api-result";
 import { parseConfig } from "./config";
 import { SIGN_IN_PATH } from "./portal-paths";
+import type { SaveResult, SaveTarget } from "./save-target";
 
 interface StaffRequest {
   method?: "POST" | "PUT" | "DELETE";
   path: string;
+  headers?: Record<string, string>;
   /** A Blob is sent as bytes, and anything else as JSON. */
   body?: object;
 }
@@ -23,6 +25,7 @@ export async function fetchStaffApi(request: StaffRequest): Promise<ApiResult<Re
   const { method = "GET", path, body } = request;
   const isFile = body instanceof Blob;
   const headers = {
+    ...request.headers,
     cookie: (await cookies()).toString(),
     origin: parseConfig(process.env).webOrigin,
     "content-type": isFile ? "application/octet-stream" : "application/json",
@@ -73,12 +76,31 @@ export function getRecordPath(collection: string, id: string): string {
   return `/staff/${collection}/${encodeURIComponent(id)}`;
 }
 
-/** Creates the record when `id` is null. */
-export function saveStaffRecord<Data>(
-  { collection, id, body }: { collection: string; id: string | null; body: object },
+/**
+ * Creates or updates `target`. An earlier attempt whose response was lost may have created a new
+ * record already, and `body` is then saved as an update, which keeps what was typed since.
+ */
+export async function saveStaffRecord<Data>(
+  {
+    collection,
+    target,
+    body,
+  }: { collection: string; target: SaveTarget; body: { version: number } },
   schema: z.ZodType<Data>,
-): Promise<ApiResult<Data>> {
-  return id === null
-    ? writeStaffData({ method: "POST", path: `/staff/${collection}`, body }, schema)
-    : writeStaffData({ method: "PUT", path: getRecordPath(collection, id), body }, schema);
+): Promise<SaveResult<Data>> {
+  const update: StaffRequest = { method: "PUT", path: getRecordPath(collection, target.id), body };
+  if (!target.isNew) return writeStaffData(update, schema);
+
+  const { data: response, error } = await fetchStaffApi({
+    method: "POST",
+    path: `/staff/${collection}`,
+    headers: { [IDEMPOTENCY_KEY_HEADER]: target.id },
+    body,
+  });
+  if (error) return { data: null, error };
+  const createdRecord = schema.parse(await response.json());
+  const isRepeatedCreate = response.status !== 201;
+  if (isRepeatedCreate) return { ...(await writeStaffData(update, schema)), createdRecord };
+  refresh();
+  return { data: createdRecord, error: null };
 }

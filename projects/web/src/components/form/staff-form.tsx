@@ -5,8 +5,9 @@ import { type FieldValues, FormProvider, get, set, useForm } from "react-hook-fo
 import { toast } from "sonner";
 import type * as z from "zod";
 
-import { type ApiError, type ApiResult, callAction } from "@/lib/api-result";
+import { type ApiError, callAction } from "@/lib/api-result";
 import { getValuePaths, mergeEdits } from "@/lib/merge-edits";
+import type { SaveResult } from "@/lib/save-target";
 
 import { type Conflict, type ConflictChoice, FieldConflict } from "./field-conflict";
 import { SaveBar } from "./save-bar";
@@ -17,7 +18,7 @@ interface StaffFormProps<Input, Saved> {
   schema: z.ZodType<Input, FieldValues>;
   /** The record as the page last loaded it. A later value never replaces typed text. */
   storedValues: FieldValues;
-  saveAction: (input: Input) => Promise<ApiResult<Saved>>;
+  saveAction: (input: Input) => Promise<SaveResult<Saved>>;
   /** Without it, the form stays open after a save. */
   getPathAfterSave?: (saved: Saved) => string;
   submitLabel?: string;
@@ -41,6 +42,8 @@ export function StaffForm<Input, Saved extends FieldValues>({
   const { defaultValues = {}, errors, isDirty, isReady } = form.formState;
   const [saveError, setSaveError] = useState<ApiError | null>(null);
   const [conflicts, setConflicts] = useState<Conflict[]>([]);
+  // The page of a new record cannot load it, so an edit conflict is merged with this instead.
+  const [createdRecord, setCreatedRecord] = useState<Saved>();
   // The transition also spans the page refresh that follows a save or an edit conflict.
   const [isSaving, startSaving] = useTransition();
   const [isUploading, startUpload] = useTransition();
@@ -55,15 +58,10 @@ export function StaffForm<Input, Saved extends FieldValues>({
   }
 
   function mergeStoredValues(): void {
-    const { values, conflictPaths } = mergeEdits(defaultValues, form.getValues(), storedValues);
-    setConflicts(
-      conflictPaths.map((path) => ({
-        path,
-        baseRecord: defaultValues,
-        storedRecord: storedValues,
-      })),
-    );
-    loadRecord(storedValues, values);
+    const storedRecord = createdRecord ?? storedValues;
+    const { values, conflictPaths } = mergeEdits(defaultValues, form.getValues(), storedRecord);
+    setConflicts(conflictPaths.map((path) => ({ path, baseRecord: defaultValues, storedRecord })));
+    loadRecord(storedRecord, values);
   }
 
   function resolveConflict(conflict: Conflict, choice: ConflictChoice): void {
@@ -79,9 +77,10 @@ export function StaffForm<Input, Saved extends FieldValues>({
 
   async function saveInput(input: Input): Promise<void> {
     const submittedValues = structuredClone(form.getValues());
-    const result = await callAction(() => saveAction(input));
+    const result: SaveResult<Saved> = await callAction(() => saveAction(input));
     if (result.error) {
       setSaveError(result.error);
+      setCreatedRecord(result.createdRecord);
       for (const [name, message] of Object.entries(result.error.fieldErrors ?? {})) {
         form.setError(name, { message }, { shouldFocus: true });
       }

@@ -1,14 +1,15 @@
 "use server";
 
-import { type AdInput, type StaffAd, staffAdSchema } from "@leylek/shared/staff";
+import { type AdUpdate, type StaffAd, staffAdSchema } from "@leylek/shared/staff";
 import { redirect } from "next/navigation";
 import * as z from "zod";
 
 import type { ApiResult } from "@/lib/api-result";
+import type { SaveResult, SaveTarget } from "@/lib/save-target";
 import { getRecordPath, saveStaffRecord, writeStaffData } from "@/lib/staff-api";
 
-export async function saveAd(id: string | null, input: AdInput): Promise<ApiResult<StaffAd>> {
-  return saveStaffRecord({ collection: "ads", id, body: input }, staffAdSchema);
+export async function saveAd(target: SaveTarget, input: AdUpdate): Promise<SaveResult<StaffAd>> {
+  return saveStaffRecord({ collection: "ads", target, body: input }, staffAdSchema);
 }
 
 export async function deleteAd(id: string, version: number): Promise<ApiResult<never>> {

@@ -1,18 +1,21 @@
 "use client";
 
 import { AD_CREATIVE_SIZE } from "@leylek/shared";
-import { adInputSchema, adUpdateSchema, type StaffAd } from "@leylek/shared/staff";
+import { adUpdateSchema, type StaffAd } from "@leylek/shared/staff";
 import type { ReactElement } from "react";
 
 import { SelectField } from "@/components/form/choice-fields";
 import { ImageField } from "@/components/form/image-field";
 import { StaffForm } from "@/components/form/staff-form";
 import { DateTimeField, TextField } from "@/components/form/text-fields";
+import { useSaveTarget } from "@/components/form/use-save-target";
 import { SectionCard } from "@/components/portal/section-card";
+import { INITIAL_VERSION } from "@/lib/save-target";
 
 import { saveAd } from "./actions";
 
 const EMPTY_AD = {
+  version: INITIAL_VERSION,
   creativeFileName: "",
   altText: "",
   linkUrl: "",
@@ -24,11 +27,12 @@ const EMPTY_AD = {
 /** Creates an ad when `ad` is absent. */
 export function AdForm({ ad }: { ad?: StaffAd }): ReactElement {
   const { width, height } = AD_CREATIVE_SIZE;
+  const target = useSaveTarget(ad);
   return (
     <StaffForm
-      schema={ad ? adUpdateSchema : adInputSchema}
+      schema={adUpdateSchema}
       storedValues={ad ?? EMPTY_AD}
-      saveAction={(input) => saveAd(ad?.id ?? null, input)}
+      saveAction={(input) => saveAd(target, input)}
       getPathAfterSave={ad ? undefined : () => "/portal/ads"}
       submitLabel={ad ? "Save" : "Publish"}
     >

@@ -1,13 +1,13 @@
 "use server";
 
-import { type ArticleInput, type StaffArticle, staffArticleSchema } from "@leylek/shared/staff";
+import { type ArticleUpdate, type StaffArticle, staffArticleSchema } from "@leylek/shared/staff";
 
-import type { ApiResult } from "@/lib/api-result";
+import type { SaveResult, SaveTarget } from "@/lib/save-target";
 import { saveStaffRecord } from "@/lib/staff-api";
 
 export async function saveArticle(
-  id: string | null,
-  input: ArticleInput,
-): Promise<ApiResult<StaffArticle>> {
-  return saveStaffRecord({ collection: "articles", id, body: input }, staffArticleSchema);
+  target: SaveTarget,
+  input: ArticleUpdate,
+): Promise<SaveResult<StaffArticle>> {
+  return saveStaffRecord({ collection: "articles", target, body: input }, staffArticleSchema);
 }

@@ -1,19 +1,22 @@
 "use client";
 
 import { ARTICLE_SECTION_LABELS, articleSectionSchema } from "@leylek/shared";
-import { articleInputSchema, articleUpdateSchema, type StaffArticle } from "@leylek/shared/staff";
+import { articleUpdateSchema, type StaffArticle } from "@leylek/shared/staff";
 import type { ReactElement } from "react";
 
 import { CheckboxField, SelectField } from "@/components/form/choice-fields";
 import { PageSections } from "@/components/form/page-sections";
 import { StaffForm } from "@/components/form/staff-form";
 import { NumberField } from "@/components/form/text-fields";
+import { useSaveTarget } from "@/components/form/use-save-target";
 import { SectionCard } from "@/components/portal/section-card";
 import { getEditPath } from "@/lib/portal-paths";
+import { INITIAL_VERSION } from "@/lib/save-target";
 
 import { saveArticle } from "./actions";
 
 const EMPTY_ARTICLE = {
+  version: INITIAL_VERSION,
   section: "",
   sortOrder: 99,
   isHidden: false,
@@ -26,11 +29,12 @@ const EMPTY_ARTICLE = {
 
 /** Creates an article when `article` is absent. */
 export function ArticleForm({ article }: { article?: StaffArticle }): ReactElement {
+  const target = useSaveTarget(article);
   return (
     <StaffForm
-      schema={article ? articleUpdateSchema : articleInputSchema}
+      schema={articleUpdateSchema}
       storedValues={article ?? EMPTY_ARTICLE}
-      saveAction={(input) => saveArticle(article?.id ?? null, input)}
+      saveAction={(input) => saveArticle(target, input)}
       getPathAfterSave={article ? undefined : ({ id }) => getEditPath("articles", id)}
     >
       <SectionCard title="Listing">

@@ -10,16 +10,14 @@ import {
 } from "@leylek/shared/staff";
 
 import type { ApiResult } from "@/lib/api-result";
-import { saveStaffRecord, writeStaffData } from "@/lib/staff-api";
+import { getRecordPath, writeStaffData } from "@/lib/staff-api";
 
 export async function saveCityGuideSection(
   id: string,
   input: CityGuideSectionUpdate,
 ): Promise<ApiResult<StaffCityGuideSection>> {
-  return saveStaffRecord(
-    { collection: "city-guide/sections", id, body: input },
-    staffCityGuideSectionSchema,
-  );
+  const path = getRecordPath("city-guide/sections", id);
+  return writeStaffData({ method: "PUT", path, body: input }, staffCityGuideSectionSchema);
 }
 
 export async function saveAttribution(

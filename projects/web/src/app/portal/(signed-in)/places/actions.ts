@@ -6,20 +6,21 @@ import {
   placeImportPreviewSchema,
   type PlaceImportResult,
   placeImportResultSchema,
-  type PlaceInput,
+  type PlaceUpdate,
   type StaffPlace,
   staffPlaceSchema,
 } from "@leylek/shared/staff";
 import * as z from "zod";
 
 import type { ApiResult } from "@/lib/api-result";
+import type { SaveResult, SaveTarget } from "@/lib/save-target";
 import { fetchStaffData, saveStaffRecord, writeStaffData } from "@/lib/staff-api";
 
 export async function savePlace(
-  id: string | null,
-  input: PlaceInput,
-): Promise<ApiResult<StaffPlace>> {
-  return saveStaffRecord({ collection: "places", id, body: input }, staffPlaceSchema);
+  target: SaveTarget,
+  input: PlaceUpdate,
+): Promise<SaveResult<StaffPlace>> {
+  return saveStaffRecord({ collection: "places", target, body: input }, staffPlaceSchema);
 }
 
 export async function saveFeaturedOrder(

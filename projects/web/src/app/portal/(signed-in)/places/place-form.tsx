@@ -6,21 +6,24 @@ import {
   PLACE_TYPE_LABELS,
   placeTypeSchema,
 } from "@leylek/shared";
-import { placeInputSchema, placeUpdateSchema, type StaffPlace } from "@leylek/shared/staff";
+import { placeUpdateSchema, type StaffPlace } from "@leylek/shared/staff";
 import type { ReactElement } from "react";
 
 import { CheckboxField, SelectField } from "@/components/form/choice-fields";
 import { PhotosSection } from "@/components/form/photos-section";
 import { StaffForm } from "@/components/form/staff-form";
 import { LocalizedFields, TextAreaField } from "@/components/form/text-fields";
+import { useSaveTarget } from "@/components/form/use-save-target";
 import { SectionCard } from "@/components/portal/section-card";
 import { getEditPath } from "@/lib/portal-paths";
+import { INITIAL_VERSION } from "@/lib/save-target";
 
 import { savePlace } from "./actions";
 import { HoursSection } from "./hours-section";
 import { LocationSection } from "./location-section";
 
 const EMPTY_PLACE = {
+  version: INITIAL_VERSION,
   name: { en: "", tr: "" },
   description: { en: "", tr: "" },
   category: "",
@@ -37,11 +40,12 @@ const EMPTY_PLACE = {
 
 /** Creates a place when `place` is absent. */
 export function PlaceForm({ place }: { place?: StaffPlace }): ReactElement {
+  const target = useSaveTarget(place);
   return (
     <StaffForm
-      schema={place ? placeUpdateSchema : placeInputSchema}
+      schema={placeUpdateSchema}
       storedValues={place ?? EMPTY_PLACE}
-      saveAction={(input) => savePlace(place?.id ?? null, input)}
+      saveAction={(input) => savePlace(target, input)}
       getPathAfterSave={place ? undefined : ({ id }) => getEditPath("places", id)}
     >
       <div className="grid gap-4 lg:grid-cols-[1fr_26rem]">

@@ -37,7 +37,7 @@ export default {
   },
   headers: () => [{ source: "/:path*", headers: SECURITY_HEADERS }],
   redirects: () => [
-    { source: "/", destination: "/portal/status", permanent: false },
+    { source: "/:language(en|tr)/flights", destination: "/:language", permanent: false },
     { source: "/portal", destination: "/portal/status", permanent: false },
   ],
 } satisfies NextConfig;

@@ -1,8 +1,7 @@
-import { languageSchema } from "@leylek/shared";
-import Negotiator from "negotiator";
 import { redirect } from "next/navigation";
 
+import { getPreferredLanguage } from "@/lib/preferred-language";
+
 export function GET(request: Request): never {
-  const negotiator = new Negotiator({ headers: Object.fromEntries(request.headers) });
-  redirect(`/${negotiator.language(languageSchema.options) ?? "en"}/privacy`);
+  redirect(`/${getPreferredLanguage(request)}/privacy`);
 }

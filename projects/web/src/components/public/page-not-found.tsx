@@ -2,6 +2,7 @@ import { MapPinOff } from "lucide-react";
 import type { ReactElement } from "react";
 
 import { Brand } from "@/components/ui/brand";
+import { getButtonClassName } from "@/components/ui/button";
 import { StateMessage } from "@/components/ui/state-message";
 
 /** In both languages, since an unknown path names none. */
@@ -21,7 +22,13 @@ export function PageNotFound(): ReactElement {
             </span>
           </>
         }
-      />
+      >
+        <a href="/" className={getButtonClassName()}>
+          <span>
+            Home · <span lang="tr">Ana sayfa</span>
+          </span>
+        </a>
+      </StateMessage>
     </main>
   );
 }

@@ -13,11 +13,20 @@ interface PublicPageProps {
   /** The path of the page after its language segment. */
   path: string;
   isWide?: boolean;
+  /** Follow the link to the privacy policy. */
+  footerLinks?: { href: string; label: string }[];
   children: ReactNode;
 }
 
-export function PublicPage({ language, path, isWide, children }: PublicPageProps): ReactElement {
+export function PublicPage({
+  language,
+  path,
+  isWide,
+  footerLinks = [],
+  children,
+}: PublicPageProps): ReactElement {
   const messages = MESSAGES[language];
+  const privacyLink = { href: `/${language}/privacy`, label: messages.privacy };
   return (
     <div
       className={clsx(
@@ -43,10 +52,12 @@ export function PublicPage({ language, path, isWide, children }: PublicPageProps
       </header>
       <main className="flex flex-1 flex-col gap-2.5">{children}</main>
       <footer className="pt-1 pb-5 text-center text-xs text-secondary">
-        <a href={`/${language}/privacy`} className="inline-block p-3.5 font-bold underline">
-          {messages.privacy}
-        </a>
-        <p>{messages.independence}</p>
+        {[privacyLink, ...footerLinks].map(({ href, label }) => (
+          <a key={href} href={href} className="inline-block p-3.5 font-bold underline">
+            {label}
+          </a>
+        ))}
+        <p className="text-balance">{messages.independence}</p>
       </footer>
     </div>
   );

@@ -2,6 +2,7 @@ import type { Metadata } from "next";
 import type { ReactElement } from "react";
 
 import { PublicPage } from "@/components/public/public-page";
+import { IconTile } from "@/components/ui/icon-tile";
 import { parseLanguageSegment } from "@/lib/language";
 
 import { PRIVACY_POLICY } from "./privacy-policy";
@@ -26,12 +27,10 @@ export default async function PrivacyPage({ params }: PrivacyPageProps): Promise
         <p className="text-lg/snug font-medium">{summary[language]}</p>
         <p className="text-detail text-secondary">{revision[language]}</p>
       </div>
-      {sections.map(({ icon: Icon, heading, paragraphs }) => (
+      {sections.map(({ icon, heading, paragraphs }) => (
         <section key={heading.en} className="card space-y-3 p-4 sm:p-5">
           <h2 className="flex items-center gap-3 text-heading">
-            <span className="grid size-9 shrink-0 place-items-center rounded-xl bg-accent-tint text-accent">
-              <Icon size={18} />
-            </span>
+            <IconTile icon={icon} />
             {heading[language]}
           </h2>
           {paragraphs.map((paragraph) => (

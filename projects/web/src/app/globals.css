@@ -100,7 +100,7 @@
   }
 
   .control {
-    @apply min-h-11 w-full min-w-0 rounded-xl border border-control-border bg-surface px-3 py-2 -outline-offset-1 placeholder:text-secondary aria-invalid:border-danger;
+    @apply min-h-11 w-full min-w-0 rounded-xl border border-control-border bg-surface px-3 py-2 text-ellipsis -outline-offset-1 placeholder:text-secondary aria-invalid:border-danger aria-invalid:outline-danger;
   }
 
   .brand-gradient {

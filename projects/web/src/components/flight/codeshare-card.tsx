@@ -24,13 +24,13 @@ export function CodeshareCard({
   return (
     <section className="card p-4">
       <h2 className="caption">{MESSAGES[language].codeshares}</h2>
-      <ul className="mt-2 grid grid-cols-2 gap-3">
+      <ul className="mt-2 grid grid-cols-[repeat(auto-fill,minmax(9rem,1fr))] gap-3">
         {carriers.map(({ flightNumber, airlineName, logoUrl }) => (
           <li key={flightNumber} className="flex items-center gap-2">
             <AirlineLogo source={logoUrl} />
             <div className="min-w-0">
               <p className="leading-tight font-extrabold">{flightNumber}</p>
-              <p className="truncate text-detail text-secondary">{airlineName}</p>
+              <p className="text-detail wrap-anywhere text-secondary">{airlineName}</p>
             </div>
           </li>
         ))}

@@ -61,12 +61,12 @@ export function FlightDetails(props: FlightDetailsProps): ReactElement {
 
       {hasRefreshFailed && (
         <Notice tone="danger" icon={WifiOff} title={messages.refreshFailed}>
-          {lastUpdated}
+          <span className="inline-block">{lastUpdated}</span>
         </Notice>
       )}
       {!hasRefreshFailed && isFlightDataStale(feedCheckedAt, now) && (
         <Notice tone="warning" icon={Clock} title={messages.stale}>
-          {lastUpdated}
+          <span className="inline-block">{lastUpdated}</span>
         </Notice>
       )}
       {value && previousValue && phase.kind !== "departed" && (
@@ -76,6 +76,11 @@ export function FlightDetails(props: FlightDetailsProps): ReactElement {
       )}
 
       <SummaryCard flight={flight} phase={phase} now={now} language={language} />
+      {flight.status === "cancelled" && (
+        <Notice tone="danger" title={messages.cancelledTitle}>
+          {messages.cancelledMessage}
+        </Notice>
+      )}
       <GateRouteCard gate={flight.gate} phase={phase} language={language} />
       {phase.kind !== "no_recent_update" && <PickupCard flight={flight} language={language} />}
       <CodeshareCard flight={flight} shownNumber={carrier.flightNumber} language={language} />

@@ -14,7 +14,9 @@ export function FlightSkeleton({ label }: { label: string }): ReactElement {
         <Skeleton className="h-16 w-16" />
         <Skeleton className="col-span-2 h-6" />
       </div>
-      <Skeleton className="h-52" />
+      <div className="card p-1">
+        <Skeleton className="h-50 rounded-xl" />
+      </div>
     </div>
   );
 }

@@ -81,8 +81,14 @@ export function GateRouteCard({ gate, phase, language }: GateRouteCardProps): Re
         <Footprints size={18} />
         <p>
           <strong>{messages.formatWalk(formatMinuteRange(walkDuration, language))}</strong>
-          {phase.gateDeadline &&
-            ` · ${messages.formatGateDeadline(formatAirportTime(phase.gateDeadline))}`}
+          {phase.gateDeadline && (
+            <>
+              {" · "}
+              <span className="inline-block">
+                {messages.formatGateDeadline(formatAirportTime(phase.gateDeadline))}
+              </span>
+            </>
+          )}
           {route.gate.name === null && (
             <span className="block text-detail text-secondary">
               {messages.formatPierOnly(route.gate.pier)}

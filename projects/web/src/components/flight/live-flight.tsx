@@ -6,7 +6,7 @@ import { SearchX, WifiOff } from "lucide-react";
 import { type ReactElement, useState } from "react";
 
 import { MESSAGES } from "@/components/public/messages";
-import { Button } from "@/components/ui/button";
+import { Button, getButtonClassName } from "@/components/ui/button";
 import { StateMessage } from "@/components/ui/state-message";
 import type { FlightSnapshot } from "@/lib/flight-snapshot";
 
@@ -75,7 +75,11 @@ function PolledFlight(props: LiveFlightProps): ReactElement {
         titleTag="h1"
         title={messages.notFoundTitle}
         message={messages.notFoundMessage}
-      />
+      >
+        <a href="leylek://flights" className={getButtonClassName("primary")}>
+          {messages.searchInApp}
+        </a>
+      </StateMessage>
     );
   }
   if (!isFetched) return <FlightSkeleton label={messages.loading} />;

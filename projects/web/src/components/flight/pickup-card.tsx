@@ -9,6 +9,7 @@ import { DoorOpen } from "lucide-react";
 import type { ReactElement } from "react";
 
 import { MESSAGES } from "@/components/public/messages";
+import { IconTile } from "@/components/ui/icon-tile";
 
 interface PickupCardProps {
   flight: Flight;
@@ -22,9 +23,7 @@ export function PickupCard({ flight, language }: PickupCardProps): ReactElement 
   const messages = MESSAGES[language];
   return (
     <section className="card flex gap-3 p-4">
-      <span className="grid size-10 shrink-0 place-items-center rounded-xl bg-accent-tint text-accent">
-        <DoorOpen size={20} />
-      </span>
+      <IconTile icon={DoorOpen} />
       <div className="space-y-0.5">
         <h2 className="caption">{messages.pickup}</h2>
         <p className="text-title tabular-nums">

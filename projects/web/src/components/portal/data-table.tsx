@@ -2,6 +2,12 @@ import { clsx } from "clsx";
 import Link from "next/link";
 import type { Key, ReactElement, ReactNode } from "react";
 
+// On a phone, a row is a grid of two columns, and each cell but the first repeats its header.
+const PHONE_ROW_CLASS_NAME =
+  "grid-cols-2 gap-x-4 gap-y-2.5 p-4 max-sm:grid max-sm:first:border-t-0";
+const PHONE_CELL_CLASS_NAME =
+  "first:col-span-2 last:even:col-span-2 max-sm:w-auto max-sm:min-w-0 max-sm:p-0 max-sm:text-left";
+
 export interface Column<Row> {
   header: string;
   renderCell: (row: Row) => ReactNode;
@@ -26,8 +32,8 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
   return (
     <div className="card overflow-hidden">
       <div className="relative overflow-x-auto">
-        <table aria-label={label} className="w-full min-w-2xl text-left text-sm">
-          <thead className="bg-surface-variant/60">
+        <table aria-label={label} className="w-full text-left text-sm sm:min-w-2xl">
+          <thead className="bg-surface-variant/60 max-sm:hidden">
             <tr>
               {columns.map(({ header, className }) => (
                 <th key={header} scope="col" className={clsx("caption px-5 py-3", className)}>
@@ -38,9 +44,19 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
           </thead>
           <tbody>
             {rows.map((row) => (
-              <tr key={getRowKey(row)} className="border-t has-[a:hover]:bg-surface-variant/60">
-                {columns.map(({ header, renderCell, className }) => (
-                  <td key={header} className={clsx("px-5 py-2.5", className)}>
+              <tr
+                key={getRowKey(row)}
+                className={clsx(
+                  "border-t has-[a:hover]:bg-surface-variant/60",
+                  PHONE_ROW_CLASS_NAME,
+                )}
+              >
+                {columns.map(({ header, renderCell, className }, index) => (
+                  <td
+                    key={header}
+                    className={clsx("px-5 py-2.5", PHONE_CELL_CLASS_NAME, className)}
+                  >
+                    {index > 0 && <div className="caption mb-0.5 sm:hidden">{header}</div>}
                     {renderCell(row)}
                   </td>
                 ))}

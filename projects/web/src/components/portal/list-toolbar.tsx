@@ -29,7 +29,7 @@ export function ListToolbar({ query, searchLabel, filters = [] }: ListToolbarPro
 
   return (
     <search className="flex flex-wrap items-center gap-2">
-      <div className="relative mr-1 w-full sm:w-80">
+      <div className="relative w-full sm:mr-1 sm:w-80">
         <span className="pointer-events-none absolute top-3.25 left-3 text-secondary">
           {isPending ? <LoaderCircle size={18} className="animate-spin" /> : <Search size={18} />}
         </span>

@@ -27,7 +27,7 @@ export function createPageColumns(
     },
     {
       header: "Languages",
-      className: "whitespace-nowrap text-secondary",
+      className: "whitespace-nowrap text-secondary max-sm:hidden",
       renderCell: ({ body }) =>
         body.en && body.tr ? (
           "English, Turkish"
@@ -37,7 +37,7 @@ export function createPageColumns(
     },
     {
       header: "Updated",
-      className: "whitespace-nowrap text-secondary",
+      className: "whitespace-nowrap text-secondary max-sm:hidden",
       renderCell: ({ updatedAt }) => formatDate(updatedAt),
     },
   ];

@@ -49,11 +49,20 @@ export function StatusSkeleton(): ReactElement {
   return (
     <PageSkeleton>
       <div className="grid gap-4 sm:grid-cols-3">
-        {range(6).map((index) => (
+        {range(3).map((index) => (
           <div key={index} className="card space-y-4 p-5">
             <Skeleton className="h-9 w-32" />
             <Skeleton className="h-8 w-24" />
             <Skeleton className="h-4 w-40" />
+          </div>
+        ))}
+      </div>
+      <div className="grid gap-4 md:grid-cols-2">
+        {range(2).map((index) => (
+          <div key={index} className="card space-y-3 p-6">
+            <Skeleton className="h-6 w-28" />
+            <Skeleton className="h-4 w-2/3" />
+            <Skeleton className="h-18" />
           </div>
         ))}
       </div>

@@ -27,6 +27,9 @@ const en = {
   notFoundTitle: "Flight not found",
   notFoundMessage:
     "Flights are kept for two days. Ask for a new link, or search in the Leylek app.",
+  searchInApp: "Search in Leylek",
+  cancelledTitle: "This flight is cancelled.",
+  cancelledMessage: "Ask the airline about another flight or a refund.",
   departureSteps: ["Check-in", "Go to gate", "Boarding", "Departed"],
   formatCountdown: {
     departure: (duration: string) => `Departs in ${duration}`,
@@ -74,6 +77,9 @@ const tr: typeof en = {
   notFoundTitle: "Uçuş bulunamadı",
   notFoundMessage:
     "Uçuşlar iki gün saklanır. Yeni bir bağlantı isteyin veya Leylek uygulamasında arayın.",
+  searchInApp: "Leylek’te ara",
+  cancelledTitle: "Bu uçuş iptal edildi.",
+  cancelledMessage: "Başka bir uçuş veya iade için havayoluna başvurun.",
   departureSteps: ["Check-in", "Kapı", "Biniş", "Kalkış"],
   formatCountdown: {
     departure: (duration) => `Kalkışa ${duration}`,

@@ -35,7 +35,7 @@ const COLUMNS: Column<StaffAd>[] = [
             src={getMediaPath(creativeFileName)}
             alt=""
             loading="lazy"
-            className="h-12 w-48 shrink-0 rounded-lg"
+            className="aspect-4/1 w-28 shrink-0 rounded-lg sm:w-48"
           />
         }
         text={altText}

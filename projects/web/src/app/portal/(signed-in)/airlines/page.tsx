@@ -33,8 +33,8 @@ const COLUMNS: Column<StaffAirline>[] = [
       />
     ),
   },
-  { header: "IATA", renderCell: ({ iataCode }) => iataCode ?? "–" },
-  { header: "ICAO", renderCell: ({ icaoCode }) => icaoCode ?? "–" },
+  { header: "IATA", className: "max-sm:hidden", renderCell: ({ iataCode }) => iataCode ?? "–" },
+  { header: "ICAO", className: "max-sm:hidden", renderCell: ({ icaoCode }) => icaoCode ?? "–" },
   {
     header: "Logo",
     renderCell: ({ hasLogo }) =>

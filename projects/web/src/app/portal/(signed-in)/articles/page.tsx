@@ -32,9 +32,12 @@ function isFilterMatch(article: StaffArticle, filter: string): boolean {
   return true;
 }
 
+const PAGE_COLUMNS = createPageColumns("articles");
+
 const COLUMNS: Column<StaffArticle>[] = [
-  ...createPageColumns("articles"),
+  ...PAGE_COLUMNS.slice(0, 1),
   { header: "Section", renderCell: ({ section }) => ARTICLE_SECTION_LABELS[section].en },
+  ...PAGE_COLUMNS.slice(1),
   { header: "In the app", renderCell: ({ isHidden }) => <VisibilityChip isHidden={isHidden} /> },
 ];
 

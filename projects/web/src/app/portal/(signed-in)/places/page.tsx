@@ -70,10 +70,10 @@ const COLUMNS: Column<StaffPlace>[] = [
       />
     ),
   },
-  { header: "Hours", className: "whitespace-nowrap", renderCell: describeHours },
+  { header: "Hours", className: "whitespace-nowrap max-sm:hidden", renderCell: describeHours },
   {
     header: "Updated",
-    className: "whitespace-nowrap text-secondary",
+    className: "whitespace-nowrap text-secondary max-sm:hidden",
     renderCell: ({ updatedAt }) => formatDate(updatedAt),
   },
   {

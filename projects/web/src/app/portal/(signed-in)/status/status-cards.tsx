@@ -4,6 +4,7 @@ import { CloudSun, type LucideIcon, Plane, RadioTower } from "lucide-react";
 import type { ReactElement, ReactNode } from "react";
 
 import { Chip } from "@/components/ui/chip";
+import { IconTile } from "@/components/ui/icon-tile";
 import { formatCount, formatNumber } from "@/lib/format";
 
 interface Reading {
@@ -36,13 +37,11 @@ interface StatusCardProps extends Reading {
   chip?: ReactNode;
 }
 
-function StatusCard({ icon: Icon, title, chip, value, detail }: StatusCardProps): ReactElement {
+function StatusCard({ icon, title, chip, value, detail }: StatusCardProps): ReactElement {
   return (
     <section aria-label={title} className="card p-4 sm:p-6">
       <div className="flex items-center gap-3">
-        <span className="grid size-9 place-items-center rounded-xl bg-accent-tint text-accent">
-          <Icon size={18} />
-        </span>
+        <IconTile icon={icon} />
         <h2 className="mr-auto font-extrabold">{title}</h2>
         {chip}
       </div>

@@ -17,6 +17,7 @@ const SHEET_COLUMNS = [
   { name: "Floor, Nearest gate", content: "Such as 2 and F7." },
   { name: "Description (EN), Description (TR)", content: "A sentence or two." },
   { name: "Monday to Sunday, or Hours", content: "06:00-22:00, 24h or Closed." },
+  { name: "Opens, Closes", content: "In place of Hours: two times, such as 06:00 and 22:00." },
   { name: "Duty-free, Hidden", content: "Yes or No." },
   { name: "X, Y", content: "Metres east and south of passport control." },
   { name: "Version", content: "From an export. It stops an old sheet from undoing a newer edit." },

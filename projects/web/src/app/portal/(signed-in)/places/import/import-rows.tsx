@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { StateMessage } from "@/components/ui/state-message";
 import { formatCount, formatNumber } from "@/lib/format";
+import { mergeWeekdayChanges } from "@/lib/import-changes";
 
 const BATCH_ROW_COUNT = 100;
 const EMPTY_VALUE = "(empty)";
@@ -29,7 +30,7 @@ function RowDetails({ row }: { row: PlaceImportRow }): ReactElement {
           <dd className="text-danger">{message}</dd>
         </div>
       ))}
-      {row.changes.map(({ column, previousValue, value }) => (
+      {mergeWeekdayChanges(row.changes).map(({ column, previousValue, value }) => (
         <div key={column} className="flex gap-2 rounded-lg bg-surface-variant px-2 py-1">
           <dt className="shrink-0 text-secondary">{column}</dt>
           <dd>
@@ -46,7 +47,12 @@ const COLUMNS: Column<PlaceImportRow>[] = [
   {
     header: "Row",
     className: "w-16 align-baseline text-secondary tabular-nums",
-    renderCell: ({ rowNumber }) => rowNumber,
+    renderCell: ({ rowNumber }) => (
+      <>
+        <span className="sm:hidden">Row </span>
+        {rowNumber}
+      </>
+    ),
   },
   {
     header: "Result",

@@ -1,18 +1,18 @@
 import { expect } from "@playwright/test";
 
-import { chooseFile, getAlert, openForm, saveForm } from "./support/page-actions";
+import { fillAdForm, startNewAd } from "./support/new-records";
+import {
+  chooseFile,
+  getAlertElement,
+  getSaveButton,
+  openForm,
+  saveForm,
+} from "./support/page-actions";
 import { staffTest as test } from "./support/portal-test";
 import { buildImageFile } from "./support/test-files";
 
 async function publishAd(page, altText) {
-  await openForm(page, "/portal/ads/new");
-  await chooseFile(page, "Upload the banner", await buildImageFile(1200, 300));
-  await page.getByRole("img", { name: "The current banner" }).waitFor();
-  await page.getByLabel("What the banner says").fill(altText);
-  await page.getByLabel("Link").fill("https://example.com/offer");
-  await page.getByLabel("Language").selectOption("Turkish");
-  await page.getByLabel("Start").fill("2020-01-01T09:00");
-  await page.getByLabel("End").fill("2099-01-01T18:30");
+  await startNewAd(page, altText);
   await saveForm(page);
 }
 
@@ -36,6 +36,16 @@ test("serves a published ad, in Istanbul time, under a new ETag", async ({
   );
 });
 
+test("publishes a second ad without a page load in between", async ({ page }) => {
+  await publishAd(page, "Sıralı kampanya 1");
+
+  await page.getByRole("link", { name: "New ad" }).click();
+  await fillAdForm(page, "Sıralı kampanya 2");
+  await getSaveButton(page).click();
+
+  await expect(page.getByRole("link", { name: "Sıralı kampanya" })).toHaveCount(2);
+});
+
 test("stops serving a deleted ad", async ({ page, readPublicApi }) => {
   await publishAd(page, "Eski kampanya");
   await page.getByRole("link", { name: "Eski kampanya" }).click();
@@ -53,5 +63,5 @@ test("says why a banner of another shape is refused", async ({ page }) => {
 
   await chooseFile(page, "Upload the banner", await buildImageFile(600, 600));
 
-  await expect(getAlert(page)).toContainText("This image has the wrong shape.");
+  await expect(getAlertElement(page)).toContainText("This image has the wrong shape.");
 });

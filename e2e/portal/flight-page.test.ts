@@ -1,7 +1,7 @@
 import { buildArrivalFeedRow, buildFeedRow } from "@leylek/simulators/feed";
 import { expect } from "@playwright/test";
 
-import { getAlert } from "./support/page-actions";
+import { getAlertElement } from "./support/page-actions";
 import { visitorTest as test } from "./support/portal-test";
 import { getFeedTime, publishFlight } from "./support/test-flights";
 
@@ -80,7 +80,7 @@ test("keeps the gate on screen and says so when a refresh fails", async ({
 
   await context.setOffline(true);
 
-  await refreshUntilVisible(page, getAlert(page).getByText(/^Can’t refresh\. Last updated/));
+  await refreshUntilVisible(page, getAlertElement(page).getByText(/^Can’t refresh\. Last updated/));
   await expect(page.getByRole("definition").last()).toHaveText("A11");
 });
 
@@ -93,7 +93,9 @@ test("warns when the feed was last read more than 5 minutes ago", async ({ page,
 
   await page.goto(`/en/${flightPath}`);
 
-  await expect(getAlert(page)).toHaveText("This may be out of date. Last updated 1 Mar 13:31");
+  await expect(getAlertElement(page)).toHaveText(
+    "This may be out of date. Last updated 1 Mar 13:31",
+  );
 });
 
 test("recovers by itself when the server comes back", async ({ page, backend, apiProxy }) => {

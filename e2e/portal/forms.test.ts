@@ -1,7 +1,13 @@
 import { TEST_LOGIN } from "@leylek/launcher/test-login";
 import { expect } from "@playwright/test";
 
-import { getAlert, getSaveButton, openForm, saveForm, submitSignIn } from "./support/page-actions";
+import {
+  getAlertElement,
+  getSaveButton,
+  openForm,
+  saveForm,
+  submitSignIn,
+} from "./support/page-actions";
 import { staffTest } from "./support/portal-test";
 
 const FORM_PATH = "/portal/places/hafiz-mustafa/edit";
@@ -49,7 +55,7 @@ test("an edit conflict names the other editor and keeps the typed text", async (
 
   await getSaveButton(page).click();
 
-  await expect(getAlert(page)).toContainText("Deniz Yılmaz");
+  await expect(getAlertElement(page)).toContainText("Deniz Yılmaz");
   await expect(page.getByLabel("Description (English)")).toHaveValue(typedText);
 });
 
@@ -117,7 +123,7 @@ test("the typed text is saved after an expired session is renewed", async ({
   await context.clearCookies({ name: "leylek.session_token" });
   await getSaveButton(page).click();
   const newPage = context.waitForEvent("page");
-  await getAlert(page).getByRole("link", { name: "Sign in" }).click();
+  await getAlertElement(page).getByRole("link", { name: "Sign in" }).click();
   const signInPage = await newPage;
   await submitSignIn(signInPage, TEST_LOGIN);
   await signInPage.waitForURL("/portal/status");
@@ -132,7 +138,7 @@ test("an unreachable server keeps the typed text", async ({ page, typedText, api
 
   await getSaveButton(page).click();
 
-  await expect(getAlert(page)).toContainText("The server can’t be reached.");
+  await expect(getAlertElement(page)).toContainText("The server can’t be reached.");
   await expect(page.getByLabel("Description (English)")).toHaveValue(typedText);
 });
 
@@ -141,18 +147,18 @@ test("an offline browser keeps the typed text", async ({ page, context, typedTex
 
   await getSaveButton(page).click();
 
-  await expect(getAlert(page)).toContainText("The server can’t be reached.");
+  await expect(getAlertElement(page)).toContainText("The server can’t be reached.");
   await expect(page.getByLabel("Description (English)")).toHaveValue(typedText);
 });
 
-const EXITS = {
+const NAVIGATION_ACTIONS = {
   "a tab": (page) => page.getByRole("link", { name: "Airlines" }).click(),
   "Sign out": (page) => page.getByRole("button", { name: "Sign out" }).click(),
   "a reload": (page) => page.evaluate(() => location.reload()),
 };
 
-for (const [exitName, leavePage] of Object.entries(EXITS)) {
-  test(`${exitName} asks before it discards the typed text`, async ({ page, typedText }) => {
+for (const [actionName, leavePage] of Object.entries(NAVIGATION_ACTIONS)) {
+  test(`${actionName} asks before it discards the typed text`, async ({ page, typedText }) => {
     await Promise.all([dismissNextDialog(page), leavePage(page)]);
 
     await saveForm(page);

@@ -1,6 +1,6 @@
 import { expect } from "@playwright/test";
 
-import { chooseFile, getAlert } from "./support/page-actions";
+import { chooseFile, getAlertElement } from "./support/page-actions";
 import { staffTest as test } from "./support/portal-test";
 import { buildCsvFile } from "./support/test-files";
 
@@ -36,7 +36,7 @@ test("says how to save a file that is not UTF-8", async ({ page }) => {
 
   await chooseFile(page, "Choose a sheet", file);
 
-  await expect(getAlert(page)).toContainText("UTF-8");
+  await expect(getAlertElement(page)).toContainText("UTF-8");
 });
 
 for (const format of ["XLSX", "CSV"]) {
@@ -55,5 +55,5 @@ test("reports a failed export", async ({ page, apiProxy }) => {
 
   await page.getByRole("link", { name: "Export CSV" }).click();
 
-  await expect(getAlert(page)).toContainText("The export failed.");
+  await expect(getAlertElement(page)).toContainText("The export failed.");
 });

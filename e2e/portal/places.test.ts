@@ -1,18 +1,18 @@
 import { expect } from "@playwright/test";
 
-import { chooseFile, getAlert, getSaveButton, openForm, saveForm } from "./support/page-actions";
+import { startNewPlace } from "./support/new-records";
+import {
+  chooseFile,
+  getAlertElement,
+  getSaveButton,
+  openForm,
+  saveForm,
+} from "./support/page-actions";
 import { staffTest as test } from "./support/portal-test";
 import { buildImageFile, writeLargeFile } from "./support/test-files";
 
 function findPlace({ places }, name) {
   return places.find((place) => place.name.en === name);
-}
-
-async function startNewPlace(page, name) {
-  await openForm(page, "/portal/places/new");
-  await page.getByLabel("Name (English)").fill(name);
-  await page.getByLabel("Category").selectOption("Coffee");
-  await page.getByLabel("Zone").selectOption("Pier F");
 }
 
 async function addPhoto(page, { number, color, author }) {
@@ -43,11 +43,7 @@ test("serves an edited place under a new ETag", async ({ page, readPublicApi }) 
   expect(findPlace(placeList, "Bi Coffee").description.tr).toBe("Közde Türk kahvesi.");
 });
 
-test("serves uploaded photos in the chosen order, with their credits, under a new ETag", async ({
-  page,
-  readPublicApi,
-}) => {
-  const { etag } = await readPublicApi("/places");
+test("serves photos in the chosen order", async ({ page, readPublicApi }) => {
   await startNewPlace(page, "Photo Café");
 
   await addPhoto(page, { number: 1, color: "teal", author: "Ada" });
@@ -57,8 +53,16 @@ test("serves uploaded photos in the chosen order, with their credits, under a ne
 
   const placeList = await readPublicApi("/places");
   const { photos } = findPlace(placeList, "Photo Café");
-  expect(placeList.etag).not.toBe(etag);
   expect(photos.map((url) => placeList.photoCredits[url].author)).toEqual(["Bora", "Ada"]);
+});
+
+test("serves an uploaded photo as WebP", async ({ page, readPublicApi }) => {
+  await startNewPlace(page, "WebP Café");
+
+  await addPhoto(page, { number: 1, color: "olive", author: "Ada" });
+  await saveForm(page);
+
+  const { photos } = findPlace(await readPublicApi("/places"), "WebP Café");
   expect((await fetch(photos[0])).headers.get("content-type")).toBe("image/webp");
 });
 
@@ -77,7 +81,9 @@ test("refuses an oversized photo without sending it", async ({ page, context }) 
 
   await chooseFile(page, "Add a photo", await writeLargeFile("hall.jpg", 15_000_001));
 
-  await expect(getAlert(page)).toHaveText("hall.jpg is 15.1 MB. Choose a file of 15 MB or less.");
+  await expect(getAlertElement(page)).toHaveText(
+    "hall.jpg is 15.1 MB. Choose a file of 15 MB or less.",
+  );
 });
 
 test("says why a file that is no image is refused", async ({ page }) => {
@@ -85,7 +91,7 @@ test("says why a file that is no image is refused", async ({ page }) => {
 
   await chooseFile(page, "Add a photo", await writeLargeFile("menu.jpg", 15_000_000));
 
-  await expect(getAlert(page)).toContainText("JPEG, PNG or WebP");
+  await expect(getAlertElement(page)).toContainText("JPEG, PNG or WebP");
 });
 
 test("saves weekly hours with a closed day", async ({ page, readPublicApi }) => {

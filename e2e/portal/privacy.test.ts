@@ -6,7 +6,7 @@ import { getFeedTime, publishFlight } from "./support/test-flights";
 
 async function visitPublicPages(page, backend) {
   const row = buildFeedRow({ flightNumber: "TK0011", scheduledDatetime: getFeedTime(90) });
-  for (const path of ["/privacy", "/tr/privacy", `/en/${await publishFlight(backend, row)}`]) {
+  for (const path of ["/", "/privacy", "/tr/privacy", `/en/${await publishFlight(backend, row)}`]) {
     await page.goto(path, { waitUntil: "networkidle" });
   }
 }

@@ -1,10 +1,10 @@
 import { TEST_LOGIN } from "@leylek/launcher/test-login";
 import { expect } from "@playwright/test";
 
-import { getAlert, submitSignIn } from "./support/page-actions";
+import { getAlertElement, submitSignIn } from "./support/page-actions";
 import { visitorTest as test } from "./support/portal-test";
 
-for (const path of ["/", "/portal/places", "/portal/places/new", "/portal/places/export"]) {
+for (const path of ["/portal", "/portal/places", "/portal/places/new", "/portal/places/export"]) {
   test(`sends a visitor of ${path} to the sign-in page`, async ({ page }) => {
     await page.goto(path);
 
@@ -17,7 +17,7 @@ test("refuses a wrong password and keeps the email", async ({ page }) => {
 
   await submitSignIn(page, { ...TEST_LOGIN, password: "wrong-password" });
 
-  await expect(getAlert(page)).toContainText("password");
+  await expect(getAlertElement(page)).toContainText("password");
   await expect(page.getByLabel("Email")).toHaveValue("staff@leylek.test");
 });
 

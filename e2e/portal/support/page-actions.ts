@@ -29,6 +29,6 @@ export async function chooseFile(page, label, file) {
 }
 
 /** Next's route announcer is an alert too, outside `main`. */
-export function getAlert(page) {
+export function getAlertElement(page) {
   return page.getByRole("main").getByRole("alert");
 }

@@ -2,7 +2,7 @@ import { shiftByMinutes } from "@leylek/shared";
 import { buildArrivalFeedRow, buildFeedRow } from "@leylek/simulators/feed";
 import { expect } from "@playwright/test";
 
-import { getAlert } from "../../portal/support/page-actions";
+import { getAlertElement } from "../../portal/support/page-actions";
 import { visitorTest as test } from "../../portal/support/portal-test";
 import { getFeedTime, publishFlight } from "../../portal/support/test-flights";
 import { captureFullPage, capturePage } from "./capture-page";
@@ -25,11 +25,11 @@ test("departure", async ({ page, backend }) => {
     await page.goto(`/en/${flightPath}`);
     await expect(page.getByText("New gate F7")).toBeVisible({ timeout: 1000 });
   }).toPass();
-  await captureFullPage("flight-departure", getAlert(page));
+  await captureFullPage("flight-departure", getAlertElement(page));
 
   await page.setViewportSize(SMALL_PHONE);
   await page.goto(`/tr/${flightPath.replace("=TK0001", "=6E4015")}`);
-  await captureFullPage("flight-codeshare-tr-320", getAlert(page));
+  await captureFullPage("flight-codeshare-tr-320", getAlertElement(page));
 });
 
 test("arrival", async ({ page, backend }) => {
@@ -47,11 +47,11 @@ test("arrival", async ({ page, backend }) => {
     await route.fulfill({ json: { ...snapshot, feedCheckedAt: shiftByMinutes(new Date(), -21) } });
   });
   await page.goto(`/tr/${flightPath}`);
-  await capturePage("flight-stale-tr", getAlert(page));
+  await capturePage("flight-stale-tr", getAlertElement(page));
 
   await page.route("**/api/flights/*", (route) => route.abort());
   await page.goto(`/en/${flightPath}`);
-  await capturePage("flight-refresh-failed", getAlert(page));
+  await capturePage("flight-refresh-failed", getAlertElement(page));
 });
 
 test("cancelled flight", async ({ page, backend }) => {
@@ -75,6 +75,15 @@ test("flight without data", async ({ page, apiProxy }) => {
   apiProxy.setFault("unresponsive");
   await page.reload();
   await capturePage("flight-loading", page.getByRole("progressbar"));
+});
+
+test("home", async ({ page }) => {
+  await page.goto("/en");
+  await capturePage("home-en", page.getByRole("heading"));
+
+  await page.setViewportSize(SMALL_PHONE);
+  await page.goto("/tr");
+  await captureFullPage("home-tr-320", page.getByRole("heading"));
 });
 
 test("privacy and unknown pages", async ({ page }) => {

@@ -6,7 +6,7 @@ import { expect } from "@playwright/test";
 
 import {
   chooseFile,
-  getAlert,
+  getAlertElement,
   getSaveButton,
   openForm,
   saveForm,
@@ -54,7 +54,7 @@ test("sign-in", async ({ page, context }) => {
   await page.goto("/portal/sign-in");
   await capturePage("sign-in", page.getByRole("button", { disabled: false }));
   await submitSignIn(page, { ...TEST_LOGIN, password: "wrong-password" });
-  await capturePage("sign-in-refused", getAlert(page));
+  await capturePage("sign-in-refused", getAlertElement(page));
 });
 
 test("empty states", async ({ page }) => {
@@ -82,7 +82,7 @@ test("loading and error states", async ({ page, apiProxy }) => {
 test("refused forms", async ({ page, context }) => {
   await openForm(page, "/portal/places/new");
   await getSaveButton(page).click();
-  await captureFullPage("place-invalid", getAlert(page));
+  await captureFullPage("place-invalid", getAlertElement(page));
 
   const otherPage = await context.newPage();
   await openForm(page, "/portal/places/hafiz-mustafa/edit");
@@ -93,7 +93,7 @@ test("refused forms", async ({ page, context }) => {
 
   await page.getByLabel("Description (English)").fill("Baklava and Turkish delight.");
   await getSaveButton(page).click();
-  await capturePage("place-conflict", getAlert(page));
+  await capturePage("place-conflict", getAlertElement(page));
 
   await context.clearCookies();
   await getSaveButton(page).click();
@@ -110,7 +110,7 @@ test("import", async ({ page }) => {
   await page.goto("/portal/places/import");
   await captureFullPage("import", getTitle(page));
   await chooseFile(page, "Choose a sheet", buildCsvFile(lines, "latin1"));
-  await capturePage("import-refused", getAlert(page));
+  await capturePage("import-refused", getAlertElement(page));
   await chooseFile(page, "Choose a sheet", buildCsvFile(lines));
   await captureFullPage("import-rejected", page.getByText("Preview of"));
 
@@ -176,8 +176,10 @@ test.describe("with photos and ads", () => {
 
   test("phone", async ({ page }) => {
     await page.setViewportSize({ width: 390, height: 844 });
-    await page.goto("/portal/places");
-    await capturePage("places-phone", page.getByRole("table"));
+    for (const name of ["places", "articles", "ads", "airlines", "audit-log"]) {
+      await page.goto(`/portal/${name}`);
+      await capturePage(`${name}-phone`, getTitle(page));
+    }
     await openForm(page, "/portal/places/pizzeria-enzo/edit");
     await captureFullPage("place-edit-phone", getTitle(page));
   });

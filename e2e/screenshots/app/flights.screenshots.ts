@@ -22,7 +22,7 @@ test("schedule and search", async ({ page, launchApp, captureScreen }) => {
   await launchApp({ path: "/flights" });
   await captureScreen("flights-departures", page.getByText(NOW_MARKER));
 
-  await page.getByRole("button", { name: /running late|Geciken/ }).click();
+  await page.getByRole("button", { name: /running late|Önceki gecikmeli/ }).click();
   await captureScreen("flights-late-earlier", page.getByText(/^TK\d{4}/));
 
   await selectFilter(page, ARRIVALS_TAB);
@@ -60,6 +60,19 @@ test("offline before midnight", async ({ page, launchApp, captureScreen }) => {
 test("stale feed", async ({ page, launchApp, captureScreen }) => {
   await launchApp({ path: "/flights", data: { feedCheckedAt: "2027-01-09T13:31:00+03:00" } });
   await captureScreen("flights-stale", page.getByText(NOW_MARKER));
+});
+
+test.describe("on an English phone in another time zone", () => {
+  test.use({ locale: "en", timezoneId: "America/New_York" });
+
+  test("domestic flights", async ({ page, launchApp, captureScreen }) => {
+    await launchApp({ path: "/flights" });
+    await page.getByText(NOW_MARKER).waitFor();
+    await toggleFilters(page);
+    await page.getByRole("button", { name: "Domestic" }).click();
+    await toggleFilters(page);
+    await captureScreen("flights-time-zone", page.getByText(NOW_MARKER));
+  });
 });
 
 test("loading, no connection and empty", async ({ page, launchApp, captureScreen }) => {

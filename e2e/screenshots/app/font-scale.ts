@@ -1,18 +1,19 @@
 import { getMaxFontScale, TEXT_STYLES } from "@leylek/app/src/theme/typography.ts";
 
-/** A browser has no system text size, so this scales each text as a phone would, up to its limit. */
+const TEXT_SELECTOR = ':is(div[dir="auto"], h1[dir="auto"], input)';
+
+/**
+ * A browser has no system text size, so this scales each text as a phone would, up to its limit.
+ * A style sheet applies before the first layout, so lists measure their rows at the final size.
+ */
 export async function emulateFontScale(page, fontScale) {
-  const scalesByFontSize = Object.fromEntries(
-    Object.values(TEXT_STYLES).map(({ fontSize }) => [
-      `${fontSize}px`,
-      Math.min(fontScale, getMaxFontScale(fontSize)),
-    ]),
-  );
-  await page.addInitScript((scales) => {
-    new MutationObserver(() => {
-      for (const element of document.querySelectorAll('div[dir="auto"], h1[dir="auto"], input')) {
-        element.style.zoom = scales[getComputedStyle(element).fontSize] ?? 1;
-      }
-    }).observe(document, { childList: true, subtree: true });
-  }, scalesByFontSize);
+  const rules = Object.values(TEXT_STYLES).map(({ fontSize }) => {
+    const zoom = Math.min(fontScale, getMaxFontScale(fontSize));
+    return `${TEXT_SELECTOR}[style*="font-size: ${fontSize}px"] { zoom: ${zoom} }`;
+  });
+  await page.addInitScript((css) => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync(css);
+    document.adoptedStyleSheets.push(styleSheet);
+  }, rules.join("\n"));
 }

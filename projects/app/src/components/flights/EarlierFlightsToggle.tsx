@@ -3,6 +3,7 @@ import ChevronsUp from "lucide-react-native/icons/chevrons-up";
 import ClockAlert from "lucide-react-native/icons/clock-alert";
 import type { ReactElement } from "react";
 
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
@@ -24,14 +25,17 @@ export default function EarlierFlightsToggle({
 }: EarlierFlightsToggleProps): ReactElement {
   const styles = useStyles();
   const { t } = useLocalization();
+  const isStacked = useLayoutMode() === "stacked";
   const label = isShowingLateOnly
     ? t("flightList.showAllEarlier")
     : t("flightList.showEarlierDelayed", { flightCount: lateFlightCount });
   const color = isShowingLateOnly ? "textSecondary" : "warning";
   return (
     <Touchable accessibilityLabel={label} style={styles.bar} onPress={onToggle}>
-      <Icon icon={isShowingLateOnly ? ChevronsUp : ClockAlert} size="sm" color={color} />
-      <AppText variant="control" color={color} style={styles.label}>
+      {!isStacked && (
+        <Icon icon={isShowingLateOnly ? ChevronsUp : ClockAlert} size="sm" color={color} />
+      )}
+      <AppText variant={isStacked ? "notice" : "control"} color={color} style={styles.label}>
         {label}
       </AppText>
       <Icon icon={ChevronRight} size="sm" color={color} />

@@ -1,5 +1,6 @@
 import { type Direction, formatAirportDate } from "@leylek/shared";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { useNow } from "../../context/NowContext";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
@@ -26,16 +27,14 @@ export default function FlightGroupHeader({
   const dayName = getRelativeDayName(time, useNow(), t);
   const isStacked = useLayoutMode() === "stacked";
   return (
-    <AppText
-      role="heading"
-      variant={isStacked ? "control" : "detailStrong"}
-      style={[styles.header, direction === undefined && styles.scheduleHeader]}
-    >
-      {joinDetails(
-        direction && t(`flightList.${direction}`),
-        joinLabelParts(dayName, formatAirportDate(time, language)),
-      )}
-    </AppText>
+    <View style={[styles.header, direction === undefined && styles.scheduleHeader]}>
+      <AppText role="heading" variant={isStacked ? "control" : "detailStrong"}>
+        {joinDetails(
+          direction && t(`flightList.${direction}`),
+          joinLabelParts(dayName, formatAirportDate(time, language)),
+        )}
+      </AppText>
+    </View>
   );
 }
 

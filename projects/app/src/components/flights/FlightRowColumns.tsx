@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   // Keeps the status line clear of NowMarker, which overlaps the edge of the row.
-  twoLineRow: { paddingVertical: SPACING.md },
+  twoLineRow: { gap: SPACING.sm, paddingVertical: SPACING.md },
   line: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
   column: { flex: 1 },
   summary: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },

@@ -1,13 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactElement, ReactNode } from "react";
-import { KeyboardAvoidingView } from "react-native";
+import { KeyboardAvoidingView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { applyOpacity, FIXED_COLORS } from "../../theme/colors";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { useTheme } from "../../theme/useTheme";
 
-const TINT_HEIGHT = 220;
+const TINT_HEIGHT_RATIO = 0.25;
 // On iOS a gradient to "transparent" passes through gray.
 const TINT_END_COLOR = applyOpacity(FIXED_COLORS.headerTint, 0);
 
@@ -19,9 +19,13 @@ export default function Screen({ children }: { children: ReactNode }): ReactElem
   const styles = useStyles();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
+  const tintHeight = useWindowDimensions().height * TINT_HEIGHT_RATIO;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: top }]}>
-      <LinearGradient colors={[colors.header, TINT_END_COLOR]} style={styles.tint} />
+      <LinearGradient
+        colors={[colors.header, TINT_END_COLOR]}
+        style={[styles.tint, { height: tintHeight }]}
+      />
       {children}
     </KeyboardAvoidingView>
   );
@@ -29,5 +33,5 @@ export default function Screen({ children }: { children: ReactNode }): ReactElem
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  tint: { position: "absolute", top: 0, right: 0, left: 0, height: TINT_HEIGHT },
+  tint: { position: "absolute", top: 0, right: 0, left: 0 },
 }));

@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.controlFill,
   },
-  emptyField: { paddingRight: SPACING.md },
+  emptyField: { paddingRight: SPACING.xs },
   input: {
     flex: 1,
     minWidth: 0,

@@ -31,6 +31,7 @@ export default function StateView({ icon, title, message, action }: StateViewPro
       <ScrollView
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        persistentScrollbar
         style={action && styles.textAboveButton}
         contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
       >

@@ -10,8 +10,8 @@ import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState 
 import { reportError } from "../lib/reportError";
 import { isFlightNotFoundError } from "../services/api/apiErrors";
 import { createResourceQuery } from "../services/api/fetchPolicy";
+import { subscribeToFlightResponses } from "../services/api/flightQueries";
 import { getFlightDetailResource } from "../services/api/flightResources";
-import { subscribeToFlightResponses } from "../services/api/flightResponses";
 import {
   createSavedFlightStore,
   type SavedFlightStore,

@@ -3,7 +3,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useSavedFlights } from "../context/SavedFlightsContext";
-import { type FlightCopy, selectNewestCopy } from "../lib/feedCheckTimes";
+import { type FlightCopy, selectNewestCopy } from "../lib/flightCopies";
 import { findListedCopies } from "../services/api/flightQueries";
 import { getFlightDetailResource } from "../services/api/flightResources";
 import { useResource } from "./useResource";

@@ -11,7 +11,7 @@ import {
 } from "@leylek/shared";
 
 import type { Localization } from "../i18n/useLocalization";
-import type { FlightCopy } from "./feedCheckTimes";
+import type { FlightCopy } from "./flightCopies";
 import { joinDetails } from "./joinText";
 
 function listStatusFacts(flight: Flight, now: Date, { t, language }: Localization): string[] {

@@ -13,7 +13,7 @@ import { useAirlineNames } from "../../hooks/useAirlines";
 import { useBookedConnection } from "../../hooks/useConnections";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
-import type { FlightCopy } from "../../lib/feedCheckTimes";
+import type { FlightCopy } from "../../lib/flightCopies";
 import { listFlightFacts } from "../../lib/flightFacts";
 import { joinDetails, joinLabelParts } from "../../lib/joinText";
 import { formatChangeNotice } from "../../lib/journeyText";

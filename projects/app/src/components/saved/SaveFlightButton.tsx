@@ -17,7 +17,7 @@ import { useServices } from "../../context/ServicesContext";
 import { useSettings } from "../../context/SettingsContext";
 import { useSavedFlightActions } from "../../hooks/useSavedFlightActions";
 import { useLocalization } from "../../i18n/useLocalization";
-import type { FlightCopy } from "../../lib/feedCheckTimes";
+import type { FlightCopy } from "../../lib/flightCopies";
 import PermissionSheet from "../alerts/PermissionSheet";
 import Button from "../ui/Button";
 

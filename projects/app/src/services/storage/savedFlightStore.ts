@@ -9,7 +9,7 @@ import {
 
 import type { LocalDatabase } from "../../dependencies";
 import { createSerialQueue } from "../../lib/createSerialQueue";
-import { type FlightCopy, selectNewestCopy } from "../../lib/feedCheckTimes";
+import { type FlightCopy, selectNewestCopy } from "../../lib/flightCopies";
 import { reportError } from "../../lib/reportError";
 import { readJsonRows } from "./jsonRows";
 

@@ -3,10 +3,10 @@ en: >-
   Turkish Airlines, transport operators and independent city guides. Hours and prices change, so
   check before you go.
 
-  Positions: © OpenStreetMap contributors, © OpenMapTiles.
+  Positions: © OpenStreetMap contributors, © OpenMapTiles.
 tr: >-
   Bu rehberi bir yapay zekâ modeli; havalimanı, Türk Hava Yolları, ulaşım işletmeleri ve bağımsız
   şehir rehberleri gibi herkese açık kaynaklardan yararlanarak yazmıştır. Saatler ve fiyatlar
   değişebilir; gitmeden önce kontrol edin.
 
-  Konumlar: © OpenStreetMap contributors, © OpenMapTiles.
+  Konumlar: © OpenStreetMap contributors, © OpenMapTiles.

@@ -1,9 +1,7 @@
-import { buildCodeshare, buildFlight } from "@leylek/fixtures/factories";
+import { buildCodeshare, buildFlight, toIsoTime } from "@leylek/fixtures/factories";
 
-import { PHASE_FLIGHTS, TO_LONDON, toIsoTime } from "./phase-flights";
+import { LOADED_SUBTITLE, PHASE_FLIGHTS, TO_LONDON } from "./phase-flights";
 import { test } from "./screenshot-test";
-
-const FOOTER = /Main terminal|Ana terminal/;
 
 const LATER_FLIGHTS = [
   ["TK1971", "LHR", toIsoTime("18:45")],
@@ -59,43 +57,46 @@ async function openFlight(page, flightId) {
 }
 
 function scrollToTop(locator) {
-  return locator.evaluate((element) => element.scrollIntoView());
+  return locator.evaluate((element) => {
+    element.style.scrollMarginTop = "20px";
+    element.scrollIntoView();
+  });
 }
 
 test("every phase", async ({ page, launchApp, captureScreen }) => {
   await launchApp({ path: "/flights/long-names", data: DATA });
-  await captureScreen("flight-detail-long-names", page.getByText(FOOTER));
+  await captureScreen("flight-detail-long-names", page.getByText(LOADED_SUBTITLE));
 
   for (const { id } of PHASE_FLIGHTS) {
     await openFlight(page, id);
-    await captureScreen(`flight-detail-${id}`, page.getByText(FOOTER));
+    await page.getByRole("progressbar").waitFor({ state: "detached" });
+    await captureScreen(`flight-detail-${id}`, page.getByText(LOADED_SUBTITLE));
   }
 });
 
 test("codeshare number and lower sections", async ({ page, launchApp, captureScreen }) => {
   await launchApp({ path: "/flights/gate-changed?flightNumber=6E4015", data: DATA });
   const nearGateHeading = page.getByRole("heading", { name: /Near your gate|Kapınıza yakın/ });
+  await page.getByText(LOADED_SUBTITLE).waitFor();
   await captureScreen("flight-detail-codeshare", nearGateHeading);
 
-  await scrollToTop(page.getByRole("img", { name: /^(Route|Güzergâh)/ }));
+  await scrollToTop(page.getByText(/^(ESTIMATED WALK|TAHMİNİ YÜRÜYÜŞ)$/));
   await captureScreen("flight-detail-route", nearGateHeading);
 
   await scrollToTop(nearGateHeading);
   await captureScreen("flight-detail-near-gate", nearGateHeading);
 
   await scrollToTop(page.getByRole("heading", { name: /What changed|Değişiklikler/ }));
-  await captureScreen("flight-detail-timeline", page.getByText(FOOTER));
+  await captureScreen("flight-detail-timeline", page.getByText(LOADED_SUBTITLE));
 
   await openFlight(page, "cancelled");
-  await page.getByText(/^TK1979 · /).waitFor();
+  await page.getByRole("button", { name: /^TK1979 / }).waitFor();
   await scrollToTop(page.getByRole("button", { name: /^(Rights|Olası)/ }));
-  await captureScreen("flight-detail-later-flights", page.getByText(FOOTER));
+  await captureScreen("flight-detail-later-flights", page.getByText(LOADED_SUBTITLE));
 
   await openFlight(page, "expected");
-  await page
-    .getByRole("button", { name: /^(Transport into|Şehre ulaşım)/ })
-    .scrollIntoViewIfNeeded();
-  await captureScreen("flight-detail-pickup", page.getByText(FOOTER));
+  await scrollToTop(page.getByText(/^(IN THE ARRIVALS HALL|GELEN YOLCU)/));
+  await captureScreen("flight-detail-pickup", page.getByText(LOADED_SUBTITLE));
 });
 
 test.describe("on a phone in another time zone", () => {
@@ -104,7 +105,7 @@ test.describe("on a phone in another time zone", () => {
   test("stale and offline", async ({ page, launchApp, captureScreen }) => {
     const data = { ...DATA, feedCheckedAt: toIsoTime("13:31") };
     const server = await launchApp({ path: "/flights/gate-changed", data });
-    await captureScreen("flight-detail-stale", page.getByText(FOOTER));
+    await captureScreen("flight-detail-stale", page.getByText(LOADED_SUBTITLE));
 
     server.setScenario({ isUnavailable: true });
     await page.reload();
@@ -123,8 +124,9 @@ test("a long delay, then a later flight on a slow network", async ({
   });
   await captureScreen("home-long-delay", page.getByText(/°$/));
 
-  await page.getByRole("button", { name: /^TK1985 / }).click();
+  await page.getByRole("button", { name: /^TK1983 / }).click();
   const laterFlightRow = page.getByRole("button", { name: /^TK1971 / });
+  await page.getByText(LOADED_SUBTITLE).waitFor();
   await captureScreen("flight-detail-long-delay-saved", laterFlightRow);
 
   server.setScenario({ delayMs: 60_000 });

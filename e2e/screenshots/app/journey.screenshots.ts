@@ -1,13 +1,15 @@
-import { buildArrival, buildFlight } from "@leylek/fixtures/factories";
+import { buildArrival, buildFlight, toIsoTime } from "@leylek/fixtures/factories";
 import { expect } from "@playwright/test";
 
-import { PHASE_FLIGHTS, toIsoTime } from "./phase-flights";
+import { clickPlaceFilter } from "./content-test";
+import { LOADED_SUBTITLE, PHASE_FLIGHTS } from "./phase-flights";
 import { assignLogos, test } from "./screenshot-test";
 
 const ARRIVAL = buildArrival({
   id: "tk0333",
   operatingCarrierCode: "TK",
   operatingFlightNumber: "TK0333",
+  airlineName: "Turkish Airlines",
   airportCode: "GYD",
   cityName: { en: "Baku", tr: "Bakü" },
   scheduledTime: toIsoTime("12:40"),
@@ -17,7 +19,7 @@ const ARRIVAL = buildArrival({
 const DEPARTURE = buildFlight({ status: "on_time", gate: "F7" });
 
 const CONNECTION_STATES = [
-  { name: "comfortable", departure: { scheduledTime: toIsoTime("15:30") }, text: /^42–78 / },
+  { name: "comfortable", departure: { scheduledTime: toIsoTime("15:30") }, text: /^42–78\s/ },
   {
     name: "long-layover",
     departure: { scheduledTime: toIsoTime("23:30"), gate: null },
@@ -28,17 +30,17 @@ const CONNECTION_STATES = [
     arrival: { estimatedTime: toIsoTime("13:20") },
     text: /^(Up to|En çok) 23/,
   },
-  { name: "at-risk", arrival: { estimatedTime: toIsoTime("13:50") }, text: /^7–43 / },
+  { name: "at-risk", arrival: { estimatedTime: toIsoTime("13:50") }, text: /^7–43\s/ },
   {
     name: "missed",
     arrival: { estimatedTime: toIsoTime("15:05") },
-    text: /You land after|siz inmeden/,
+    text: /You land after|Siz inmeden/,
   },
-  { name: "cancelled", departure: { status: "cancelled" }, text: /^TK0001 (is cancelled|iptal)/ },
+  { name: "cancelled", departure: { status: "cancelled" }, text: /^TK0001 (is\scancelled|iptal)/ },
   {
     name: "diverted",
     arrival: { status: "diverted" },
-    text: /^TK0333 (was diverted|yönlendirildi)/,
+    text: /^TK0333 (was\sdiverted|yönlendirildi)/,
   },
   {
     name: "stale",
@@ -86,6 +88,7 @@ test("every connection state", async ({ page, sample, launchApp, captureScreen }
   });
   const getButton = (name) => page.getByRole("button", { name });
   const changeButton = getButton(/^(Change|Değiştir), /);
+  await expect(page.getByText(/^(Alerts on|Bildirimler açık)$/)).toHaveCount(2);
   await captureScreen("connection-question", getButton(/^(No|Hayır), /));
 
   await getButton(/^(No|Hayır), /).dispatchEvent("click");
@@ -108,13 +111,19 @@ test("every connection state", async ({ page, sample, launchApp, captureScreen }
     await captureScreen(`connection-${name}`, page.getByText(text));
   }
 
+  await page.getByText(/^(You have|Süreniz)$/).scrollIntoViewIfNeeded();
+  await captureScreen("connection-totals", changeButton);
+
+  await changeButton.scrollIntoViewIfNeeded();
+  await captureScreen("connection-answer", changeButton);
+
   serveFlights(server, sample, [ARRIVAL, DEPARTURE]);
   await page.getByRole("tab", { name: /Home|Ana sayfa/ }).click();
   await captureScreen("home-connection", getButton(/2–38/));
 
   await page.getByRole("tab", { name: /Shop & Dine|Mağaza & Yemek/ }).click();
-  await getButton(/ · F7$/).click();
-  await captureScreen("places-near-gate", page.getByText(/\d+ m$/));
+  await clickPlaceFilter(page, getButton(/ · F7$/));
+  await captureScreen("places-near-gate", page.getByText(/\d+\sm$/));
 });
 
 test("the legs of a connection", async ({ page, sample, launchApp, captureScreen }) => {
@@ -131,7 +140,7 @@ test("the legs of a connection", async ({ page, sample, launchApp, captureScreen
   });
   const getButton = (name) => page.getByRole("button", { name });
   const verdictLink = getButton(/^(Your connection|Aktarmanız): /);
-  const refreshedSubtitle = page.getByText(/(Jan|Cts) · (Turkish Airlines|Türk Hava Yolları)$/);
+  const refreshedSubtitle = page.getByText(LOADED_SUBTITLE);
   await getButton(/one booking|tek rezervasyon/).dispatchEvent("click");
   await page.getByRole("tab", { name: /Home|Ana sayfa/ }).click();
   await captureScreen("home-inbound", verdictLink);

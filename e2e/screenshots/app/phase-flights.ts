@@ -1,8 +1,8 @@
-import { buildArrival, buildCodeshare, buildFlight } from "@leylek/fixtures/factories";
+import { buildArrival, buildCodeshare, buildFlight, toIsoTime } from "@leylek/fixtures/factories";
 
-export function toIsoTime(clockTime, date = "2027-01-09") {
-  return `${date}T${clockTime}:00+03:00`;
-}
+/** Flight detail's subtitle once the flight and the translated airline names have loaded. */
+export const LOADED_SUBTITLE =
+  /Jan\s· Turkish Airlines$|(Jan|Cts|Paz)\s· (Türk Hava Yolları|Lufthansa|IndiGo)$/;
 
 export const TO_LONDON = {
   operatingFlightNumber: "TK1985",
@@ -62,6 +62,7 @@ const FLIGHTS_BY_ID = {
   cancelled: buildFlight({ ...TO_LONDON, status: "cancelled" }),
   "long-delay": buildFlight({
     ...TO_LONDON,
+    operatingFlightNumber: "TK1987",
     scheduledTime: toIsoTime("22:50"),
     estimatedTime: toIsoTime("01:20", "2027-01-10"),
     status: "delayed",
@@ -69,6 +70,7 @@ const FLIGHTS_BY_ID = {
   "long-delay-with-gate": buildFlight({
     ...TO_LONDON,
     ...AT_GATE,
+    operatingFlightNumber: "TK1983",
     estimatedTime: toIsoTime("21:45"),
     status: "delayed",
   }),

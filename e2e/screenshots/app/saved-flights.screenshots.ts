@@ -1,6 +1,7 @@
 import { buildArrival, buildFlight } from "@leylek/fixtures/factories";
 
 import { swipeLeft } from "../../support/gestures";
+import { LOADED_SUBTITLE } from "./phase-flights";
 import { test } from "./screenshot-test";
 
 const FLIGHTS = [
@@ -16,6 +17,7 @@ const FLIGHTS = [
     id: "qr0239",
     operatingCarrierCode: "QR",
     operatingFlightNumber: "QR0239",
+    airlineName: "Qatar Airways",
     airportCode: "DOH",
     cityName: { en: "Doha", tr: "Doha" },
     scheduledTime: "2027-01-10T12:15:00+03:00",
@@ -34,6 +36,11 @@ const SAVED_TAB = { name: /^(Saved|Kayıtlı)$/ };
 const SAVE_BUTTON = { name: /^(Save|Kaydet)$/ };
 const ALERTS_ON = /^(Alerts on|Bildirimler açık)$/;
 const OPEN_SETTINGS = /^(Open phone settings|Telefon ayarlarını aç)$/;
+
+async function saveLoadedFlight(page) {
+  await page.getByText(LOADED_SUBTITLE).waitFor();
+  await page.getByRole("button", SAVE_BUTTON).click();
+}
 
 test("Home, the list, swipe and Undo", async ({ page, launchApp, captureScreen }) => {
   await launchApp(SAVED_OPTIONS);
@@ -61,7 +68,7 @@ test("the first save", async ({ page, launchApp, captureScreen }) => {
 
   await findButton.click();
   await page.getByRole("button", { name: /^TK0001/ }).click();
-  await page.getByRole("button", SAVE_BUTTON).click();
+  await saveLoadedFlight(page);
   const acceptButton = page.getByRole("button", { name: /^(Turn on alerts|Bildirimleri aç)$/ });
   await captureScreen("alerts-explanation", acceptButton);
 
@@ -76,7 +83,7 @@ test("permission denied", async ({ page, launchApp, captureScreen }) => {
     data: { flights: FLIGHTS },
     notificationPermission: "denied",
   });
-  await page.getByRole("button", SAVE_BUTTON).click();
+  await saveLoadedFlight(page);
   await page.getByText(OPEN_SETTINGS).scrollIntoViewIfNeeded();
   await captureScreen("alerts-denied", page.getByText(OPEN_SETTINGS));
 
@@ -94,6 +101,11 @@ test("offline with alerts pending", async ({ page, launchApp, captureScreen }) =
   await captureScreen("home-saved-offline", page.getByText(/offline|Çevrimdışı/));
 
   await page.getByRole("tab", SAVED_TAB).click();
+  // The first banner is that of Home, which stays mounted.
+  await page
+    .getByText(/offline|Çevrimdışı/)
+    .nth(1)
+    .waitFor();
   await captureScreen("saved-offline-pending", page.getByText(/pending|beklemede/));
 });
 
@@ -104,13 +116,16 @@ test("stale feed with alerts unavailable", async ({ page, launchApp, captureScre
     data: { flights: FLIGHTS, feedCheckedAt: "2027-01-09T13:31:00+03:00" },
     pushFault: "push_unavailable",
   });
-  await captureScreen("saved-stale-unavailable", page.getByText(/unavailable|kullanılamıyor/));
+  await captureScreen(
+    "saved-stale-unavailable",
+    page.getByText(/unavailable|kullanılamıyor/).nth(2),
+  );
 });
 
 test("full list", async ({ page, launchApp, captureScreen }) => {
   const savedFlightIds = Array.from({ length: 20 }, (_item, index) => `saved-${index}`);
   const flights = [...FLIGHTS, ...savedFlightIds.map((id) => buildFlight({ id }))];
   await launchApp({ path: "/flights/lh1300", data: { flights }, savedFlightIds });
-  await page.getByRole("button", SAVE_BUTTON).click();
+  await saveLoadedFlight(page);
   await captureScreen("saved-list-full", page.getByText(/list is full|listesi dolu/));
 });

@@ -4,13 +4,14 @@ import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useLayoutMode } from "../../hooks/useLayoutMode";
-import { DARK_COLORS } from "../../theme/colors";
+import { applyOpacity, DARK_COLORS } from "../../theme/colors";
 import { FADE_DURATION_MS, RADIUS, SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import AppText from "./AppText";
 import Touchable from "./Touchable";
 
 /** Clears the tab bar and the action bar. */
 const BOTTOM_OFFSET = 72;
+const BORDER_OPACITY = 0.4;
 const ENTRY_ANIMATION = FadeInDown.duration(FADE_DURATION_MS);
 
 export interface ToastContent {
@@ -57,6 +58,8 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.button,
+    borderWidth: 1,
+    borderColor: applyOpacity(DARK_COLORS.textSecondary, BORDER_OPACITY),
     backgroundColor: DARK_COLORS.border,
   },
   message: { flex: 1, paddingVertical: SPACING.lg, color: DARK_COLORS.textPrimary },

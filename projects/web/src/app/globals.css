@@ -95,8 +95,17 @@
     @apply rounded-2xl border bg-surface;
   }
 
-  .caption {
+  .caption,
+  td[data-header]::before {
     @apply text-[0.6875rem] font-bold tracking-wider text-secondary uppercase;
+  }
+
+  td[data-header]:not(:first-child)::before {
+    @apply mb-0.5 block;
+
+    @media (width < 40rem) {
+      content: attr(data-header);
+    }
   }
 
   .control {

@@ -51,12 +51,12 @@ export function DataTable<Row>(props: DataTableProps<Row>): ReactNode {
                   PHONE_ROW_CLASS_NAME,
                 )}
               >
-                {columns.map(({ header, renderCell, className }, index) => (
+                {columns.map(({ header, renderCell, className }) => (
                   <td
                     key={header}
+                    data-header={header}
                     className={clsx("px-5 py-2.5", PHONE_CELL_CLASS_NAME, className)}
                   >
-                    {index > 0 && <div className="caption mb-0.5 sm:hidden">{header}</div>}
                     {renderCell(row)}
                   </td>
                 ))}

@@ -48,10 +48,7 @@ const COLUMNS: Column<PlaceImportRow>[] = [
     header: "Row",
     className: "w-16 align-baseline text-secondary tabular-nums",
     renderCell: ({ rowNumber }) => (
-      <>
-        <span className="sm:hidden">Row </span>
-        {rowNumber}
-      </>
+      <span className="max-sm:before:content-['Row_']">{rowNumber}</span>
     ),
   },
   {

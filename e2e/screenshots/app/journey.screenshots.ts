@@ -143,6 +143,7 @@ test("the legs of a connection", async ({ page, sample, launchApp, captureScreen
   const refreshedSubtitle = page.getByText(LOADED_SUBTITLE);
   await getButton(/one booking|tek rezervasyon/).dispatchEvent("click");
   await page.getByRole("tab", { name: /Home|Ana sayfa/ }).click();
+  await page.getByText(/°$/).waitFor();
   await captureScreen("home-inbound", verdictLink);
 
   await getButton(/^TK0001 /).click();

@@ -14,12 +14,13 @@ testWithAndWithoutPhotos("Home and places", async ({ page, launchApp, captureScr
   await launchApp();
   const featuredShop = page.getByText("Unifree Duty Free");
   await featuredShop.waitFor();
+  const ad = page.getByRole("link", { name: /^(Advertisement|Reklam)/ });
+  await ad.waitFor();
   await captureScreen("home-weather", page.getByText(/^-?\d+°/));
 
   await scrollToCenter(featuredShop);
   await captureScreen("home-featured", featuredShop);
 
-  const ad = page.getByRole("link", { name: /^(Advertisement|Reklam)/ });
   await scrollToCenter(ad);
   await captureScreen("home-shortcuts-and-ad", ad);
 

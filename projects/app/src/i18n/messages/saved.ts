@@ -26,7 +26,7 @@ export const saved = defineMessages({
   },
   emptyTitle: { en: "No saved flights", tr: "Kayıtlı uçuş yok" },
   emptyMessage: {
-    en: "Save a flight to keep it at hand, even offline, and to hear when its gate or time changes.",
-    tr: "Kaydettiğiniz uçuş çevrimdışıyken de elinizin altında olur. Kapısı veya saati değişince haber veririz.",
+    en: "Save a flight to see it offline and hear when it changes.",
+    tr: "Uçuşunuzu kaydedin, çevrimdışı da görün ve bildirim alın.",
   },
 });

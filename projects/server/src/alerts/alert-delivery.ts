@@ -104,7 +104,7 @@ function logFailures({ logger, platform }: DeliveryContext, attempts: PushAttemp
   }
 }
 
-async function handleInvalidTokens(
+async function handleFailedAttempts(
   { database, clock, platform }: DeliveryContext,
   attempts: PushAttempt[],
 ): Promise<void> {
@@ -128,5 +128,5 @@ export async function deliverBatch(context: DeliveryContext, tagIds: number[]): 
   await updateTags(database, outcomeUpdates);
   await recordAlertCounts(database, outcomeUpdates, now);
   logFailures(context, attempts);
-  await handleInvalidTokens(context, attempts);
+  await handleFailedAttempts(context, attempts);
 }

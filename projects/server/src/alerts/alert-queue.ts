@@ -24,7 +24,7 @@ const QUEUE_OPTIONS = {
 
 const WORK_OPTIONS = {
   localConcurrency: 4,
-  batchSize: 25,
+  batchSize: 50,
   burstWhenBatchFull: true,
   // pg-boss sends no notification for a job whose heartbeat has expired.
   notifyPollingIntervalSeconds: 2,

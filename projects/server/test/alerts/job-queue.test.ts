@@ -106,12 +106,14 @@ it("repeats no push when the database stalls for 6 s during a fan-out", async ()
 it("repeats no push that was in flight when the server began to stop", async () => {
   const flight = await stack.addFlight();
   const device = await stack.saveFlight(flight);
-  stack.push.ios.setLatency(2000);
-  onTestFinished(() => stack.push.ios.setLatency(0));
+  pauseReplies("ios");
   await flight.publishChange({ gate: "F7" });
   await expect.poll(device.countAttempts).toBe(1);
 
-  await stack.server.restartServer();
+  const restart = stack.server.restartServer();
+  await expect(stack.server.sendRequest("/health")).rejects.toThrow();
+  stack.push.ios.resumeReplies();
+  await restart;
   await stack.waitForIdleQueue();
 
   expect(device.countAttempts()).toBe(1);

@@ -50,29 +50,56 @@ test("a retry publishes one ad", async ({ page, apiProxy, readPublicApi }) => {
   expect(ads.filter(({ altText }) => altText === "Retry ad")).toHaveLength(1);
 });
 
+/** Gives the place named `name` a Turkish description in another tab, and returns its reader. */
+async function editInOtherTab(context, readPublicApi, name) {
+  async function listPlaces() {
+    return (await readPublicApi("/places")).places.filter((place) => place.name.en === name);
+  }
+  const [{ id }] = await listPlaces();
+  const otherPage = await context.newPage();
+  await openForm(otherPage, `/portal/places/${id}/edit`);
+  await otherPage.getByLabel("Description (Turkish)").fill("Lokum.");
+  await saveForm(otherPage);
+  return listPlaces;
+}
+
+async function saveWithMerge(page) {
+  await getSaveButton(page).click();
+  await page.getByRole("button", { name: "Merge changes" }).click();
+  await saveForm(page);
+}
+
 test("a retry can be merged with an edit of the record that the first attempt created", async ({
   page,
   context,
   apiProxy,
   readPublicApi,
 }) => {
-  async function listCreatedPlaces() {
-    return (await readPublicApi("/places")).places.filter(({ name }) => name.en === "Merge Café");
-  }
   await startNewPlace(page, "Merge Café");
   await saveWithLostResponse(page, apiProxy);
-  const [{ id }] = await listCreatedPlaces();
-  const otherPage = await context.newPage();
-  await openForm(otherPage, `/portal/places/${id}/edit`);
-  await otherPage.getByLabel("Description (Turkish)").fill("Lokum.");
-  await saveForm(otherPage);
+  const listPlaces = await editInOtherTab(context, readPublicApi, "Merge Café");
+
   await page.getByLabel("Description (English)").fill("Turkish delight.");
+  await saveWithMerge(page);
 
-  await getSaveButton(page).click();
-  await page.getByRole("button", { name: "Merge changes" }).click();
-  await saveForm(page);
-
-  expect(await listCreatedPlaces()).toMatchObject([
+  expect(await listPlaces()).toMatchObject([
     { description: { en: "Turkish delight.", tr: "Lokum." } },
   ]);
+});
+
+test("a merged retry keeps a field empty that was cleared after the first attempt", async ({
+  page,
+  context,
+  apiProxy,
+  readPublicApi,
+}) => {
+  await startNewPlace(page, "Cleared Café");
+  await page.getByLabel("Description (English)").fill("A draft.");
+  await saveWithLostResponse(page, apiProxy);
+  const listPlaces = await editInOtherTab(context, readPublicApi, "Cleared Café");
+
+  await page.getByLabel("Description (English)").clear();
+  await saveWithMerge(page);
+
+  expect(await listPlaces()).toMatchObject([{ description: { en: "", tr: "Lokum." } }]);
 });

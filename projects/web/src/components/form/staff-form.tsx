@@ -44,6 +44,8 @@ export function StaffForm<Input, Saved extends FieldValues>({
   const [conflicts, setConflicts] = useState<Conflict[]>([]);
   // The page of a new record cannot load it, so an edit conflict is merged with this instead.
   const [createdRecord, setCreatedRecord] = useState<Saved>();
+  // What the first save without a reply sent, and so the base of the edits to `createdRecord`.
+  const [unconfirmedValues, setUnconfirmedValues] = useState<FieldValues>();
   // The transition also spans the page refresh that follows a save or an edit conflict.
   const [isSaving, startSaving] = useTransition();
   const [isUploading, startUpload] = useTransition();
@@ -54,13 +56,15 @@ export function StaffForm<Input, Saved extends FieldValues>({
   function loadRecord(record: FieldValues, values: FieldValues): void {
     form.reset(record);
     form.reset(values, { keepDefaultValues: true });
+    setUnconfirmedValues(undefined);
     setSaveError(null);
   }
 
   function mergeStoredValues(): void {
     const storedRecord = createdRecord ?? storedValues;
-    const { values, conflictPaths } = mergeEdits(defaultValues, form.getValues(), storedRecord);
-    setConflicts(conflictPaths.map((path) => ({ path, baseRecord: defaultValues, storedRecord })));
+    const baseRecord = (createdRecord && unconfirmedValues) ?? defaultValues;
+    const { values, conflictPaths } = mergeEdits(baseRecord, form.getValues(), storedRecord);
+    setConflicts(conflictPaths.map((path) => ({ path, baseRecord, storedRecord })));
     loadRecord(storedRecord, values);
   }
 
@@ -81,6 +85,9 @@ export function StaffForm<Input, Saved extends FieldValues>({
     if (result.error) {
       setSaveError(result.error);
       setCreatedRecord(result.createdRecord);
+      if (result.error.code === "unreachable") {
+        setUnconfirmedValues(unconfirmedValues ?? submittedValues);
+      }
       for (const [name, message] of Object.entries(result.error.fieldErrors ?? {})) {
         form.setError(name, { message }, { shouldFocus: true });
       }

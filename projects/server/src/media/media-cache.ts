@@ -7,6 +7,7 @@ import { isMediaServed, MEDIA_CACHE_TTL_MS } from "./media-expiry";
 import { findMedia, type MediaFile } from "./media-store";
 
 const MAX_CACHE_BYTES = 20_000_000;
+const RELOAD_TIMEOUT_MS = 1000;
 
 type MediaLoader = () => Promise<MediaFile | undefined>;
 
@@ -25,8 +26,9 @@ export function createMediaCache(
     fetchMethod: (_key, _staleFile, { context: loadFile }) => loadFile(),
     // A load that is evicted while in progress still answers its requests.
     ignoreFetchAbort: true,
-    // A cached file is still served while the database is unreachable.
+    // A cached file is still served while the database is unreachable or stalled.
     allowStaleOnFetchRejection: true,
+    staleFetchTimeout: RELOAD_TIMEOUT_MS,
     ttl: MEDIA_CACHE_TTL_MS,
     perf: { now: () => clock.getNow().getTime() },
   });

@@ -82,6 +82,12 @@ describe("the saved row of the inbound leg", () => {
     expect(screen.queryByText(RECLAIM_TEXT)).toBeNull();
   });
 
+  it("shows the carousel when bags may clear customs before a domestic flight", async () => {
+    await renderConnection({ departure: { scope: "domestic" } });
+
+    expect(await findFlightRow("LH1300")).toHaveAccessibleName(/Carousel 18A/);
+  });
+
   it("shows the carousel on separate tickets", async () => {
     await renderConnection({ answer: "Yes, on separate tickets" });
 
@@ -96,6 +102,15 @@ it("shares the inbound leg without its carousel", async () => {
   await pressButton("Share");
 
   expect(phone.sharedTexts).toEqual([expect.not.stringMatching(RECLAIM_TEXT)]);
+});
+
+it("shares the carousel when bags may clear customs before a domestic flight", async () => {
+  const { phone } = await renderConnection({ departure: { scope: "domestic" } });
+  await openFlight("LH1300");
+
+  await pressButton("Share");
+
+  expect(phone.sharedTexts).toEqual([expect.stringContaining("18A")]);
 });
 
 it("points to the transfer signs instead of check-in on the onward leg", async () => {

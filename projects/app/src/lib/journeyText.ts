@@ -15,6 +15,7 @@ import {
 
 import type { Localization } from "../i18n/useLocalization";
 import { joinDetails } from "./joinText";
+import { mayClearCustomsAtTransfer } from "./transferCarousel";
 
 /** The feed writes a range of counters with a hyphen. */
 export function formatCounters(counters: string): string {
@@ -65,14 +66,15 @@ export function formatGateAdvice(
   return joinDetails(instruction, t("phase.walkEstimate", { duration }));
 }
 
-/** Bags from abroad clear customs here when the domestic destination has no customs office. */
 export function formatBaggageAdvice(
-  { scope, carousel }: Flight,
+  arrival: Flight,
   departure: Flight,
   { t, localize }: Localization,
 ): string {
-  const mayNeedCustoms = scope === "international" && departure.scope === "domestic";
-  if (!mayNeedCustoms) return t("phase.throughBaggage", { city: localize(departure.cityName) });
+  if (!mayClearCustomsAtTransfer(arrival, departure)) {
+    return t("phase.throughBaggage", { city: localize(departure.cityName) });
+  }
+  const { carousel } = arrival;
   const advice = t("phase.customsBaggage");
   return carousel === null ? advice : `${advice} ${t("phase.customsCarousel", { carousel })}`;
 }

@@ -2,10 +2,17 @@ import type { Flight } from "@leylek/shared";
 
 import type { SavedConnection } from "../hooks/useConnections";
 
-/** On one booking, bags are checked through and do not come to the carousel of the inbound leg. */
+/** Bags from abroad clear customs here when the domestic destination has no customs office. */
+export function mayClearCustomsAtTransfer(arrival: Flight, departure: Flight): boolean {
+  return arrival.scope === "international" && departure.scope === "domestic";
+}
+
+/** On one booking, bags come to the carousel of the inbound leg only to clear customs. */
 export function omitTransferCarousel(
   flight: Flight,
   bookedConnection: SavedConnection | undefined,
 ): Flight {
-  return bookedConnection?.arrival.flight.id === flight.id ? { ...flight, carousel: null } : flight;
+  if (bookedConnection?.arrival.flight.id !== flight.id) return flight;
+  if (mayClearCustomsAtTransfer(flight, bookedConnection.departure.flight)) return flight;
+  return { ...flight, carousel: null };
 }

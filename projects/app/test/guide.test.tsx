@@ -150,6 +150,16 @@ describe("article body", () => {
     ).toHaveProp("accessible", true);
   });
 
+  it.each([
+    ["275<br>300", "Taxi, 275 300"],
+    ["<p>275</p><p>300</p>", "Taxi, 275 300"],
+    ["M<strong>11</strong>", "Taxi, M11"],
+  ])("reads a row with the cell %s as %s", async (cellHtml, expectedLabel) => {
+    await renderArticleBody(`<table><tr><td>Taxi</td><td>${cellHtml}</td></tr></table>`);
+
+    expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
   it("leaves a link in a table row to screen readers", async () => {
     await renderArticleBody(
       '<table><tr><td>Taxi</td><td><a href="tel:1">Call</a></td></tr></table>',

@@ -13,8 +13,11 @@ interface ColumnSize {
   maxWidth: number;
 }
 
+/** Returns the text of `node` on one line, with a space for each line break and between blocks. */
 export function getNodeText(node: TNode): string {
-  return node.type === "text" ? node.data : node.children.map(getNodeText).join("");
+  if (node.tagName === "br") return " ";
+  if (node.type === "text") return node.data;
+  return node.children.map(getNodeText).join(node.type === "block" ? " " : "");
 }
 
 /** Returns the cells of each row under `node`, whether or not a thead or tbody holds the row. */

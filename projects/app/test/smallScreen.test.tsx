@@ -3,9 +3,18 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
 import { findFlightRow, pressButton, pressTab, typeSearch } from "./support/actions";
+import { renderApp } from "./support/renderApp";
 import { renderFlights } from "./support/renderFlights";
 
 beforeAll(() => Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 1 } }));
+
+it.each(["Flights", "Shop & Dine"])("gives screen readers the heading %s", async (title) => {
+  await renderApp();
+
+  await pressTab(title);
+
+  expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
+});
 
 describe("filters of Flights", () => {
   it("start collapsed behind a button that names the list", async () => {

@@ -22,6 +22,7 @@ export default function CompactFlightsHeader({
 
   return (
     <CompactSearchHeader
+      title={t("flightList.title")}
       query={query}
       placeholder={t("flightList.shortSearchPlaceholder")}
       searchLabel={t("flightList.searchPlaceholder")}

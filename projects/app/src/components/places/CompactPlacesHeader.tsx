@@ -22,6 +22,7 @@ export default function CompactPlacesHeader(props: PlaceFilterProps): ReactEleme
 
   return (
     <CompactSearchHeader
+      title={t("places.title")}
       query={filters.query}
       placeholder={t("places.shortSearchPlaceholder")}
       searchLabel={t("places.searchPlaceholder")}

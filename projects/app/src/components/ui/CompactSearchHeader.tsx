@@ -10,6 +10,8 @@ import FiltersButton, { type FilterLabels } from "./FiltersButton";
 import SearchField from "./SearchField";
 
 interface CompactSearchHeaderProps {
+  /** The heading of the screen. Only screen readers present it. */
+  title: string;
   query: string;
   placeholder: string;
   /** Names the search field for screen readers. */
@@ -26,6 +28,7 @@ interface CompactSearchHeaderProps {
 
 /** The header of a list on a short screen: one row, with the filters behind a button. */
 export default function CompactSearchHeader({
+  title,
   query,
   placeholder,
   searchLabel,
@@ -49,7 +52,8 @@ export default function CompactSearchHeader({
   }
 
   return (
-    <View style={styles.header}>
+    <View>
+      <View accessible role="heading" accessibilityLabel={title} style={styles.heading} />
       <View style={styles.bar}>
         <SearchField
           ref={searchFieldRef}
@@ -78,7 +82,8 @@ export default function CompactSearchHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.xs },
+  // Screen readers skip a view that has no area.
+  heading: { height: SPACING.xs },
   bar: {
     flexDirection: "row",
     gap: SPACING.sm,

@@ -119,6 +119,15 @@ describe("a connection on one booking", () => {
     expect(screen.getByText(expectedHeadline)).toBeOnTheScreen();
   });
 
+  it.each([/^Up to 23\u00A0min/, /13\u00A0min short\.$/])(
+    "keeps the duration in %s on one line",
+    async (expectedText) => {
+      await renderOneBooking({ arrival: { estimatedTime: "2027-01-09T18:20:00+03:00" } });
+
+      expect(screen.getByText(expectedText, { normalizer: (text) => text })).toBeOnTheScreen();
+    },
+  );
+
   it("shows the sum behind its buffer", async () => {
     await renderOneBooking({ arrival: { scope: "domestic" } });
 

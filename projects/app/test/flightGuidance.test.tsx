@@ -116,6 +116,14 @@ it.each([
   expect(listLabels(/^Duty stamp/)).toHaveLength(expectedCount);
 });
 
+it("keeps the range of the pickup note on one line", async () => {
+  await renderFlightDetail(buildArrival());
+
+  expect(
+    screen.getByText(/^Usually 40–\u206080\u00A0min/, { normalizer: (text) => text }),
+  ).toBeOnTheScreen();
+});
+
 it("shows no pickup time for an arrival without a recent update", async () => {
   await renderFlightDetail(buildArrival({ scheduledTime: "2027-01-09T08:15:00+03:00" }));
 

@@ -27,7 +27,8 @@ function formatBuffer(
   }
   if (maxMinutes === 0) return t("connection.noSurplus");
   if (minMinutes < 0) {
-    return t("connection.possibleSurplus", { duration: formatDuration(maxMinutes, language) });
+    const duration = preventDurationBreaks(formatDuration(maxMinutes, language));
+    return t("connection.possibleSurplus", { duration });
   }
   return t("connection.surplus", {
     duration: preventDurationBreaks(formatMinuteRange({ minMinutes, maxMinutes }, language)),
@@ -70,7 +71,7 @@ export function formatConnectionAdvice(
   if (bufferMinutes.maxMinutes < 0) return t("connection.deficitAdvice");
   if (bufferMinutes.minMinutes >= 0) return null;
   return t("connection.possibleDeficit", {
-    duration: formatDuration(-bufferMinutes.minMinutes, language),
+    duration: preventDurationBreaks(formatDuration(-bufferMinutes.minMinutes, language)),
   });
 }
 

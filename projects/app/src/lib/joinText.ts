@@ -14,3 +14,8 @@ export function joinLabelParts(...parts: OptionalText[]): string {
 export function preventLineBreaks(text: string): string {
   return text.replaceAll(" ", "\u00A0");
 }
+
+/** Keeps each range in `text`, such as "12–18", on one line with a word joiner after its dash. */
+export function preventRangeBreaks(text: string): string {
+  return text.replaceAll("–", "–\u2060");
+}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useLocalization } from "../../i18n/useLocalization";
+import { preventLineBreaks, preventRangeBreaks } from "../../lib/joinText";
 import { formatPickupWindow } from "../../lib/journeyText";
 import { ARTICLE_SECTION_STYLES } from "../../theme/categoryStyles";
 import { SPACING } from "../../theme/layout";
@@ -28,6 +29,7 @@ export default function PickupCard({
   const pickupWindow = getPickupWindow(flight);
   if (!pickupWindow || phase.kind === "no_recent_update" || phase.onwardLeg) return null;
 
+  const duration = formatMinuteRange(pickupWindow, language);
   return (
     <Card isPadded={false}>
       <View accessible style={styles.estimate}>
@@ -37,7 +39,7 @@ export default function PickupCard({
         </AppText>
         <AppText variant="detail" color="textSecondary">
           {t(`journey.${flight.scope}Pickup`, {
-            duration: formatMinuteRange(pickupWindow, language),
+            duration: preventLineBreaks(preventRangeBreaks(duration)),
           })}
         </AppText>
       </View>

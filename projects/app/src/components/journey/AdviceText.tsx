@@ -2,15 +2,16 @@ import type { ReactElement } from "react";
 import { StyleSheet, Text } from "react-native";
 
 import { useLayoutMode } from "../../hooks/useLayoutMode";
+import { preventRangeBreaks } from "../../lib/joinText";
 import { FONTS } from "../../theme/typography";
 import AppText from "../ui/AppText";
 
 // A time or a gate. The capture group makes `split` keep the matches.
 const EMPHASIS_PATTERN = /(\d\d:\d\d|\b[A-G]\d{1,2}[A-Z]?\b)/;
 
-/** Starts each clause on a new line, and keeps a range such as "12–18" whole with a word joiner. */
+/** Starts each clause on a new line, and keeps each range whole. */
 function formatForLargeText(advice: string): string {
-  return advice.replaceAll(" · ", "\n").replaceAll("–", "–\u2060");
+  return preventRangeBreaks(advice.replaceAll(" · ", "\n"));
 }
 
 /** A sentence whose times and gates are bold. */

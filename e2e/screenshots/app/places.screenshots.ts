@@ -1,3 +1,5 @@
+import { buildPlace } from "@leylek/fixtures/factories";
+
 import {
   clickBack,
   clickButton,
@@ -56,6 +58,21 @@ test("place filters", async ({ page, launchApp, captureScreen }) => {
   if (await filtersButton.isVisible()) {
     await filtersButton.click();
     await captureScreen("places-filters", page.getByRole("tab", { name: /Dining|Yeme içme/ }));
+  }
+});
+
+test("location diagrams without images", async ({ page, launchApp, captureScreen }) => {
+  const places = [
+    buildPlace({ id: "gate", nearestGate: "F7" }),
+    buildPlace({ id: "zone", zone: "piers_a_b" }),
+    buildPlace({ id: "car-park", zone: "landside", side: "landside", position: { x: 0, y: 372 } }),
+  ];
+  await page.route(/\/media\//, (route) => route.abort());
+  await launchApp({ data: { places } });
+  for (const { id } of places) {
+    await page.goto(new URL(`/places/${id}`, page.url()).href);
+    await scrollToCenter(page.getByText(/OpenStreetMap/));
+    await captureScreen(`place-diagram-${id}`, page.getByText(ZONE_LABEL));
   }
 });
 

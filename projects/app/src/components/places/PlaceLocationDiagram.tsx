@@ -21,11 +21,17 @@ export default function PlaceLocationDiagram({ place }: { place: PlaceLocation }
   return (
     <DiagramContext value={{ viewBox, colors }}>
       <TerminalPlan hasTransport={false} />
+      {hasCarParks && (
+        <>
+          <DiagramLayer>
+            <DiagramShapes shapes={TERMINAL_LAYOUT.carParks} color={colors.hall} />
+          </DiagramLayer>
+          <DiagramLabel position={TERMINAL_LAYOUT.carParkCenter}>P</DiagramLabel>
+        </>
+      )}
       <DiagramLayer>
-        {hasCarParks && <DiagramShapes shapes={TERMINAL_LAYOUT.carParks} color={colors.hall} />}
         <PlaceMarkerShape marker={marker} />
       </DiagramLayer>
-      {hasCarParks && <DiagramLabel position={TERMINAL_LAYOUT.carParkCenter}>P</DiagramLabel>}
     </DiagramContext>
   );
 }

@@ -8,6 +8,8 @@ import DiagramLayer from "./DiagramLayer";
 import DiagramShapes from "./DiagramShapes";
 
 const METRO_RADIUS_METERS = 55;
+/** East of the station, clear of a pin on it. */
+const METRO_LABEL_OFFSET_METERS = 90;
 /** South of the centre, where a pin on the middle block would cover it. */
 const CAR_PARK_LABEL_OFFSET_METERS = 45;
 
@@ -53,7 +55,11 @@ export default function TerminalPlan({
           >
             P
           </DiagramLabel>
-          <DiagramLabel position={metroStation}>M</DiagramLabel>
+          <DiagramLabel
+            position={{ ...metroStation, x: metroStation.x + METRO_LABEL_OFFSET_METERS }}
+          >
+            M
+          </DiagramLabel>
         </>
       )}
     </>

@@ -1,4 +1,9 @@
-import { buildFlight, buildSavedFlight, createTestClock } from "@leylek/fixtures/factories";
+import {
+  buildArrival,
+  buildFlight,
+  buildSavedFlight,
+  createTestClock,
+} from "@leylek/fixtures/factories";
 import { startFixtureServer } from "@leylek/fixtures/server";
 import { expect } from "@playwright/test";
 import { range } from "es-toolkit";
@@ -80,4 +85,41 @@ test("shows the next flight's gate on Home without scrolling", async ({ page, op
 
   await expect(page.getByText(STALE_BANNER)).toBeInViewport({ ratio: 1 });
   await expect(page.getByText("F13B", { exact: true })).toBeInViewport({ ratio: 1 });
+});
+
+test("scrolls the explanation of alerts to its end above the buttons", async ({
+  page,
+  openPreview,
+}) => {
+  await openPreview({
+    ...PREVIEW_OPTIONS,
+    apiUrl: server.url,
+    path: "/flights/tk0020",
+    notificationPermission: "requestable",
+  });
+  await page.getByRole("button", { name: "Kaydet" }).click();
+  const explanation = page.getByText(/^Uçuşunuz kaydedildi/);
+
+  await explanation.evaluate((element) => element.scrollIntoView({ block: "end" }));
+
+  const { y, height } = await explanation.boundingBox();
+  const buttonBox = await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Bildirimleri aç" })
+    .boundingBox();
+  expect(y + height).toBeLessThan(buttonBox.y);
+  await expect(page.getByRole("button", { name: "Şimdi değil" })).toBeInViewport({ ratio: 1 });
+});
+
+test("scrolls to the last answer of the connection question", async ({ page, openPreview }) => {
+  const savedFlights = [
+    buildArrival({ scheduledTime: "2027-01-09T18:05:00+03:00" }),
+    HOURLY_FLIGHTS.at(-1),
+  ].map((flight) => buildSavedFlight({ flight }));
+  await openPreview({ ...PREVIEW_OPTIONS, apiUrl: server.url, path: "/saved", savedFlights });
+  const lastAnswer = page.getByRole("button", { name: "Hayır, aktarma değil" });
+
+  await lastAnswer.scrollIntoViewIfNeeded();
+
+  await expect(lastAnswer).toBeInViewport({ ratio: 1 });
 });

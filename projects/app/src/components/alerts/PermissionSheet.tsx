@@ -1,5 +1,5 @@
 import BellRing from "lucide-react-native/icons/bell-ring";
-import type { ReactElement } from "react";
+import { type ComponentRef, type ReactElement, useRef } from "react";
 import { Modal, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -29,6 +29,7 @@ export default function PermissionSheet({
   const { t } = useLocalization();
   const isStacked = useLayoutMode() === "stacked";
   const { top, bottom } = useSafeAreaInsets();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   return (
     <Modal
@@ -36,6 +37,7 @@ export default function PermissionSheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={() => scrollViewRef.current?.flashScrollIndicators()}
       onRequestClose={onDecline}
     >
       <View
@@ -43,7 +45,12 @@ export default function PermissionSheet({
         onAccessibilityEscape={onDecline}
       >
         <View style={[styles.sheet, { paddingBottom: Math.max(bottom, SPACING.lg) }]}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollViewRef}
+            persistentScrollbar
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.content}
+          >
             {!isStacked && (
               <View style={styles.iconTile}>
                 <BrandGradient />

@@ -138,6 +138,16 @@ describe.each(["Home", "Saved"])("live data on %s", (tab) => {
     expect(await screen.findByText("You’re offline. Last updated 13:52")).toBeOnTheScreen();
   });
 
+  it("shows the age of a copy over 5 min old while the first request is pending", async () => {
+    await renderSavedFlights([DEPARTURE], {
+      scenario: { delayMs: 60_000 },
+      now: "2027-01-09T13:58:00+03:00",
+    });
+    await pressTab(tab);
+
+    expect(screen.getByText("Check the airport screens. Last updated 13:52")).toBeOnTheScreen();
+  });
+
   it("says that the feed is behind", async () => {
     await renderSavedFlights([DEPARTURE], {
       data: { feedCheckedAt: "2027-01-09T13:54:00+03:00" },

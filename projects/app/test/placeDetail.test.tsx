@@ -2,7 +2,7 @@ import { buildPhotoCredit, buildPlace, buildWeeklyHours } from "@leylek/fixtures
 import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 
-import { pressButton } from "./support/actions";
+import { pressButton, pressLink } from "./support/actions";
 import { failImage } from "./support/images";
 import { renderPath } from "./support/renderApp";
 
@@ -62,7 +62,7 @@ it("links an illustrative photo to its author and licence", async () => {
   });
   await pressButton("Illustrative photo, Credits");
 
-  await pressButton("CC BY 4.0");
+  await pressLink("CC BY 4.0");
 
   expect(screen.getByText(/^Photo: Example Photographer/)).toBeOnTheScreen();
   expect(phone.openedUrls).toEqual(["https://creativecommons.org/licenses/by/4.0/"]);

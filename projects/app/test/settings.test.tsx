@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressButton, pressTab, toggleSwitch } from "./support/actions";
+import { pressButton, pressLink, pressTab, toggleSwitch } from "./support/actions";
 import { renderApp, setLaunchPath } from "./support/renderApp";
 import { DEPARTURE, renderSavedFlights } from "./support/savedFlights";
 
@@ -133,7 +133,7 @@ describe("About", () => {
     const { phone } = await renderSettings({ languageCode: "tr" });
     await pressButton(/^Leylek hakkında/);
 
-    await pressButton("Gizlilik politikası");
+    await pressLink("Gizlilik politikası");
 
     expect(phone.openedUrls).toEqual(["https://leylek.example/tr/privacy"]);
   });

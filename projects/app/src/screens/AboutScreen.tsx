@@ -50,6 +50,7 @@ export default function AboutScreen(): ReactElement {
           <PrivacyCard />
         </View>
         <Button
+          role="link"
           label={t("about.privacyPolicy")}
           icon={ExternalLink}
           variant="secondary"

@@ -5,7 +5,7 @@ import { useWindowDimensions } from "react-native";
 import { useServices } from "../../context/ServicesContext";
 import { useOpenLink } from "../../hooks/useOpenLink";
 import { SCREEN_GUTTER } from "../../theme/layout";
-import { FONTS, getMaxFontScale, TEXT_STYLES } from "../../theme/typography";
+import { FONTS, getMaxFontScale } from "../../theme/typography";
 import { useTheme } from "../../theme/useTheme";
 import { buildHtmlStyles, CLASS_ASSIGNERS } from "./htmlStyles";
 import HtmlTable from "./HtmlTable";
@@ -14,7 +14,7 @@ const RENDERER_OPTIONS = {
   // The default styles set fontWeight, which replaces Inter with the system font on Android.
   enableUserAgentStyles: false,
   systemFonts: Object.values(FONTS),
-  defaultTextProps: { maxFontSizeMultiplier: getMaxFontScale(TEXT_STYLES.body.fontSize) },
+  defaultTextProps: { maxFontSizeMultiplier: getMaxFontScale("body") },
   domVisitors: CLASS_ASSIGNERS,
   renderers: { table: HtmlTable },
 } satisfies Partial<RenderHTMLProps>;

@@ -4,7 +4,6 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useOpenLink } from "../../hooks/useOpenLink";
 import { useLocalization } from "../../i18n/useLocalization";
 import { joinDetails, joinLabelParts } from "../../lib/joinText";
@@ -20,7 +19,6 @@ export default function PhotoCreditLine({ credit }: { credit: PhotoCredit }): Re
   const styles = useStyles();
   const { t } = useLocalization();
   const openLink = useOpenLink();
-  const isStacked = useLayoutMode() === "stacked";
   const [isExpanded, setIsExpanded] = useState(false);
   const { author, license, licenseUrl, sourceUrl, isIllustrative } = credit;
   const captionParts = [
@@ -36,11 +34,7 @@ export default function PhotoCreditLine({ credit }: { credit: PhotoCredit }): Re
         style={styles.toggle}
         onPress={() => setIsExpanded(!isExpanded)}
       >
-        <AppText
-          variant={isStacked ? "notice" : "detail"}
-          color="textSecondary"
-          style={styles.caption}
-        >
+        <AppText variant="notice" color="textSecondary" style={styles.caption}>
           {joinDetails(...captionParts)}
         </AppText>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} size="sm" color="textSecondary" />
@@ -52,10 +46,14 @@ export default function PhotoCreditLine({ credit }: { credit: PhotoCredit }): Re
             {licenseUrl === null ? (
               <AppText variant="detailStrong">{license}</AppText>
             ) : (
-              <TextButton label={license} onPress={() => openLink(licenseUrl)} />
+              <TextButton role="link" label={license} onPress={() => openLink(licenseUrl)} />
             )}
             {sourceUrl !== null && (
-              <TextButton label={t("content.photoSource")} onPress={() => openLink(sourceUrl)} />
+              <TextButton
+                role="link"
+                label={t("content.photoSource")}
+                onPress={() => openLink(sourceUrl)}
+              />
             )}
           </View>
         </View>

@@ -7,6 +7,7 @@ import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
+import { FONTS } from "../../theme/typography";
 import AppText from "../ui/AppText";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
@@ -35,7 +36,11 @@ export default function EarlierFlightsToggle({
       {!isStacked && (
         <Icon icon={isShowingLateOnly ? ChevronsUp : ClockAlert} size="sm" color={color} />
       )}
-      <AppText variant={isStacked ? "notice" : "control"} color={color} style={styles.label}>
+      <AppText
+        variant="control"
+        color={color}
+        style={[styles.label, isStacked && styles.stackedLabel]}
+      >
         {label}
       </AppText>
       <Icon icon={ChevronRight} size="sm" color={color} />
@@ -53,4 +58,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomColor: colors.border,
   },
   label: { flex: 1 },
+  // The medium weight is narrower, which keeps the label on one line.
+  stackedLabel: { fontFamily: FONTS.medium },
 }));

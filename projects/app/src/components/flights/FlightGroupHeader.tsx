@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useNow } from "../../context/NowContext";
-import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { getRelativeDayName } from "../../lib/dayLabels";
 import { joinDetails, joinLabelParts } from "../../lib/joinText";
@@ -25,10 +24,9 @@ export default function FlightGroupHeader({
   const styles = useStyles();
   const { t, language } = useLocalization();
   const dayName = getRelativeDayName(time, useNow(), t);
-  const isStacked = useLayoutMode() === "stacked";
   return (
     <View style={[styles.header, direction === undefined && styles.scheduleHeader]}>
-      <AppText role="heading" variant={isStacked ? "control" : "detailStrong"}>
+      <AppText role="heading" variant="noticeStrong">
         {joinDetails(
           direction && t(`flightList.${direction}`),
           joinLabelParts(dayName, formatAirportDate(time, language)),

@@ -30,7 +30,7 @@ const LARGE_TEXT_CARD_WIDTH = 276;
 // The carousel cannot size itself from its items, so each card has room for its longest text.
 const CARD_HEIGHT_WITHOUT_TEXT = 76;
 const MAX_TEXT_HEIGHT = 2 * (TEXT_STYLES.heading.lineHeight + TEXT_STYLES.detailStrong.lineHeight);
-const MAX_FONT_SCALE = getMaxFontScale(TEXT_STYLES.detailStrong.fontSize);
+const MAX_FONT_SCALE = getMaxFontScale("detailStrong");
 const RENDERED_CARD_COUNT = 5;
 const PAN_ACTIVATION_OFFSET = 10;
 

@@ -3,7 +3,6 @@ import type { ParseKeys } from "i18next";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { createThemedStyles } from "../../theme/createThemedStyles";
 import { RADIUS, SPACING } from "../../theme/layout";
@@ -37,7 +36,6 @@ const STEPS: Record<Direction | "transfer", Step[]> = {
 export default function PhaseProgress({ flight, phase }: PhaseProps): ReactElement | null {
   const styles = useStyles();
   const { t } = useLocalization();
-  const labelVariant = useLayoutMode() === "regular" ? "chip" : "micro";
   const steps = STEPS[phase.onwardLeg ? "transfer" : flight.direction];
   // A gate can be announced while check-in is still open.
   const isCheckInOpen =
@@ -66,7 +64,7 @@ export default function PhaseProgress({ flight, phase }: PhaseProps): ReactEleme
         <View key={labelKey} aria-hidden style={styles.step}>
           <View style={styles.bar}>{index <= currentIndex && <BrandGradient />}</View>
           <AppText
-            variant={labelVariant}
+            variant="stepLabel"
             color={index === currentIndex ? "textPrimary" : "textSecondary"}
             style={index !== currentIndex && styles.otherLabel}
           >

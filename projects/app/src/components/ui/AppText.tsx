@@ -22,12 +22,11 @@ export default function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const { colors } = useTheme();
-  const textStyle = TEXT_STYLES[variant];
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(textStyle.fontSize)}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
-        textStyle,
+        TEXT_STYLES[variant],
         { color: colors[color] },
         isTabular && styles.tabular,
         isStruckOut && styles.struckOut,

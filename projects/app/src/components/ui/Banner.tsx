@@ -40,7 +40,7 @@ export default function Banner({
     >
       {!isStacked && <Icon icon={icon} size="sm" color={colorName} />}
       <View style={styles.content}>
-        <AppText aria-live="polite" variant={isStacked ? "notice" : "detail"} color={colorName}>
+        <AppText aria-live="polite" variant="notice" color={colorName}>
           <Text style={styles.title}>{title}</Text> {message}
         </AppText>
         {children}

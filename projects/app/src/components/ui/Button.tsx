@@ -14,6 +14,8 @@ const MIN_HEIGHT = 50;
 interface ButtonProps {
   label: string;
   accessibilityLabel?: string;
+  /** `link` when `onPress` opens a web page. */
+  role?: "button" | "link";
   icon?: LucideIcon;
   variant?: "primary" | "secondary";
   style?: StyleProp<ViewStyle>;
@@ -23,6 +25,7 @@ interface ButtonProps {
 export default function Button({
   label,
   accessibilityLabel = label,
+  role = "button",
   icon,
   variant = "primary",
   style,
@@ -33,6 +36,7 @@ export default function Button({
   const color = isPrimary ? "textOnBrand" : "textPrimary";
   return (
     <Touchable
+      role={role}
       accessibilityLabel={accessibilityLabel}
       style={[styles.button, !isPrimary && styles.secondary, style]}
       onPress={onPress}

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import AppText from "./AppText";
 import BackButton from "./BackButton";
@@ -20,14 +19,13 @@ export default function DetailHeader({
   subtitle,
   children,
 }: DetailHeaderProps): ReactElement {
-  const subtitleVariant = useLayoutMode() === "stacked" ? "notice" : "detail";
   return (
     <View style={styles.header}>
       <BackButton />
       <View style={styles.titles}>
         <BarTitle role="heading">{title}</BarTitle>
         {subtitle !== undefined && (
-          <AppText variant={subtitleVariant} color="textSecondary" numberOfLines={1}>
+          <AppText variant="notice" color="textSecondary" numberOfLines={1}>
             {subtitle}
           </AppText>
         )}

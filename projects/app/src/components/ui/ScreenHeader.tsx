@@ -24,11 +24,7 @@ export default function ScreenHeader({
   // Under the title, a subtitle in large text would push the control to its own line.
   const isStacked = useLayoutMode() === "stacked";
   const subtitleText = subtitle ? (
-    <AppText
-      variant={isStacked ? "notice" : "detail"}
-      color="textSecondary"
-      style={isStacked && styles.fullLine}
-    >
+    <AppText variant="notice" color="textSecondary" style={isStacked && styles.fullLine}>
       {subtitle}
     </AppText>
   ) : null;

@@ -47,7 +47,7 @@ export default function SearchField({
         placeholderTextColor={colors.textSecondary}
         cursorColor={colors.accent}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={getMaxFontScale(TEXT_STYLES.field.fontSize)}
+        maxFontSizeMultiplier={getMaxFontScale("field")}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

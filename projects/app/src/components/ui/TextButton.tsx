@@ -8,6 +8,8 @@ import Touchable from "./Touchable";
 interface TextButtonProps {
   label: string;
   accessibilityLabel?: string;
+  /** `link` when `onPress` opens a web page. */
+  role?: "button" | "link";
   color?: ColorName;
   onPress: () => void;
 }
@@ -15,11 +17,17 @@ interface TextButtonProps {
 export default function TextButton({
   label,
   accessibilityLabel = label,
+  role = "button",
   color = "accent",
   onPress,
 }: TextButtonProps): ReactElement {
   return (
-    <Touchable accessibilityLabel={accessibilityLabel} style={styles.button} onPress={onPress}>
+    <Touchable
+      role={role}
+      accessibilityLabel={accessibilityLabel}
+      style={styles.button}
+      onPress={onPress}
+    >
       <AppText variant="detailStrong" color={color}>
         {label}
       </AppText>

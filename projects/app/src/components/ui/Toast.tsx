@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { applyOpacity, DARK_COLORS } from "../../theme/colors";
 import { FADE_DURATION_MS, RADIUS, SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import AppText from "./AppText";
@@ -25,7 +24,6 @@ interface ToastProps extends ToastContent {
 
 /** Dark in both themes, so that it stands apart from the cards under it. */
 export default function Toast({ message, action, onDismiss }: ToastProps): ReactElement {
-  const messageVariant = useLayoutMode() === "stacked" ? "notice" : "bodyMedium";
   const bottom = Math.max(useSafeAreaInsets().bottom, SPACING.md) + BOTTOM_OFFSET;
 
   function handleAction(): void {
@@ -36,7 +34,7 @@ export default function Toast({ message, action, onDismiss }: ToastProps): React
   return (
     <View style={[styles.frame, { bottom }]}>
       <Animated.View entering={ENTRY_ANIMATION} style={styles.toast}>
-        <AppText variant={messageVariant} style={styles.message}>
+        <AppText variant="toast" style={styles.message}>
           {message}
         </AppText>
         {action && (

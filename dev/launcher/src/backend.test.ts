@@ -3,6 +3,7 @@ import { generateFeedRows } from "@leylek/simulators/feed";
 import { afterAll, beforeAll, expect, it } from "vitest";
 
 import { startBackend } from "./backend";
+import { findUpcomingDeparture } from "./upcoming-departure";
 
 // Late in the day, so that the diversion has happened.
 const START_TIME = "2027-01-09T20:00:00+03:00";
@@ -41,4 +42,11 @@ it("names the fictional partner on TK0001", async () => {
   expect(
     flights.find((flight) => flight.operatingFlightNumber === "TK0001").codeshares,
   ).toContainEqual(expect.objectContaining({ flightNumber: "XX5001", airlineName: "Example Air" }));
+});
+
+it("finds a departure in about an hour for the printed example", async () => {
+  expect(await findUpcomingDeparture(backend)).toMatchObject({
+    direction: "departure",
+    scheduledTime: expect.stringMatching(/^2027-01-09T21:/),
+  });
 });

@@ -8,6 +8,7 @@ import { runScript } from "./run-script";
 import { startSeedSteps } from "./seed-steps";
 import { readSettings } from "./settings";
 import { TEST_LOGIN } from "./test-login";
+import { findUpcomingDeparture } from "./upcoming-departure";
 
 await runScript(async (stopSignal) => {
   const addresses = getDevAddresses();
@@ -28,12 +29,13 @@ await runScript(async (stopSignal) => {
 
   const seedSteps = startSeedSteps(backend);
   try {
+    const { operatingFlightNumber } = await findUpcomingDeparture(backend);
     stopSignal.throwIfAborted();
     const controlUrl = `${getPublicUrl(addresses, "feed")}/control`;
     printAddresses(addresses, {
       "Staff portal": `${getPublicUrl(addresses, "web")}/portal`,
       "Staff login": `${TEST_LOGIN.email} / ${TEST_LOGIN.password}`,
-      "Change a flight": `curl -X PATCH ${controlUrl}/flights/TK0001 --json '{"gate":"F7"}'`,
+      "Change a flight": `curl -X PATCH ${controlUrl}/flights/${operatingFlightNumber} --json '{"gate":"F7"}'`,
       "Fail the feed": `curl -X PUT ${controlUrl}/failure --json '{"mode":"status","statusCode":503}'`,
       "End the failure": `curl -X DELETE ${controlUrl}/failure`,
       "Reset the feed": `curl -X POST ${controlUrl}/reset`,

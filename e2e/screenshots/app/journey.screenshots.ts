@@ -34,7 +34,7 @@ const CONNECTION_STATES = [
   {
     name: "missed",
     arrival: { estimatedTime: toIsoTime("15:05") },
-    text: /You land after|Siz inmeden/,
+    text: /You land after|siz inmeden/,
   },
   { name: "cancelled", departure: { status: "cancelled" }, text: /^TK0001 (is\scancelled|iptal)/ },
   {

@@ -71,6 +71,20 @@ it("gives separate tickets the advice and no verdict", async () => {
   expect(screen.queryByText(VERDICT)).toBeNull();
 });
 
+it("warns about a layover under 4 h on separate tickets", async () => {
+  await renderAnswer("Yes, on separate tickets");
+
+  expect(screen.getByText("You have only 1 h 45 min, which may not be enough.")).toBeOnTheScreen();
+});
+
+it("does not warn about a layover of 4 h on separate tickets", async () => {
+  const departure = { scheduledTime: "2027-01-09T22:05:00+03:00" };
+
+  await renderAnswer("Yes, on separate tickets", { departure });
+
+  expect(screen.queryByText(/^You have only/)).toBeNull();
+});
+
 describe.each([
   ["Boarding for TK0001 has ended", { status: "gate_closed" }, /^If you missed it/],
   [

@@ -40,10 +40,8 @@ export default function ConnectionSummary({
   const { warning, layoverMinutes } = assessment;
   const verdict = getDisplayVerdict(assessment);
   const hasLayover = layoverMinutes >= 0 && !isBlockingWarning(warning);
-  const caption = joinDetails(
-    t("connection.title"),
-    hasLayover && preventDurationBreaks(formatDuration(layoverMinutes, language)),
-  );
+  const layover = preventDurationBreaks(formatDuration(layoverMinutes, language));
+  const caption = joinDetails(t("connection.title"), hasLayover && layover);
   const headline = formatConnectionHeadline(connection, assessment, localization);
   useChangeAnnouncement(headline);
 
@@ -55,6 +53,11 @@ export default function ConnectionSummary({
         <AppText role="heading" variant="title">
           {hasLayover ? t("connection.separateTicketsTitle", { duration }) : headline}
         </AppText>
+        {hasLayover && layoverMinutes < JOURNEY_MINUTES.separateTickets && (
+          <AdviceNote icon={TriangleAlert} tone="warning">
+            {t("connection.separateTicketsWarning", { duration: layover })}
+          </AdviceNote>
+        )}
         <AppText variant="bodyMedium" color="textSecondary">
           {t("connection.separateTicketsAdvice")}
         </AppText>

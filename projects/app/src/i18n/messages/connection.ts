@@ -38,7 +38,7 @@ export const connection = defineMessages({
   },
   landsAfterDeparture: {
     en: "You land after {{flightNumber}}\u00A0leaves",
-    tr: "Siz inmeden {{flightNumber}} kalkıyor",
+    tr: "{{flightNumber}} siz inmeden kalkıyor",
   },
   cancelled: { en: "{{flightNumber}} is\u00A0cancelled", tr: "{{flightNumber}} iptal\u00A0edildi" },
   diverted: { en: "{{flightNumber}} was\u00A0diverted", tr: "{{flightNumber}} yönlendirildi" },
@@ -75,6 +75,10 @@ export const connection = defineMessages({
   available: { en: "You have", tr: "Süreniz" },
 
   separateTicketsTitle: { en: "Allow about {{duration}}", tr: "Yaklaşık {{duration}} ayırın" },
+  separateTicketsWarning: {
+    en: "You have only {{duration}}, which may not be enough.",
+    tr: "Yalnızca {{duration}} süreniz var; yetmeyebilir.",
+  },
   separateTicketsAdvice: {
     en: "On separate tickets you collect your bags and check in again. From abroad, that means entering Türkiye: check whether you need a visa.",
     tr: "Ayrı biletlerde bagajınızı alıp yeniden check-in yaparsınız. Yurt dışından geliyorsanız Türkiye’ye giriş yapacağınız için vize kuralları geçerlidir.",

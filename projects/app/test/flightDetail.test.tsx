@@ -23,7 +23,7 @@ it.each([
   ["gate", "A11"],
   ["codeshare number", "XX5001"],
   ["codeshare airline", "Example Air"],
-  ["terminal and data time", "Main terminal · Updated 13:52"],
+  ["terminal and data time", "Main terminal · Airport data updated 13:52"],
 ])("shows the %s", async (_field, expectedText) => {
   await renderFlights([FLIGHT]);
 

@@ -12,7 +12,7 @@ import {
 
 const DATA = { flights: [DEPARTURE, ARRIVAL] };
 const EXPLANATION_TITLE = "Know when your flight changes";
-const BANNER = { name: /^Notifications are off/ };
+const BANNER = { name: /^Notifications need permission/ };
 
 describe("the permission", () => {
   function renderWithPermission(permission, dialogResult) {

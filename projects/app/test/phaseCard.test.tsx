@@ -114,7 +114,7 @@ describe("a departure at 00:40 on Sunday", () => {
 
   it.each([
     ["en", "Saturday night, in the early hours of Sunday"],
-    ["tr", "Cumartesi gecesi, Pazar sabaha karşı"],
+    ["tr", "Cumartesi gecesi, Pazar gününün ilk saatlerinde"],
   ])("names its night in %s", async (languageCode, expectedText) => {
     await renderFlightDetail(NIGHT_FLIGHT, { languageCode });
 
@@ -144,6 +144,14 @@ it("shows no countdown on stale data", async () => {
   await renderFlightDetail(buildFlight(), { data: { feedCheckedAt: "2027-01-09T13:46:00+03:00" } });
 
   expect(screen.queryByText(/in 58 min/)).toBeNull();
+});
+
+it("separates the punctuality from the countdown", async () => {
+  await renderFlightDetail(
+    buildFlight({ status: "on_time", passengerInstruction: "go_to_gate", gate: "F7" }),
+  );
+
+  expect(screen.getByText("On time · Departs in 58 min")).toBeOnTheScreen();
 });
 
 it("says Istanbul time on a phone in another time zone", async () => {

@@ -48,7 +48,10 @@ export default function SavedScreen(): ReactElement {
   // In large text, the count would add a line to the fixed header, so it follows the list.
   const usage = (
     <AppText variant="detail" color="textSecondary" isTabular style={isStacked && styles.note}>
-      {t("saved.usage", { flightCount: savedFlights.length, limit: MAX_SAVED_FLIGHT_COUNT })}
+      {t(isStacked ? "saved.usageNote" : "saved.usage", {
+        flightCount: savedFlights.length,
+        limit: MAX_SAVED_FLIGHT_COUNT,
+      })}
     </AppText>
   );
 

@@ -13,6 +13,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useNow } from "../../context/NowContext";
+import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useTimeZoneNote } from "../../hooks/useTimeZoneNote";
 import { useLocalization } from "../../i18n/useLocalization";
 import { joinDetails } from "../../lib/joinText";
@@ -38,6 +39,15 @@ export default function PhaseStatusLine({
   const displayStatus = getDisplayStatus(flight, useNow());
   const { time, isLate, isRetimed, isOnAnotherDate } = getTimeDisplay(flight);
   const isInstructionShown = displayStatus === flight.passengerInstruction;
+  const onTimeLabel =
+    hasStatus &&
+    isInstructionShown &&
+    flight.status === "on_time" &&
+    STATUS_LABELS.on_time[language];
+  const delayLabel =
+    isLate && displayStatus !== "delayed" && formatDelay(getDelayMinutes(flight), language);
+  const punctuality = delayLabel || onTimeLabel;
+  const separator = useLayoutMode() === "stacked" ? "\n" : " · ";
   const details = joinDetails(
     countdownMinutes !== null &&
       t(`phase.${flight.direction}Countdown`, {
@@ -64,18 +74,14 @@ export default function PhaseStatusLine({
         </AppText>
       )}
       {hasStatus && <FlightStatusChip flight={flight} />}
-      {hasStatus && isInstructionShown && flight.status === "on_time" && (
-        <AppText variant="detailStrong" color="success">
-          {STATUS_LABELS.on_time[language]}
-        </AppText>
-      )}
-      {isLate && displayStatus !== "delayed" && (
-        <AppText variant="detailStrong" color="warning">
-          {formatDelay(getDelayMinutes(flight), language)}
-        </AppText>
-      )}
-      {details !== "" && (
+      {(punctuality !== false || details !== "") && (
         <AppText variant="detail" color="textSecondary">
+          {punctuality !== false && (
+            <AppText variant="detailStrong" color={isLate ? "warning" : "success"}>
+              {punctuality}
+            </AppText>
+          )}
+          {punctuality !== false && details !== "" && separator}
           {details}
         </AppText>
       )}

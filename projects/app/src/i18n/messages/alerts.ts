@@ -17,7 +17,7 @@ export const alerts = defineMessages({
   },
   pendingHint: { en: "Connecting. Not active yet", tr: "Bağlanıyor. Henüz etkin değil" },
   unavailableHint: { en: "Check the airport screens", tr: "Havalimanı ekranlarını kontrol edin" },
-  bannerTitle: { en: "Notifications are off.", tr: "Bildirimler kapalı." },
+  bannerTitle: { en: "Notifications need permission.", tr: "Bildirimler için izin gerekli." },
   bannerMessage: {
     en: "Turn them on to hear about gate changes and delays.",
     tr: "Kapı değişikliklerini ve gecikmeleri öğrenmek için açın.",

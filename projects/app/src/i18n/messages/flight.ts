@@ -18,7 +18,7 @@ export const flight = defineMessages({
   newCarousel: { en: "New carousel {{value}}.", tr: "Yeni bagaj bandı {{value}}." },
   previousValue: { en: "It was {{value}}.", tr: "Önceki: {{value}}." },
   mainTerminal: { en: "Main terminal", tr: "Ana terminal" },
-  updatedAt: { en: "Updated {{time}}", tr: "Güncelleme {{time}}" },
+  updatedAt: { en: "Airport data updated {{time}}", tr: "Havalimanı verisi: {{time}}" },
   updating: { en: "Updating…", tr: "Yenileniyor…" },
   share: { en: "Share", tr: "Paylaş" },
   notFoundTitle: { en: "Flight not found", tr: "Uçuş bulunamadı" },

@@ -23,11 +23,11 @@ export const phase = defineMessages({
 
   checkInDeadline: {
     en: "Check-in usually closes at {{time}}.",
-    tr: "Check-in genellikle {{time}} itibarıyla kapanır.",
+    tr: "Check-in kapanış saati genellikle {{time}}.",
   },
   checkInDeadlineAtCounters: {
     en: "Check-in at {{counters}} usually closes at {{time}}.",
-    tr: "{{counters}} kontuarı genellikle {{time}} itibarıyla kapanır.",
+    tr: "{{counters}} kontuarının kapanış saati genellikle {{time}}.",
   },
   checkInNotExtended: { en: "The delay doesn’t extend it.", tr: "Gecikme bu süreyi uzatmaz." },
   gateDeadline: {
@@ -90,7 +90,7 @@ export const phase = defineMessages({
   },
   departureNight: {
     en: "{{evening}} night, in the early hours of {{morning}}",
-    tr: "{{evening}} gecesi, {{morning}} sabaha karşı",
+    tr: "{{evening}} gecesi, {{morning}} gününün ilk saatlerinde",
   },
 
   tonight: { en: "Tonight", tr: "Bu gece" },

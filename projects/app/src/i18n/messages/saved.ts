@@ -4,6 +4,10 @@ export const saved = defineMessages({
   tab: { en: "Saved", tr: "Kayıtlı" },
   title: { en: "Saved flights", tr: "Kayıtlı uçuşlar" },
   usage: { en: "{{flightCount}} of {{limit}}", tr: "{{flightCount}} / {{limit}}" },
+  usageNote: {
+    en: "Flights saved: {{flightCount}}\u00A0of\u00A0{{limit}}",
+    tr: "Kayıtlı uçuş: {{flightCount}}/{{limit}}",
+  },
   past: { en: "Past", tr: "Geçmiş" },
   removalNote: {
     en: "Swipe left to delete a flight. Past flights are removed after a day.",
@@ -27,6 +31,6 @@ export const saved = defineMessages({
   emptyTitle: { en: "No saved flights", tr: "Kayıtlı uçuş yok" },
   emptyMessage: {
     en: "Save a flight to see it offline and hear when it changes.",
-    tr: "Uçuşunuzu kaydedin, çevrimdışı da görün ve bildirim alın.",
+    tr: "Kaydettiğiniz uçuşu internet yokken de görür, değişiklikleri hemen öğrenirsiniz.",
   },
 });

@@ -184,7 +184,7 @@ describe("disruption help", () => {
     await openFlight("TK0001");
 
     expect(
-      await screen.findByText("Connect to the internet to see later flights."),
+      await screen.findByText("Connect to the internet to see other flights."),
     ).toBeOnTheScreen();
   });
 

@@ -47,6 +47,15 @@ describe.each([
     expect(screen.getByLabelText("Next gate F7")).toBeOnTheScreen();
     expect(screen.queryByText(RECLAIM_TEXT)).toBeNull();
   });
+
+  it("stays at Landed while other passengers' bags arrive", async () => {
+    await renderConnection({ arrival: { status: "baggage" } });
+
+    await openScreen();
+
+    expect(await screen.findAllByText("Landed")).not.toHaveLength(0);
+    expect(screen.queryByText("Bags arriving")).toBeNull();
+  });
 });
 
 it("leads with the transfer signs after landing, even when the carousel changes", async () => {
@@ -136,7 +145,7 @@ it.each(["LH1300", "TK0001"])("links the verdict on %s to Saved flights", async 
 
 it.each([
   ["the inbound leg", /^LH1300 /],
-  ["the link on Saved flights", /^Later flights to New York/],
+  ["the link on Saved flights", /^Other flights to New York/],
 ])(
   "lists the flights that a late arrival can still reach, from %s",
   async (_source, buttonName) => {

@@ -1,10 +1,13 @@
 import {
   type Flight,
+  type FlightPhase,
   formatAirportDate,
   formatAirportTime,
   formatFlightStatus,
   formatFlightTitle,
   formatTimeWithDate,
+  getAirportDate,
+  getEffectiveTime,
   getFlightAssignment,
   getFlightPath,
   getTimeDisplay,
@@ -13,6 +16,22 @@ import {
 import type { Localization } from "../i18n/useLocalization";
 import type { FlightCopy } from "./flightCopies";
 import { joinDetails } from "./joinText";
+
+/** Whether the gate or carousel on the phase card is announced. A transfer shows the onward gate. */
+export function hasAssignment(flight: Flight, { onwardLeg }: FlightPhase): boolean {
+  return getFlightAssignment(onwardLeg?.flight ?? flight).value !== null;
+}
+
+/** Selects the one fact beside the time on Home. */
+export function getLeadingFactKind(
+  flight: Flight,
+  { kind }: FlightPhase,
+  now: Date,
+): "counters" | "date" | "assignment" {
+  if (kind === "check_in") return "counters";
+  const isToday = getAirportDate(getEffectiveTime(flight)) === getAirportDate(now);
+  return kind === "upcoming" && !isToday ? "date" : "assignment";
+}
 
 function listStatusFacts(flight: Flight, now: Date, { t, language }: Localization): string[] {
   const { kind, value } = getFlightAssignment(flight);

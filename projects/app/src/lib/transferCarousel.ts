@@ -7,12 +7,16 @@ export function mayClearCustomsAtTransfer(arrival: Flight, departure: Flight): b
   return arrival.scope === "international" && departure.scope === "domestic";
 }
 
-/** On one booking, bags come to the carousel of the inbound leg only to clear customs. */
+/**
+ * On one booking, bags come to the carousel of the inbound leg only to clear customs. Otherwise
+ * the result has no carousel, and the status `baggage` becomes `landed`.
+ */
 export function omitTransferCarousel(
   flight: Flight,
   bookedConnection: SavedConnection | undefined,
 ): Flight {
   if (bookedConnection?.arrival.flight.id !== flight.id) return flight;
   if (mayClearCustomsAtTransfer(flight, bookedConnection.departure.flight)) return flight;
-  return { ...flight, carousel: null };
+  const status = flight.status === "baggage" ? "landed" : flight.status;
+  return { ...flight, status, carousel: null };
 }

@@ -83,6 +83,7 @@ export default function FlightDetailScreen({
   const carrier = getCarrierByNumber(flight, route.params.flightNumber);
   const phase = getFlightPhase(flight, now, feedCheckedAt, connection?.departure);
   const riskAdvice = connection ? formatRiskAdvice(connection, now, localization) : null;
+  const displayedFlight = omitTransferCarousel(flight, connection);
   // While boarding, the route to the gate matters more than another flight.
   const isBoarding = phase.kind === "boarding" || phase.kind === "last_call";
 
@@ -99,7 +100,7 @@ export default function FlightDetailScreen({
 
   function handleShare(): void {
     const options = {
-      flight: omitTransferCarousel(flight, connection),
+      flight: displayedFlight,
       feedCheckedAt,
       flightNumber: carrier.flightNumber,
       webUrl,
@@ -122,7 +123,7 @@ export default function FlightDetailScreen({
       <FlightDetailHeader flight={flight} carrier={carrier} isUpdating={isUpdating} />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
-        <FlightPhaseCard flight={flight} phase={phase} riskAdvice={riskAdvice} />
+        <FlightPhaseCard flight={displayedFlight} phase={phase} riskAdvice={riskAdvice} />
         {connection && (
           <VerdictLink
             connection={connection}

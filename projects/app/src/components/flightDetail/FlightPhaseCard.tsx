@@ -1,4 +1,3 @@
-import { getFlightAssignment } from "@leylek/shared";
 import Luggage from "lucide-react-native/icons/luggage";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
@@ -6,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
+import { hasAssignment } from "../../lib/flightFacts";
 import { formatBaggageAdvice } from "../../lib/journeyText";
 import { SPACING } from "../../theme/layout";
 import AdviceNote from "../journey/AdviceNote";
@@ -45,8 +45,7 @@ export default function FlightPhaseCard({
   // The headline of an approaching arrival is its countdown.
   const countdownMinutes = kind === "approaching" ? null : phase.countdownMinutes;
   // In large text, "Not yet announced" would take a row of its own above the headline.
-  const isAssignmentLast =
-    isStacked && getFlightAssignment(onwardLeg?.flight ?? flight).value === null;
+  const isAssignmentLast = isStacked && !hasAssignment(flight, phase);
 
   const route = <FlightRoute flight={flight} />;
   const assignment = onwardLeg ? (

@@ -1,8 +1,9 @@
-import { formatAirportDate, getAirportDate, getEffectiveTime } from "@leylek/shared";
+import { formatAirportDate, getEffectiveTime } from "@leylek/shared";
 import type { ReactElement } from "react";
 
 import { useNow } from "../../context/NowContext";
 import { useLocalization } from "../../i18n/useLocalization";
+import { getLeadingFactKind } from "../../lib/flightFacts";
 import AppText from "../ui/AppText";
 import AssignmentFact from "./AssignmentFact";
 import CheckInFact from "./CheckInFact";
@@ -14,11 +15,10 @@ import type { PhaseProps } from "./phaseAppearance";
 export default function LeadingFact({ flight, phase }: PhaseProps): ReactElement {
   const { language } = useLocalization();
   const time = getEffectiveTime(flight);
-  const isToday = getAirportDate(time) === getAirportDate(useNow());
+  const kind = getLeadingFactKind(flight, phase, useNow());
 
-  if (phase.kind === "check_in")
-    return <CheckInFact flight={flight} phase={phase} layout="trailing" />;
-  if (phase.kind !== "upcoming" || isToday) {
+  if (kind === "counters") return <CheckInFact flight={flight} phase={phase} layout="trailing" />;
+  if (kind === "assignment") {
     if (phase.onwardLeg) return <OnwardGateFact leg={phase.onwardLeg} />;
     return <AssignmentFact flight={flight} phase={phase} hasPreviousValue />;
   }

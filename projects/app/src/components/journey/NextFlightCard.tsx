@@ -14,10 +14,11 @@ import { useBookedConnection } from "../../hooks/useConnections";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import type { FlightCopy } from "../../lib/flightCopies";
-import { listFlightFacts } from "../../lib/flightFacts";
-import { joinDetails, joinLabelParts } from "../../lib/joinText";
+import { getLeadingFactKind, hasAssignment, listFlightFacts } from "../../lib/flightFacts";
+import { joinDetails, joinLabelParts, preventLineBreaks } from "../../lib/joinText";
 import { formatChangeNotice } from "../../lib/journeyText";
 import { formatPhaseAdvice, formatPhaseTitle, getFlightDayName } from "../../lib/phaseText";
+import { omitTransferCarousel } from "../../lib/transferCarousel";
 import { SPACING } from "../../theme/layout";
 import AirlineLogo from "../flights/AirlineLogo";
 import FlightStatusChip from "../flights/FlightStatusChip";
@@ -32,6 +33,13 @@ import PhaseNotes from "./PhaseNotes";
 import PhaseStatusLine from "./PhaseStatusLine";
 import TimeFact from "./TimeFact";
 
+/** A longer city name may not fit on one line, so it keeps its break opportunities. */
+const MAX_UNBROKEN_CITY_LENGTH = 12;
+
+function preventCityBreaks(title: string, city: string): string {
+  return city.length > MAX_UNBROKEN_CITY_LENGTH ? title : title.replace(city, preventLineBreaks);
+}
+
 interface NextFlightCardProps {
   copy: FlightCopy;
   /** The number that the traveller saved. */
@@ -41,19 +49,20 @@ interface NextFlightCardProps {
 
 /** The phase card on Home. In large text, the countdown and the warning follow the gate. */
 export default function NextFlightCard({
-  copy: { flight, feedCheckedAt },
+  copy,
   flightNumber,
   onPress,
 }: NextFlightCardProps): ReactElement {
   const localization = useLocalization();
-  const { t, language } = localization;
+  const { t, language, localize } = localization;
   const now = useNow();
   const getAirlineName = useAirlineNames();
   const layoutMode = useLayoutMode();
   const isStacked = layoutMode === "stacked";
-  const connection = useBookedConnection(flight.id);
+  const connection = useBookedConnection(copy.flight.id);
 
-  const phase = getFlightPhase(flight, now, feedCheckedAt, connection?.departure);
+  const flight = omitTransferCarousel(copy.flight, connection);
+  const phase = getFlightPhase(copy.flight, now, copy.feedCheckedAt, connection?.departure);
   const { icon, tone } = PHASE_APPEARANCES[phase.kind];
   const phaseTitle = formatPhaseTitle(flight, phase, now, localization);
   const advice = formatPhaseAdvice(flight, phase, localization);
@@ -61,6 +70,12 @@ export default function NextFlightCard({
   const title = formatFlightTitle(flight, carrier.flightNumber, language);
   const { time } = getTimeDisplay(flight);
   const day = getFlightDayName(flight, now, t) ?? formatAirportDate(time, language);
+  const leadingFact = <LeadingFact flight={flight} phase={phase} />;
+  // In large text, "Not yet announced" would take a row of its own above the time.
+  const isFactLast =
+    isStacked &&
+    getLeadingFactKind(flight, phase, now) === "assignment" &&
+    !hasAssignment(flight, phase);
   const warning = (tone === "danger" || phase.kind === "long_delay") && (
     <AppText variant="heading" color={tone === "danger" ? "danger" : "warning"}>
       {phaseTitle}
@@ -82,7 +97,7 @@ export default function NextFlightCard({
           {!isStacked && <AirlineLogo carrier={carrier} />}
           <View style={styles.names}>
             <AppText variant="rowTitle" numberOfLines={2}>
-              {title}
+              {preventCityBreaks(title, localize(flight.cityName))}
             </AppText>
             <AppText variant="detail" color="textSecondary" numberOfLines={1}>
               {joinDetails(day, getAirlineName(carrier))}
@@ -97,7 +112,7 @@ export default function NextFlightCard({
               flight={flight}
               countdownMinutes={isStacked ? null : phase.countdownMinutes}
             />
-            <LeadingFact flight={flight} phase={phase} />
+            {!isFactLast && leadingFact}
           </FactRow>
           <PhaseStatusLine
             flight={flight}
@@ -106,6 +121,7 @@ export default function NextFlightCard({
           />
         </View>
         {isStacked && warning}
+        {isFactLast && leadingFact}
         <View style={styles.notes}>
           <PhaseNotes flight={flight} phase={phase} />
           {advice !== null && (

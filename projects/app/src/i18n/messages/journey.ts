@@ -34,7 +34,7 @@ export const journey = defineMessages({
   transportDetail: { en: "Metro, coaches and taxis", tr: "Metro, otobüs ve taksi" },
   transportLink: { en: "Transport into the city", tr: "Şehre ulaşım" },
 
-  laterFlights: { en: "Later flights to {{city}}", tr: "Sonraki {{city}} uçuşları" },
+  laterFlights: { en: "Other flights to {{city}}", tr: "Diğer {{city}} uçuşları" },
   rebookingAdvice: {
     en: "Only your airline can move you to another flight.",
     tr: "Başka bir uçuşa geçişi yalnızca havayolunuz yapabilir.",
@@ -44,10 +44,10 @@ export const journey = defineMessages({
     tr: "Bugün ve yarın için başka uçuş görünmüyor. Havayolunuz farklı bir güzergâh önerebilir.",
   },
   laterFlightsOffline: {
-    en: "Connect to the internet to see later flights.",
-    tr: "Sonraki uçuşları görmek için internete bağlanın.",
+    en: "Connect to the internet to see other flights.",
+    tr: "Diğer uçuşları görmek için internete bağlanın.",
   },
-  rightsLink: { en: "Rights that may apply", tr: "Olası yolcu haklarınız" },
+  rightsLink: { en: "Rights that may apply", tr: "Hangi haklarınız olabilir?" },
   rightsDetail: {
     en: "Refunds, meals and compensation",
     tr: "İade, ikram ve tazminat",

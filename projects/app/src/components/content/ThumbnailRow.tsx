@@ -54,7 +54,7 @@ export default function ThumbnailRow({
             </AppText>
           </View>
           <AppText variant="detail" color="textSecondary">
-            {detail}{" "}
+            {note ? `${detail} · ` : detail}
             {note ? <Text style={styles.inlineNote}>{preventLineBreaks(note)}</Text> : null}
           </AppText>
           {children}

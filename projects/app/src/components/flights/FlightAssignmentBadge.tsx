@@ -1,7 +1,8 @@
-import { type Flight, getFlightAssignment } from "@leylek/shared";
+import { type Flight, getDisplayStatus, getFlightAssignment } from "@leylek/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useNow } from "../../context/NowContext";
 import { useLocalization } from "../../i18n/useLocalization";
 import { SPACING } from "../../theme/layout";
 import AppText from "../ui/AppText";
@@ -12,6 +13,8 @@ import GateBadge from "./GateBadge";
 export default function FlightAssignmentBadge({ flight }: { flight: Flight }): ReactElement | null {
   const { t } = useLocalization();
   const { kind, value, previousValue } = getFlightAssignment(flight);
+  const displayStatus = getDisplayStatus(flight, useNow());
+  const isInactive = displayStatus === "gate_closed" || displayStatus === "no_recent_update";
   if (value === null || flight.status === "departed") return null;
 
   return (
@@ -27,10 +30,12 @@ export default function FlightAssignmentBadge({ flight }: { flight: Flight }): R
         </AppText>
       )}
       <ChangeHighlight recordId={flight.id} value={value}>
-        {kind === "gate" ? (
+        {kind === "gate" && !isInactive ? (
           <GateBadge gate={value} />
         ) : (
-          <AppText variant="rowTitle">{value}</AppText>
+          <AppText variant="rowTitle" color={isInactive ? "textSecondary" : "textPrimary"}>
+            {value}
+          </AppText>
         )}
       </ChangeHighlight>
     </View>

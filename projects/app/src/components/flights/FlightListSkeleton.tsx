@@ -10,16 +10,33 @@ import { FLIGHT_ROW_HEIGHT } from "./FlightRowColumns";
 
 const ROW_COUNT = 9;
 
-function renderColumns(_item: unknown, index: number): ReactElement {
+function renderSummary(): ReactElement {
   return (
-    <View key={index} style={styles.row}>
+    <>
       <SkeletonBlock width={48} height={16} />
       <SkeletonBlock width={AIRLINE_LOGO_SIZE} height={AIRLINE_LOGO_SIZE} radius="control" />
       <View style={styles.names}>
         <SkeletonBlock width="70%" height={16} />
         <SkeletonBlock width="50%" height={12} />
       </View>
+    </>
+  );
+}
+
+function renderColumns(_item: unknown, index: number): ReactElement {
+  return (
+    <View key={index} style={[styles.line, styles.row]}>
+      {renderSummary()}
       <SkeletonBlock width={80} height={24} radius="pill" />
+    </View>
+  );
+}
+
+function renderTwoLines(_item: unknown, index: number): ReactElement {
+  return (
+    <View key={index} style={styles.twoLineRow}>
+      <View style={styles.line}>{renderSummary()}</View>
+      <SkeletonBlock width={96} height={24} radius="pill" />
     </View>
   );
 }
@@ -37,20 +54,18 @@ function renderStack(_item: unknown, index: number): ReactElement {
   );
 }
 
+const ROW_RENDERERS = { regular: renderColumns, narrow: renderTwoLines, stacked: renderStack };
+
 export default function FlightListSkeleton(): ReactElement {
-  const renderRow = useLayoutMode() === "stacked" ? renderStack : renderColumns;
+  const renderRow = ROW_RENDERERS[useLayoutMode()];
   return <Skeleton style={styles.list}>{Array.from({ length: ROW_COUNT }, renderRow)}</Skeleton>;
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1, overflow: "hidden" },
-  row: {
-    height: FLIGHT_ROW_HEIGHT,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.md,
-    paddingHorizontal: SCREEN_GUTTER,
-  },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  row: { height: FLIGHT_ROW_HEIGHT, paddingHorizontal: SCREEN_GUTTER },
+  twoLineRow: { gap: SPACING.sm, paddingHorizontal: SCREEN_GUTTER, paddingVertical: SPACING.md },
   names: { flex: 1, gap: SPACING.sm },
   stack: { gap: SPACING.sm, padding: SCREEN_GUTTER },
   firstLine: { flexDirection: "row", justifyContent: "space-between" },

@@ -1,6 +1,8 @@
+import { getDisplayStatus } from "@leylek/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useNow } from "../../context/NowContext";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { joinDetails } from "../../lib/joinText";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
@@ -22,16 +24,18 @@ export default function FlightRowColumns({
   detail,
   note,
 }: FlightRowContentProps): ReactElement {
-  const isNarrow = useLayoutMode() === "narrow";
+  // The widest chip leaves no room for `detail` beside the flight number.
+  const hasWideChip = getDisplayStatus(flight, useNow()) === "no_recent_update";
+  const hasTwoLines = useLayoutMode() === "narrow" || (hasWideChip && detail !== undefined);
   const status = (
-    <View style={isNarrow ? styles.statusLine : styles.trailingStatus}>
+    <View style={hasTwoLines ? styles.statusLine : styles.trailingStatus}>
       <FlightStatusChip flight={flight} />
       <FlightAssignmentBadge flight={flight} />
     </View>
   );
 
   return (
-    <View style={[styles.row, isNarrow && styles.twoLineRow]}>
+    <View style={[styles.row, hasTwoLines && styles.twoLineRow]}>
       <View style={styles.line}>
         <View>
           <FlightTime flight={flight} />
@@ -39,7 +43,7 @@ export default function FlightRowColumns({
         </View>
         <AirlineLogo carrier={carrier} />
         <View style={styles.column}>
-          <View style={styles.summary}>
+          <View style={[styles.summary, note !== undefined && styles.summaryAboveNote]}>
             <View style={styles.column}>
               <AppText variant="rowTitle" numberOfLines={1}>
                 {title}
@@ -48,7 +52,7 @@ export default function FlightRowColumns({
                 {joinDetails(carrier.flightNumber, detail ?? flight.airportCode)}
               </AppText>
             </View>
-            {!isNarrow && status}
+            {!hasTwoLines && status}
           </View>
           {note !== undefined && (
             <AppText variant="detail" color="textSecondary" numberOfLines={3}>
@@ -57,7 +61,7 @@ export default function FlightRowColumns({
           )}
         </View>
       </View>
-      {isNarrow && status}
+      {hasTwoLines && status}
     </View>
   );
 }
@@ -72,9 +76,10 @@ const styles = StyleSheet.create({
   },
   // Keeps the status line clear of NowMarker, which overlaps the edge of the row.
   twoLineRow: { gap: SPACING.sm, paddingVertical: SPACING.md },
-  line: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
+  line: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   column: { flex: 1 },
-  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  summary: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  summaryAboveNote: { alignItems: "flex-end" },
   trailingStatus: { alignItems: "flex-end", gap: SPACING.xs },
   statusLine: {
     flexDirection: "row",

@@ -18,7 +18,6 @@ export default function FlightRowStack({
   detail,
   note,
 }: FlightRowContentProps): ReactElement {
-  const footnote = joinDetails(detail, note);
   return (
     <View style={styles.row}>
       <View style={styles.line}>
@@ -32,16 +31,16 @@ export default function FlightRowStack({
           {title}
         </AppText>
         <AppText variant="detail" color="textSecondary">
-          {carrier.flightNumber}
+          {joinDetails(carrier.flightNumber, detail)}
         </AppText>
       </View>
       <View style={styles.line}>
         <FlightStatusChip flight={flight} />
         <ReplacedTime flight={flight} />
       </View>
-      {footnote !== "" && (
-        <AppText variant="detail" color="textSecondary" style={styles.footnote}>
-          {footnote}
+      {note !== undefined && (
+        <AppText variant="detail" color="textSecondary" style={styles.note}>
+          {note}
         </AppText>
       )}
     </View>
@@ -55,5 +54,5 @@ const styles = StyleSheet.create({
   assignment: { marginLeft: "auto" },
   names: { alignItems: "baseline" },
   title: { maxWidth: "100%" },
-  footnote: { marginTop: SPACING.xs },
+  note: { marginTop: SPACING.xs },
 });

@@ -34,5 +34,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },
-  text: { color: FIXED_COLORS.gateText },
+  // With less letterSpacing, the top strokes of "F7" merge.
+  text: { color: FIXED_COLORS.gateText, letterSpacing: 0.5 },
 });

@@ -11,7 +11,7 @@ const EMPHASIS_PATTERN = /(\d\d:\d\d|\b[A-G]\d{1,2}[A-Z]?\b)/;
 
 /** Starts each clause on a new line, and keeps each range whole. */
 function formatForLargeText(advice: string): string {
-  return preventRangeBreaks(advice.replaceAll(" · ", "\n"));
+  return preventRangeBreaks(advice.replaceAll(" · ", ";\n"));
 }
 
 /** A sentence whose times and gates are bold. */

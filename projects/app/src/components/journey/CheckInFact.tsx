@@ -28,7 +28,7 @@ export default function CheckInFact({
         <AppText
           variant={counters.length > MAX_LARGE_COUNTERS_LENGTH ? "heading" : "title"}
           color={isClosed ? "textSecondary" : "textPrimary"}
-          style={styles.counters}
+          style={[styles.counters, layout === "trailing" && styles.trailingCounters]}
         >
           {counters}
         </AppText>
@@ -40,4 +40,6 @@ export default function CheckInFact({
 const styles = StyleSheet.create({
   // With less letterSpacing, the dash in "F–H" joins both crossbars and reads as a strikethrough.
   counters: { letterSpacing: 1.5 },
+  // In large text, counters that start right after the time read as a part of it.
+  trailingCounters: { marginLeft: "auto" },
 });

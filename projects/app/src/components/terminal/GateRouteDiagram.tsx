@@ -15,11 +15,8 @@ const START_RADIUS_METERS = 32;
 /** A taller drawing leaves room for the labels, which do not shrink with it. */
 const NARROW_ASPECT_RATIO = 1.3;
 
-/** In the hall under each checkpoint, clear of pier G. */
-const CHECKPOINT_LABEL_POSITIONS = {
-  passportControl: { x: 0, y: 95 },
-  domesticSecurity: { x: 40, y: 95 },
-};
+/** The centre of the hall under both checkpoints. */
+const CHECKPOINT_LABEL_POSITION = { x: 0, y: 95 };
 
 interface GateRouteDiagramProps {
   gate: string;
@@ -32,13 +29,12 @@ export default function GateRouteDiagram({ gate, route }: GateRouteDiagramProps)
   const layoutMode = useLayoutMode();
   const checkpoint = t(`journey.${route.checkpoint}`);
   const start = TERMINAL_LAYOUT[route.checkpoint];
-  const labelPosition = CHECKPOINT_LABEL_POSITIONS[route.checkpoint];
   const strokeProps = { stroke: colors.accent, strokeWidth: ROUTE_WIDTH_METERS };
 
   return (
     <TerminalDiagram
       accessibilityLabel={t("journey.routeDescription", { checkpoint, gate })}
-      points={[...route.points, labelPosition]}
+      points={[...route.points, CHECKPOINT_LABEL_POSITION]}
       aspectRatio={layoutMode === "regular" ? undefined : NARROW_ASPECT_RATIO}
       unlabelledPier={route.gate.pier}
     >
@@ -52,7 +48,7 @@ export default function GateRouteDiagram({ gate, route }: GateRouteDiagramProps)
           {...strokeProps}
         />
       </DiagramLayer>
-      <DiagramLabel position={labelPosition} variant="micro">
+      <DiagramLabel position={CHECKPOINT_LABEL_POSITION} variant="micro">
         {checkpoint}
       </DiagramLabel>
       <GateMarker

@@ -10,6 +10,7 @@ import Icon from "./Icon";
 import Touchable from "./Touchable";
 
 const MIN_HEIGHT = 50;
+const BORDER_WIDTH = 1;
 
 interface ButtonProps {
   label: string;
@@ -62,6 +63,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.button,
     overflow: "hidden",
   },
-  secondary: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
+  secondary: {
+    // The border replaces padding, so that both variants have one height in large text.
+    paddingVertical: SPACING.xs - BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   label: { flexShrink: 1, textAlign: "center" },
 }));

@@ -10,10 +10,15 @@ const MIN_REGULAR_HEIGHT = 600;
 /** `narrow` is a small phone. `stacked` is large text, which needs one item on each line. */
 type LayoutMode = "regular" | "narrow" | "stacked";
 
-export function useLayoutMode(): LayoutMode {
+/** Returns the window width in points, divided by the text size multiplier. */
+export function useScaledWidth(): number {
   const { device } = useServices();
   // The window dimensions also change with the text size setting.
-  const scaledWidth = useWindowDimensions().width / device.getFontScale();
+  return useWindowDimensions().width / device.getFontScale();
+}
+
+export function useLayoutMode(): LayoutMode {
+  const scaledWidth = useScaledWidth();
   if (scaledWidth >= MIN_REGULAR_WIDTH) return "regular";
   return scaledWidth >= MIN_NARROW_WIDTH ? "narrow" : "stacked";
 }

@@ -71,6 +71,7 @@ export default function DisruptionHelp({
             <FlightRow
               flight={laterFlight}
               title={getFlightDayName(laterFlight, now, t) ?? undefined}
+              isInCard
               onPress={onOpenFlight}
             />
             <Divider />

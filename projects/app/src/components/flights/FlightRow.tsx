@@ -23,6 +23,8 @@ interface FlightRowProps extends Pick<
   detail?: string;
   /** A last line, such as "Operated by Turkish Airlines". */
   note?: string;
+  /** A row in a Card is narrower than the screen. */
+  isInCard?: boolean;
   onPress: (flightId: string, flightNumber: string) => void;
 }
 
@@ -32,6 +34,7 @@ function FlightRow({
   title,
   detail,
   note,
+  isInCard = false,
   onPress,
   ...accessibilityProps
 }: FlightRowProps): ReactElement {
@@ -58,6 +61,7 @@ function FlightRow({
         title={title ?? localization.localize(flight.cityName)}
         detail={detail}
         note={note}
+        isInCard={isInCard}
       />
     </Touchable>
   );

@@ -1,9 +1,6 @@
-import { getDisplayStatus } from "@leylek/shared";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useNow } from "../../context/NowContext";
-import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { joinDetails } from "../../lib/joinText";
 import { SCREEN_GUTTER, SPACING } from "../../theme/layout";
 import AppText from "../ui/AppText";
@@ -13,20 +10,14 @@ import type { FlightRowContentProps } from "./flightRowContent";
 import FlightStatusChip from "./FlightStatusChip";
 import FlightTime from "./FlightTime";
 import ReplacedTime from "./ReplacedTime";
+import { useHasTwoLines } from "./useHasTwoLines";
 
 export const FLIGHT_ROW_HEIGHT = 72;
 
-/** The default layout of FlightRow. On a narrow screen the status moves to a second line. */
-export default function FlightRowColumns({
-  flight,
-  carrier,
-  title,
-  detail,
-  note,
-}: FlightRowContentProps): ReactElement {
-  // The widest chip leaves no room for `detail` beside the flight number.
-  const hasWideChip = getDisplayStatus(flight, useNow()) === "no_recent_update";
-  const hasTwoLines = useLayoutMode() === "narrow" || (hasWideChip && detail !== undefined);
+/** The default layout of FlightRow. Without room beside the title, the status takes a second line. */
+export default function FlightRowColumns(props: FlightRowContentProps): ReactElement {
+  const { flight, carrier, title, detail, note } = props;
+  const hasTwoLines = useHasTwoLines(props);
   const status = (
     <View style={hasTwoLines ? styles.statusLine : styles.trailingStatus}>
       <FlightStatusChip flight={flight} />

@@ -7,4 +7,5 @@ export interface FlightRowContentProps {
   title: string;
   detail: string | undefined;
   note: string | undefined;
+  isInCard: boolean;
 }

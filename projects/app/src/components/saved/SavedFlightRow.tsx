@@ -33,6 +33,7 @@ export default function SavedFlightRow({
       flightNumber={savedNumber}
       title={t(`saved.${flight.direction}`, { city: localize(flight.cityName) })}
       detail={day}
+      isInCard
       accessibilityActions={onDelete && [{ name: "delete", label: t("saved.delete") }]}
       onAccessibilityAction={({ nativeEvent }) => {
         if (nativeEvent.actionName === "delete") onDelete?.();

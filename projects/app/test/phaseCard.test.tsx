@@ -38,6 +38,20 @@ it("keeps the gate change notice during boarding", async () => {
   expect(screen.getByText("New gate F7. It was A11, on another pier.")).toBeOnTheScreen();
 });
 
+it("names the earlier time of a rescheduled flight", async () => {
+  const flight = buildFlight({ scheduledTime: "2027-01-10T07:30:00+03:00" });
+  const changeEvent = {
+    field: "scheduledTime",
+    previousValue: "2027-01-09T22:55:00+03:00",
+    value: flight.scheduledTime,
+    changedAt: MORNING,
+  };
+
+  await renderFlightDetail(flight, { data: { changeEventsByFlightId: { tk0001: [changeEvent] } } });
+
+  expect(await screen.findByText("Rescheduled from Sat 9 Jan 22:55")).toBeOnTheScreen();
+});
+
 it("announces a carousel change", async () => {
   await renderFlightDetail(
     buildArrival({ status: "baggage", carousel: "14", previousCarousel: "12" }),

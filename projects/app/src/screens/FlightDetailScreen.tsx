@@ -2,6 +2,7 @@ import {
   findSavedFlight,
   getCarrierByNumber,
   getFlightPhase,
+  getOriginalScheduledTime,
   isDepartureDisrupted,
   type PlaceType,
 } from "@leylek/shared";
@@ -123,7 +124,12 @@ export default function FlightDetailScreen({
       <FlightDetailHeader flight={flight} carrier={carrier} isUpdating={isUpdating} />
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
-        <FlightPhaseCard flight={displayedFlight} phase={phase} riskAdvice={riskAdvice} />
+        <FlightPhaseCard
+          flight={displayedFlight}
+          phase={phase}
+          riskAdvice={riskAdvice}
+          originalScheduledTime={getOriginalScheduledTime(flight, changeEvents, now)}
+        />
         {connection && (
           <VerdictLink
             connection={connection}

@@ -8,3 +8,4 @@ export * from "./gateChange";
 export * from "./gateRoute";
 export * from "./nearbyPlaces";
 export * from "./pickup";
+export * from "./rescheduling";

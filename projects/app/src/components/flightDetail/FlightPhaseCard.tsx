@@ -1,3 +1,5 @@
+import { formatAirportDate, formatAirportTime } from "@leylek/shared";
+import Clock from "lucide-react-native/icons/clock";
 import Luggage from "lucide-react-native/icons/luggage";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
@@ -6,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useLocalization } from "../../i18n/useLocalization";
 import { hasAssignment } from "../../lib/flightFacts";
+import { preventLineBreaks } from "../../lib/joinText";
 import { formatBaggageAdvice } from "../../lib/journeyText";
 import { SPACING } from "../../theme/layout";
 import AdviceNote from "../journey/AdviceNote";
@@ -26,6 +29,8 @@ import FlightRoute from "./FlightRoute";
 interface FlightPhaseCardProps extends PhaseProps {
   /** What to do about the flight's connection. Null unless it is at risk. */
   riskAdvice: string | null;
+  /** Null unless the flight is pending and was rescheduled. */
+  originalScheduledTime: string | null;
 }
 
 /**
@@ -36,8 +41,10 @@ export default function FlightPhaseCard({
   flight,
   phase,
   riskAdvice,
+  originalScheduledTime,
 }: FlightPhaseCardProps): ReactElement {
   const localization = useLocalization();
+  const { t, language } = localization;
   const layoutMode = useLayoutMode();
   const isRegular = layoutMode === "regular";
   const isStacked = layoutMode === "stacked";
@@ -78,7 +85,15 @@ export default function FlightPhaseCard({
         {!isStacked && keyFacts}
         {riskAdvice !== null && (
           <AdviceNote icon={TriangleAlert} tone="danger">
-            {localization.t("connection.riskNotice", { advice: riskAdvice })}
+            {t("connection.riskNotice", { advice: riskAdvice })}
+          </AdviceNote>
+        )}
+        {originalScheduledTime !== null && (
+          <AdviceNote icon={Clock} tone="warning">
+            {t("phase.rescheduled", {
+              date: preventLineBreaks(formatAirportDate(originalScheduledTime, language)),
+              time: formatAirportTime(originalScheduledTime),
+            })}
           </AdviceNote>
         )}
         <PhaseNotes flight={flight} phase={phase} />

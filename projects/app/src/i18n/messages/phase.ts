@@ -88,6 +88,10 @@ export const phase = defineMessages({
     en: "It was {{value}}, on another pier.",
     tr: "Önceki: {{value}} (başka bir iskelede).",
   },
+  rescheduled: {
+    en: "Rescheduled from {{date}}\u00A0{{time}}",
+    tr: "Uçuş saati değişti. Önceki:\u00A0{{date}}\u00A0{{time}}",
+  },
   departureNight: {
     en: "{{evening}} night, in the early hours of {{morning}}",
     tr: "{{evening}} gecesi, {{morning}} gününün ilk saatlerinde",

@@ -98,6 +98,18 @@ describe("search", () => {
     await waitFor(() => expect(listFlightNumbers()).toEqual(["TK2154"]));
   });
 
+  it.each([
+    ["Domestic", "international", /^Only international flights match, and the Domestic filter/],
+    ["International", "domestic", /^Only domestic flights match, and the International filter/],
+  ])("says when the %s filter hides every match", async (filter, scope, expectedMessage) => {
+    await renderFlights([buildFlight({ scope })]);
+    await pressButton(filter);
+
+    await typeSearch("tk1");
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   it("names the covered days and the other airport when nothing matches", async () => {
     await renderFlights([buildFlight()]);
 

@@ -62,10 +62,11 @@ export default function FlightSearchResults({
     () => createFlightSearchIndex(searchableFlights, airlines),
     [searchableFlights, airlines],
   );
-  const items = useMemo(() => {
-    const results = searchFlights(searchIndex, query, now);
-    return buildSearchItems(results.filter(({ flight }) => isFlightInScope(flight, scope)));
-  }, [searchIndex, query, scope, now]);
+  const results = useMemo(() => searchFlights(searchIndex, query, now), [searchIndex, query, now]);
+  const items = useMemo(
+    () => buildSearchItems(results.filter(({ flight }) => isFlightInScope(flight, scope))),
+    [results, scope],
+  );
 
   if (items.length > 0) {
     // The key returns the list to its best match when a filter changes.
@@ -85,15 +86,18 @@ export default function FlightSearchResults({
     preventLineBreaks(formatAirportDate(time, language, "dayMonth")),
   );
   const isNarrowed = direction !== null || day !== null;
+
+  function formatEmptyMessage(): string {
+    if (scope !== "all" && results.length > 0) return t(`flightList.${scope}OnlyMessage`);
+    if (isNarrowed) return t("flightList.noNarrowedResultsMessage");
+    return t("flightList.noResultsMessage", { today, tomorrow });
+  }
+
   return (
     <StateView
       icon={SearchX}
       title={t("flightList.noResultsTitle")}
-      message={
-        isNarrowed
-          ? t("flightList.noNarrowedResultsMessage")
-          : t("flightList.noResultsMessage", { today, tomorrow })
-      }
+      message={formatEmptyMessage()}
       action={
         isNarrowed || scope !== "all"
           ? { label: t("flightList.searchAllFlights"), onPress: onClearFilters }

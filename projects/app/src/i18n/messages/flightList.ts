@@ -29,5 +29,13 @@ export const flightList = defineMessages({
     en: "Nothing matches for the day or direction you chose.",
     tr: "Seçtiğiniz gün veya yön için eşleşen uçuş yok.",
   },
+  domesticOnlyMessage: {
+    en: "Only international flights match, and the Domestic filter hides them.",
+    tr: "Aramanız yalnızca dış hat uçuşlarıyla eşleşiyor, ancak “İç hatlar” seçili.",
+  },
+  internationalOnlyMessage: {
+    en: "Only domestic flights match, and the International filter hides them.",
+    tr: "Aramanız yalnızca iç hat uçuşlarıyla eşleşiyor, ancak “Dış hatlar” seçili.",
+  },
   searchAllFlights: { en: "Search all flights", tr: "Tüm uçuşlarda ara" },
 });

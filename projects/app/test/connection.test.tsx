@@ -188,6 +188,20 @@ describe("a connection on one booking", () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ["18:50", [/^Your connection: At risk/, /^LH1300 /]],
+    ["18:05", [/^LH1300 /, /^Your connection: Tight/]],
+  ])("with a landing at %s orders Home as %s", async (landingTime, expectedLabels) => {
+    await renderOneBooking({ arrival: { estimatedTime: `2027-01-09T${landingTime}:00+03:00` } });
+
+    await pressTab("Home");
+
+    const buttons = await screen.findAllByRole("button", { name: /^(Your connection:|LH1300) / });
+    expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual(
+      expectedLabels.map((label) => expect.stringMatching(label)),
+    );
+  });
+
   it("explains a verdict on stale data on Home", async () => {
     const app = await renderOneBooking();
     await pressTab("Home");

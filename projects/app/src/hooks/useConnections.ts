@@ -1,4 +1,5 @@
 import {
+  assessConnection,
   type ConnectionAnswer,
   type ConnectionPlan,
   planConnections,
@@ -55,5 +56,15 @@ export function useBookedConnection(flightId: string): SavedConnection | undefin
   return useConnections().confirmed.find(
     ({ answer, arrival, departure }) =>
       answer === "one_booking" && [arrival.flight.id, departure.flight.id].includes(flightId),
+  );
+}
+
+/** Returns the first connection on one booking whose verdict is `insufficient`. */
+export function useAtRiskConnection(): SavedConnection | undefined {
+  const now = useNow();
+  return useConnections().confirmed.find(
+    ({ answer, arrival, departure }) =>
+      answer === "one_booking" &&
+      assessConnection(arrival, departure, now).verdict === "insufficient",
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import ConnectionLink from "../components/connection/ConnectionLink";
+import VerdictLink from "../components/connection/VerdictLink";
 import AdBanner from "../components/home/AdBanner";
 import FeaturedShops from "../components/home/FeaturedShops";
 import FlightSearchButton from "../components/home/FlightSearchButton";
@@ -16,6 +17,7 @@ import Screen from "../components/ui/Screen";
 import ScreenHeader from "../components/ui/ScreenHeader";
 import { useNow } from "../context/NowContext";
 import { useSavedFlights } from "../context/SavedFlightsContext";
+import { useAtRiskConnection } from "../hooks/useConnections";
 import { useLayoutMode } from "../hooks/useLayoutMode";
 import { usePullToRefresh } from "../hooks/usePullToRefresh";
 import { useResource } from "../hooks/useResource";
@@ -34,6 +36,7 @@ export default function HomeScreen(): ReactElement {
   const date = formatAirportDate(useNow(), language);
   const subtitle = joinDetails(useTimeZoneNote() ?? t("homeFlights.airport"), date);
   const savedFlights = useSavedFlights();
+  const atRiskConnection = useAtRiskConnection();
   const { isOffline, feedCheckedAt } = useSavedFlightPolling();
   const isContentOffline = useResource(PLACES_RESOURCE).isOffline;
   const queryClient = useQueryClient();
@@ -43,6 +46,10 @@ export default function HomeScreen(): ReactElement {
 
   function handleSearch(): void {
     navigation.navigate("Tabs", { screen: "Flights", params: { shouldStartSearch: true } });
+  }
+
+  function openSavedFlights(): void {
+    navigation.navigate("Tabs", { screen: "Saved" });
   }
 
   return (
@@ -57,12 +64,15 @@ export default function HomeScreen(): ReactElement {
             <FlightDataBanner isOffline={isOffline} feedCheckedAt={feedCheckedAt} />
           )}
           {savedFlights.length === 0 && isContentOffline && <OfflineContentBanner />}
+          {atRiskConnection && (
+            <VerdictLink connection={atRiskConnection} onPress={openSavedFlights} />
+          )}
           <HomeFlights
             savedFlights={savedFlights}
             onFindFlight={() => navigation.navigate("Tabs", { screen: "Flights" })}
-            onSeeAll={() => navigation.navigate("Tabs", { screen: "Saved" })}
+            onSeeAll={openSavedFlights}
           />
-          <ConnectionLink onPress={() => navigation.navigate("Tabs", { screen: "Saved" })} />
+          {!atRiskConnection && <ConnectionLink onPress={openSavedFlights} />}
           {areFlightsFirst && <FlightSearchButton onPress={handleSearch} />}
           <FeaturedShops />
           <Shortcuts />

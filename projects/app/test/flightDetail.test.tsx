@@ -122,6 +122,19 @@ it("shares the number, time, status and gate (acceptance check 8)", async () => 
   ]);
 });
 
+it.each([
+  ["check_in_open", "2 h 35 min late · Scheduled 14:50 · Check-in open · Gate A11"],
+  [null, "Scheduled 14:50 · 2 h 35 min late · Gate A11"],
+])("shares the delay once with the instruction %s", async (passengerInstruction, expectedLine) => {
+  const delay = { status: "delayed", estimatedTime: "2027-01-09T17:25:00+03:00" };
+  const { phone } = await renderFlights([{ ...FLIGHT, ...delay, passengerInstruction }]);
+  await openFlight("TK0001");
+
+  await pressButton("Share");
+
+  expect(phone.sharedTexts[0].split("\n")).toContain(expectedLine);
+});
+
 it("shares a listed flight while offline", async () => {
   const app = await renderFlights([FLIGHT]);
   await findFlightRow("TK0001");

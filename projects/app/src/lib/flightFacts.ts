@@ -3,14 +3,18 @@ import {
   type FlightPhase,
   formatAirportDate,
   formatAirportTime,
+  formatDelay,
   formatFlightStatus,
   formatFlightTitle,
   formatTimeWithDate,
   getAirportDate,
+  getDelayMinutes,
+  getDisplayStatus,
   getEffectiveTime,
   getFlightAssignment,
   getFlightPath,
   getTimeDisplay,
+  type Language,
 } from "@leylek/shared";
 
 import type { Localization } from "../i18n/useLocalization";
@@ -31,6 +35,12 @@ export function getLeadingFactKind(
   if (kind === "check_in") return "counters";
   const isToday = getAirportDate(getEffectiveTime(flight)) === getAirportDate(now);
   return kind === "upcoming" && !isToday ? "date" : "assignment";
+}
+
+/** Returns "45 min late" for a late flight whose status text omits the delay, or else null. */
+export function formatDelayNote(flight: Flight, now: Date, language: Language): string | null {
+  if (!getTimeDisplay(flight).isLate || getDisplayStatus(flight, now) === "delayed") return null;
+  return formatDelay(getDelayMinutes(flight), language);
 }
 
 function listStatusFacts(flight: Flight, now: Date, { t, language }: Localization): string[] {
@@ -63,7 +73,10 @@ export function formatShareText(options: ShareTextOptions, localization: Localiz
   return [
     formatFlightTitle(flight, flightNumber, language),
     `${formatAirportDate(time, language)}, ${formatAirportTime(time)} (${t("common.istanbulTime")})`,
-    joinDetails(...listStatusFacts(flight, now, localization)),
+    joinDetails(
+      formatDelayNote(flight, now, language),
+      ...listStatusFacts(flight, now, localization),
+    ),
     t("common.lastUpdated", { time: dataTime }),
     `${webUrl}/${language}/${getFlightPath(flight.id, flightNumber)}`,
   ].join("\n");

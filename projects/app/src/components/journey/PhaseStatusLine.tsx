@@ -2,9 +2,7 @@ import {
   type Flight,
   formatAirportDate,
   formatAirportTime,
-  formatDelay,
   formatDuration,
-  getDelayMinutes,
   getDisplayStatus,
   getTimeDisplay,
   STATUS_LABELS,
@@ -16,6 +14,7 @@ import { useNow } from "../../context/NowContext";
 import { useLayoutMode } from "../../hooks/useLayoutMode";
 import { useTimeZoneNote } from "../../hooks/useTimeZoneNote";
 import { useLocalization } from "../../i18n/useLocalization";
+import { formatDelayNote } from "../../lib/flightFacts";
 import { joinDetails } from "../../lib/joinText";
 import { SPACING } from "../../theme/layout";
 import FlightStatusChip from "../flights/FlightStatusChip";
@@ -36,7 +35,8 @@ export default function PhaseStatusLine({
 }: PhaseStatusLineProps): ReactElement | null {
   const { t, language } = useLocalization();
   const timeZoneNote = useTimeZoneNote();
-  const displayStatus = getDisplayStatus(flight, useNow());
+  const now = useNow();
+  const displayStatus = getDisplayStatus(flight, now);
   const { time, isLate, isRetimed, isOnAnotherDate } = getTimeDisplay(flight);
   const isInstructionShown = displayStatus === flight.passengerInstruction;
   const onTimeLabel =
@@ -44,9 +44,7 @@ export default function PhaseStatusLine({
     isInstructionShown &&
     flight.status === "on_time" &&
     STATUS_LABELS.on_time[language];
-  const delayLabel =
-    isLate && displayStatus !== "delayed" && formatDelay(getDelayMinutes(flight), language);
-  const punctuality = delayLabel || onTimeLabel;
+  const punctuality = formatDelayNote(flight, now, language) ?? onTimeLabel;
   const separator = useLayoutMode() === "stacked" ? "\n" : " · ";
   const details = joinDetails(
     countdownMinutes !== null &&

@@ -90,7 +90,7 @@ export const phase = defineMessages({
   },
   rescheduled: {
     en: "Rescheduled from {{date}}\u00A0{{time}}",
-    tr: "Uçuş saati değişti. Önceki:\u00A0{{date}}\u00A0{{time}}",
+    tr: "Uçuş saati değişti. Önceki: {{date}}\u00A0{{time}}",
   },
   departureNight: {
     en: "{{evening}} night, in the early hours of {{morning}}",

@@ -15,7 +15,7 @@ body:
       <tbody>
         <tr><td>Metro</td><td>65–80</td><td>About 90 TL</td></tr>
         <tr><td>Havaist</td><td>60–90</td><td>470 TL</td></tr>
-        <tr><td>Taxi</td><td>45–75</td><td>About 2,000&nbsp;TL</td></tr>
+        <tr><td>Taxi</td><td>45–75</td><td>About 2,000 TL</td></tr>
       </tbody>
     </table>
     <p>Journey times are estimates. The metro fare adds up two full fares with an İstanbulkart at
@@ -46,7 +46,7 @@ body:
       <tbody>
         <tr><td>Metro</td><td>65–80</td><td>Yaklaşık 90 TL</td></tr>
         <tr><td>Havaist</td><td>60–90</td><td>470 TL</td></tr>
-        <tr><td>Taksi</td><td>45–75</td><td>Yaklaşık 2.000&nbsp;TL</td></tr>
+        <tr><td>Taksi</td><td>45–75</td><td>Yaklaşık 2.000 TL</td></tr>
       </tbody>
     </table>
     <p>Süreler tahminidir. Metro ücreti, Temmuz 2026 fiyatlarıyla İstanbulkart'la iki tam binişin

@@ -91,7 +91,7 @@ test("codeshare number and lower sections", async ({ page, launchApp, captureScr
 
   await openFlight(page, "cancelled");
   await page.getByRole("button", { name: /^TK1979 / }).waitFor();
-  await scrollToTop(page.getByRole("button", { name: /^(Rights|Olası)/ }));
+  await scrollToTop(page.getByRole("button", { name: /^(Rights|Hangi haklar)/ }));
   await captureScreen("flight-detail-later-flights", page.getByText(LOADED_SUBTITLE));
 
   await openFlight(page, "expected");

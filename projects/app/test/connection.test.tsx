@@ -74,7 +74,9 @@ it("gives separate tickets the advice and no verdict", async () => {
 it("warns about a layover under 4 h on separate tickets", async () => {
   await renderAnswer("Yes, on separate tickets");
 
-  expect(screen.getByText("You have only 1 h 45 min, which may not be enough.")).toBeOnTheScreen();
+  expect(
+    screen.getByText("Your layover is only 1 h 45 min, which may not be enough."),
+  ).toBeOnTheScreen();
 });
 
 it("does not warn about a layover of 4 h on separate tickets", async () => {
@@ -82,7 +84,7 @@ it("does not warn about a layover of 4 h on separate tickets", async () => {
 
   await renderAnswer("Yes, on separate tickets", { departure });
 
-  expect(screen.queryByText(/^You have only/)).toBeNull();
+  expect(screen.queryByText(/^Your layover is only/)).toBeNull();
 });
 
 describe.each([
@@ -200,6 +202,19 @@ describe("a connection on one booking", () => {
     expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual(
       expectedLabels.map((label) => expect.stringMatching(label)),
     );
+  });
+
+  it("keeps the onward flight first on Home at its last call", async () => {
+    const departure = { status: "boarding", passengerInstruction: "last_call" };
+    await renderOneBooking({ arrival: { status: "landed" }, departure });
+
+    await pressTab("Home");
+
+    const buttons = await screen.findAllByRole("button", { name: /^(Your connection:|TK0001) / });
+    expect(buttons.map(({ props }) => props.accessibilityLabel)).toEqual([
+      expect.stringMatching(/^TK0001 /),
+      expect.stringMatching(/^Your connection: At risk/),
+    ]);
   });
 
   it("explains a verdict on stale data on Home", async () => {

@@ -1,4 +1,4 @@
-import { buildArrival } from "@leylek/fixtures/factories";
+import { buildArrival, buildFlight } from "@leylek/fixtures/factories";
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
@@ -211,4 +211,15 @@ describe("on Home", () => {
 
     expect(await screen.findByText("4 of 20")).toBeOnTheScreen();
   });
+});
+
+it.each([
+  ["boarding", "#1A1A1A"],
+  ["gate_closed", "#666666"],
+])("colors the gate of a row with status %s %s", async (status, color) => {
+  await renderSavedFlights([buildFlight({ status, gate: "B5" })]);
+
+  await pressTab("Saved");
+
+  expect(await screen.findByText("B5")).toHaveStyle({ color });
 });

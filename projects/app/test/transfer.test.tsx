@@ -67,13 +67,19 @@ it("leads with the transfer signs after landing, even when the carousel changes"
   expect(screen.queryByText(RECLAIM_TEXT)).toBeNull();
 });
 
-it("mentions customs between an international and a domestic flight", async () => {
-  await renderConnection({ departure: { scope: "domestic" } });
+it.each([
+  ["on time", {}],
+  ["at risk", { estimatedTime: "2027-01-09T19:20:00+03:00" }],
+])(
+  "mentions customs before a domestic flight when the connection is %s",
+  async (_state, arrival) => {
+    await renderConnection({ arrival, departure: { scope: "domestic" } });
 
-  await openFlight("LH1300");
+    await openFlight("LH1300");
 
-  expect(await screen.findByText(/for customs\. If so, use carousel 18A\.$/)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(/for customs\. If so, use carousel 18A\.$/)).toBeOnTheScreen();
+  },
+);
 
 it("keeps the carousel on separate tickets", async () => {
   await renderConnection({ arrival: { status: "baggage" }, answer: "Yes, on separate tickets" });

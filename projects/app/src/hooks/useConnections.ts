@@ -59,12 +59,16 @@ export function useBookedConnection(flightId: string): SavedConnection | undefin
   );
 }
 
-/** Returns the first connection on one booking whose verdict is `insufficient`. */
+/**
+ * Returns the first connection on one booking whose verdict is `insufficient` before the landing.
+ * After the landing, the traveller needs the onward gate more than the verdict.
+ */
 export function useAtRiskConnection(): SavedConnection | undefined {
   const now = useNow();
   return useConnections().confirmed.find(
     ({ answer, arrival, departure }) =>
       answer === "one_booking" &&
+      !["landed", "baggage"].includes(arrival.flight.status) &&
       assessConnection(arrival, departure, now).verdict === "insufficient",
   );
 }

@@ -10,6 +10,7 @@ import { useLocalization } from "../../i18n/useLocalization";
 import { hasAssignment } from "../../lib/flightFacts";
 import { preventLineBreaks } from "../../lib/joinText";
 import { formatBaggageAdvice } from "../../lib/journeyText";
+import { mayClearCustomsAtTransfer } from "../../lib/transferCarousel";
 import { SPACING } from "../../theme/layout";
 import AdviceNote from "../journey/AdviceNote";
 import AssignmentFact from "../journey/AssignmentFact";
@@ -97,11 +98,12 @@ export default function FlightPhaseCard({
           </AdviceNote>
         )}
         <PhaseNotes flight={flight} phase={phase} />
-        {onwardLeg && riskAdvice === null && (
-          <AdviceNote icon={Luggage}>
-            {formatBaggageAdvice(flight, onwardLeg.flight, localization)}
-          </AdviceNote>
-        )}
+        {onwardLeg &&
+          (riskAdvice === null || mayClearCustomsAtTransfer(flight, onwardLeg.flight)) && (
+            <AdviceNote icon={Luggage}>
+              {formatBaggageAdvice(flight, onwardLeg.flight, localization)}
+            </AdviceNote>
+          )}
         <PhaseProgress flight={flight} phase={phase} />
         {!isRegular && (
           <>

@@ -76,8 +76,8 @@ export const connection = defineMessages({
 
   separateTicketsTitle: { en: "Allow about {{duration}}", tr: "Yaklaşık {{duration}} ayırın" },
   separateTicketsWarning: {
-    en: "You have only {{duration}}, which may not be enough.",
-    tr: "Yalnızca {{duration}} süreniz var; yetmeyebilir.",
+    en: "Your layover is only {{duration}}, which may not be enough.",
+    tr: "Aktarma süreniz yalnızca {{duration}}; yetmeyebilir.",
   },
   separateTicketsAdvice: {
     en: "On separate tickets you collect your bags and check in again. From abroad, that means entering Türkiye: check whether you need a visa.",

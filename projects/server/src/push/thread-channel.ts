@@ -17,7 +17,7 @@ export function createThreadChannel(port: Worker | MessagePort): ChannelOptions 
     },
     on(handleMessage) {
       port.on("message", (messages: unknown[]) => {
-        for (const message of messages) void handleMessage(message);
+        for (const message of messages) handleMessage(message);
       });
     },
   };

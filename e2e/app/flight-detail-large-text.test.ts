@@ -7,17 +7,9 @@ import {
 import { startFixtureServer } from "@leylek/fixtures/server";
 import { expect } from "@playwright/test";
 
-import { emulateFontScale } from "../screenshots/app/font-scale";
-import { test } from "../support/app-test";
+import { PREVIEW_OPTIONS, test } from "../support/large-text-test";
 
-const NOW = "2027-01-09T13:52:00+03:00";
 const OFFLINE_BANNER = /^Çevrimdışısınız/;
-const PREVIEW_OPTIONS = {
-  now: NOW,
-  fontScale: 2,
-  insets: { top: 20, right: 0, bottom: 0, left: 0 },
-  isToolbarHidden: true,
-};
 const ARRIVAL = buildArrival({
   status: "baggage",
   scheduledTime: "2027-01-09T13:40:00+03:00",
@@ -32,15 +24,14 @@ const DEPARTURE = buildFlight({
 });
 const SAVED_FLIGHTS = [ARRIVAL, DEPARTURE].map((flight) => buildSavedFlight({ flight }));
 
-test.use({ viewport: { width: 320, height: 568 }, locale: "tr", timezoneId: "America/New_York" });
+test.use({ timezoneId: "America/New_York" });
 
 let server;
 test.beforeAll(async () => {
-  server = await startFixtureServer({ clock: createTestClock(NOW) });
+  server = await startFixtureServer({ clock: createTestClock(PREVIEW_OPTIONS.now) });
   server.setScenario({ isUnavailable: true });
 });
-test.beforeEach(async ({ page, openPreview }) => {
-  await emulateFontScale(page, PREVIEW_OPTIONS.fontScale);
+test.beforeEach(async ({ openPreview }) => {
   await openPreview({
     ...PREVIEW_OPTIONS,
     apiUrl: server.url,

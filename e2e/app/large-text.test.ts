@@ -8,20 +8,11 @@ import { startFixtureServer } from "@leylek/fixtures/server";
 import { expect } from "@playwright/test";
 import { range } from "es-toolkit";
 
-import { emulateFontScale } from "../screenshots/app/font-scale";
-import { test } from "../support/app-test";
+import { PREVIEW_OPTIONS, test } from "../support/large-text-test";
 
-const NOW = "2027-01-09T13:52:00+03:00";
 const STALE_FEED_TIME = "2027-01-09T13:31:00+03:00";
 const STALE_BANNER = /^Havalimanı ekranlarını/;
-const SMALL_PHONE = { width: 320, height: 568 };
 const KEYBOARD_HEIGHT = 253;
-const PREVIEW_OPTIONS = {
-  now: NOW,
-  fontScale: 2,
-  insets: { top: 20, right: 0, bottom: 0, left: 0 },
-  isToolbarHidden: true,
-};
 
 const LATE_FLIGHT = buildFlight({
   status: "delayed",
@@ -40,16 +31,15 @@ const HOURLY_FLIGHTS = range(10, 24).map((hour) =>
   }),
 );
 
-test.use({ viewport: SMALL_PHONE, locale: "tr", timezoneId: "Europe/Istanbul" });
+test.use({ timezoneId: "Europe/Istanbul" });
 
 let server;
 test.beforeAll(async () => {
   server = await startFixtureServer({
     data: { flights: [LATE_FLIGHT, ...HOURLY_FLIGHTS], feedCheckedAt: STALE_FEED_TIME },
-    clock: createTestClock(NOW),
+    clock: createTestClock(PREVIEW_OPTIONS.now),
   });
 });
-test.beforeEach(({ page }) => emulateFontScale(page, PREVIEW_OPTIONS.fontScale));
 test.afterAll(() => server.stop());
 
 test("opens Flights at now with more than two rows under a banner", async ({
@@ -75,7 +65,7 @@ test("shows the gate of the first search result above the keyboard", async ({
   await page.getByRole("heading", { name: /^Giden · Bugün/ }).waitFor();
 
   const { y, height } = await page.getByText("B23").boundingBox();
-  expect(y + height).toBeLessThan(SMALL_PHONE.height - KEYBOARD_HEIGHT);
+  expect(y + height).toBeLessThan(page.viewportSize().height - KEYBOARD_HEIGHT);
 });
 
 test("shows the next flight's gate on Home without scrolling", async ({ page, openPreview }) => {
